@@ -1,0 +1,55 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// Imports run only down this list, or within one entry.
+const LAYERS = [
+  'src/navigation',
+  'src/screens',
+  'src/components/!(ui)/**',
+  'src/components/ui',
+  'src/store',
+  'src/theme',
+  'src/lib',
+  'src/journal',
+].map((layer) => (layer.endsWith('**') ? layer : `${layer}/**`));
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: LAYERS.slice(0, index + 1),
+    message: 'Imports run down the layers: see docs/architecture.md.',
+  })),
+  { target: 'src/components/**', from: 'src/store/**', message: 'Components take props.' },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'bench/out/', 'test-results/', 'coverage/'] },
+  expo,
+  { rules: { 'prefer-const': 'error', 'no-empty': 'error', 'no-shadow': 'error' } },
+  {
+    files: ['App.js', 'src/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+    },
+  },
+  {
+    files: ['src/journal/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '@expo*'] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'The rules take the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['*.config.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,19 @@
+// The rules and the store run once in plain Node; all that touches the phone runs as iOS and Android.
+const PURE = ['<rootDir>/src/(journal|store)/**/*.test.js', '<rootDir>/plugins/*.test.js'];
+const PHONE = ['<rootDir>/src/!(journal|store)/**/*.test.js', '<rootDir>/test/flows/*.test.js'];
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: PHONE,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneMocks.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { displayName: 'rules', testEnvironment: 'node', testMatch: PURE },
+    phone('ios'),
+    phone('android'),
+  ],
+};
