@@ -1,0 +1,60 @@
+// Arithmetic on day keys (YYYY-MM-DD) and month keys (YYYY-MM). It runs in UTC, where no day is
+// longer than another. A range is `{ from, to }`, both days included.
+import moment from 'moment';
+
+const DAY_KEY = 'YYYY-MM-DD';
+const FIRST_WEEKDAY = { sun: 0, mon: 1 };
+
+export const dateOf = (dayKey) => moment.utc(dayKey, DAY_KEY);
+
+export const addDays = (dayKey, days) => dateOf(dayKey).add(days, 'days').format(DAY_KEY);
+
+export const daysApart = (from, to) => dateOf(to).diff(dateOf(from), 'days');
+
+export function eachDay({ from, to }) {
+  return Array.from({ length: daysApart(from, to) + 1 }, (_, index) => addDays(from, index));
+}
+
+export const monthOf = (dayKey) => dayKey.slice(0, 7);
+
+export const addMonths = (month, months) =>
+  dateOf(`${month}-01`).add(months, 'months').format('YYYY-MM');
+
+const placeInWeek = (dayKey, weekStart) =>
+  (dateOf(dayKey).day() - FIRST_WEEKDAY[weekStart] + 7) % 7;
+
+export function weekRange(dayKey, weekStart) {
+  const from = addDays(dayKey, -placeInWeek(dayKey, weekStart));
+  return { from, to: addDays(from, 6) };
+}
+
+export const monthRange = (month) => ({
+  from: `${month}-01`,
+  to: `${month}-${dateOf(`${month}-01`).daysInMonth()}`,
+});
+
+export const yearRange = (today) => ({ from: addDays(today, -364), to: today });
+
+/** The weeks that a range touches, with the first and last cut to fit it. */
+export function eachWeek({ from, to }, weekStart) {
+  const weeks = [];
+  let start = from;
+  let end = weekRange(from, weekStart).to;
+  while (start <= to) {
+    weeks.push({ from: start, to: end < to ? end : to });
+    [start, end] = [addDays(end, 1), addDays(end, 7)];
+  }
+  return weeks;
+}
+
+/** A month as rows of seven day keys, with `null` where a cell belongs to another month. */
+export function monthGrid(month, weekStart) {
+  const range = monthRange(month);
+  const cells = [...Array(placeInWeek(range.from, weekStart)).fill(null), ...eachDay(range)];
+  return Array.from({ length: Math.ceil(cells.length / 7) }, (_, row) =>
+    Array.from({ length: 7 }, (__, column) => cells[row * 7 + column] ?? null),
+  );
+}
+
+export const weekdayNames = (weekStart) =>
+  Array.from({ length: 7 }, (_, index) => moment.weekdays((FIRST_WEEKDAY[weekStart] + index) % 7));

@@ -1,0 +1,18 @@
+// Decimal arithmetic that rounds once.
+import Big from 'big.js';
+
+// big.js takes a division's precision from the constructor, so whole quotients get their own.
+const Whole = Big();
+Whole.DP = 0;
+Whole.RM = Big.roundHalfUp;
+
+export const timesTenTo = (value, power) => Big(value).times(`1e${power}`);
+
+/** The exact quotient, rounded half up to `places` decimals. */
+export function divideRounded(dividend, divisor, places = 0) {
+  const whole = Whole(timesTenTo(dividend, places)).div(divisor);
+  return timesTenTo(whole, -places).toNumber();
+}
+
+export const sumOf = (items, valueOf) =>
+  items.reduce((sum, item) => sum.plus(valueOf(item)), Big(0));

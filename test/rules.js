@@ -1,0 +1,44 @@
+// What the tests of the rules share: a journal in memory, a clock and a way to fill in a form.
+import { indexDrinks, NO_DAYS } from '../src/journal/dayIndex';
+import { createFormat } from '../src/journal/format';
+import { stampOf } from '../src/journal/stamps';
+import { UK_SETTINGS } from './journals';
+
+export const british = createFormat('en-GB');
+
+export const aJournal = ({ drinks = [], settings, rates = [] } = {}) => ({
+  days: indexDrinks(NO_DAYS, drinks),
+  settings: { ...UK_SETTINGS, ...settings },
+  rates,
+});
+
+/** A zone's offset by another route than the app's clock takes. */
+export const offsetIn = (timeZone) => (instant) => {
+  const name = new Date(instant).toLocaleString('en', { timeZone, timeZoneName: 'longOffset' });
+  const [, sign, hours, minutes] = /GMT([+-])(\d\d):(\d\d)/.exec(name) ?? [null, '+', 0, 0];
+  return Number(`${sign}${hours * 60 + Number(minutes)}`) + 0;
+};
+
+/** A clock on `Date.now()`, or stopped at `time`, whose `zone` can be changed. */
+export function aClock(time, zone = 'Europe/London') {
+  const clock = {
+    zone,
+    offsetAt: (instant) => offsetIn(clock.zone)(instant),
+    now() {
+      const instant = time ? Date.parse(time) : Date.now();
+      return stampOf(instant, clock.offsetAt(instant));
+    },
+  };
+  return clock;
+}
+
+/** A form's `{ result }` for some typed values, or its `{ errors }` by field. */
+export function submit(form, typed = {}) {
+  const values = { ...form.initial, ...typed };
+  try {
+    return { result: form.resultOf(form.schema.validateSync(values, { abortEarly: false })) };
+  } catch (error) {
+    if (!error.inner) throw error;
+    return { errors: Object.fromEntries(error.inner.map(({ path, message }) => [path, message])) };
+  }
+}
