@@ -1,0 +1,3 @@
+// A browser can only buzz, which is no tick.
+
+export function tick() {}

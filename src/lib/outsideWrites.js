@@ -1,0 +1,3 @@
+// Nothing but this app writes to its storage on a phone.
+
+export const onOutsideWrite = () => () => {};

@@ -1,0 +1,31 @@
+// The message that the toast shows, and the one place where a failure becomes one.
+import { Refusal } from '../journal/Refusal';
+
+const NOTICE_MS = 7000;
+
+export function createNotices({ set }) {
+  let timer;
+  let count = 0;
+
+  function show(kind, text) {
+    clearTimeout(timer);
+    timer = setTimeout(() => set({ notice: null }), NOTICE_MS);
+    count += 1;
+    set({ notice: { id: count, kind, text } });
+  }
+
+  return {
+    inform: (text) => show('info', text),
+
+    /** Resolves to whether the work succeeded. A failure shows its own cause, or else `fallback`. */
+    async attempt(work, fallback) {
+      try {
+        await work();
+        return true;
+      } catch (error) {
+        show('error', error instanceof Refusal ? error.message : fallback);
+        return false;
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+// A stand-in for AsyncStorage that can be slow or refuse a call, and that shares Android's limit.
+
+const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
+
+export function createMemoryStorage(initial = {}) {
+  const keys = { ...initial };
+  const plans = { getItem: [], setItem: [], multiRemove: [] };
+
+  const method = (name, run) =>
+    jest.fn(async (...args) => {
+      const { fails, delay } = plans[name].shift() ?? {};
+      if (delay) await new Promise((resolve) => setTimeout(resolve, delay));
+      if (fails) throw new Error(`${name} refused`);
+      return run(...args);
+    });
+
+  return {
+    keys,
+    /** Scripts the next calls of a method, each as `{ fails, delay }`. */
+    plan: (name, ...calls) => plans[name].push(...calls),
+    getItem: method('getItem', (key) => {
+      if (keys[key]?.length > ANDROID_ROW_BYTES) throw new Error('Row too big');
+      return keys[key] ?? null;
+    }),
+    setItem: method('setItem', (key, text) => void (keys[key] = text)),
+    multiRemove: method('multiRemove', (names) => names.forEach((key) => delete keys[key])),
+  };
+}
+
+export const FAILS = { fails: true };
+export const WORKS = {};
