@@ -1,5 +1,5 @@
 // Decimal arithmetic that rounds once.
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 // big.js takes a division's precision from the constructor, so whole quotients get their own.
 const Whole = Big();

@@ -1,5 +1,5 @@
 // Volume and alcohol. Volumes are stored in millilitres; sums are exact and rounded once.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { divideRounded, sumOf } from './exact';
 import { REGIONS } from './regions';
 

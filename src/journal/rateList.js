@@ -1,5 +1,5 @@
 // The rows of the rates editor.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { currenciesUsed, lastPricePaid } from './history';
 import { LADDER_CURRENCY } from './ladder';
 import { toMinor } from './money';

@@ -1,6 +1,6 @@
 // The person's own exchange rates. A record says that 1 `currency` is `perDisplayUnit` of its
 // `displayCurrency`, and there is one record for each pair, in either direction.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { daysApart } from './calendar';
 import { decimalsOf } from './currencies';
 import { divideRounded, timesTenTo } from './exact';

@@ -2,7 +2,7 @@
 import { paidFor } from './drinks';
 import { convert, findLink } from './rates';
 
-function totalsByCurrency(drinks) {
+export function totalsByCurrency(drinks) {
   const totals = new Map();
   for (const drink of drinks) {
     const total = totals.get(drink.currency) ?? { currency: drink.currency, count: 0, minor: 0 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aDrink, aRate, FREE } from '../../test/journals';
 import { aJournal, british } from '../../test/rules';
 import { spendOn } from './spend';

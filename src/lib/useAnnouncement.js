@@ -2,8 +2,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-export function useAnnouncement(message) {
+/** A new `occasion` has the same words spoken again. */
+export function useAnnouncement(message, occasion) {
   useEffect(() => {
     if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  }, [message, occasion]);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aDrink, aRate, TRAVEL_RATES } from '../../test/journals';
 import { FAILS } from '../../test/memoryStorage';
 import { openStore, settle, withFakeTime } from '../../test/stores';

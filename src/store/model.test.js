@@ -1,5 +1,5 @@
 // Random evenings against a model that knows nothing of queues, pages or indexes.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aClock } from '../../test/rules';
 import { FRIDAY_EVENING, openStore, pass, withFakeTime } from '../../test/stores';
 import { weekFigures } from '../journal/week';

@@ -1,6 +1,6 @@
 // Reads a number as people type it, in any of the digits and marks that their keyboards have.
 // Like every reader here it returns `{ value }` or `{ error }`.
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 const MAX_LENGTH = 40;
 // The code point of zero in Arabic, Persian, Thai and full-width digits.

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { priceText, readAbv, readIntention, readPrice, readRate, readSize } from './typedFields';
 import { readTime } from './typedTime';
 

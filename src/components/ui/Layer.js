@@ -1,0 +1,42 @@
+// Hands its content to the LayerHost, over a veil. The veil and the back button both dismiss it.
+import { use, useId, useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackAction } from '../../lib/useBackAction';
+import { paletteStyles } from '../../theme/PaletteProvider';
+import { Arriving } from './Arriving';
+import { SetLayersContext } from './LayerHost';
+
+export function Layer({ onDismiss, children }) {
+  const styles = useStyles();
+  const setLayers = use(SetLayersContext);
+  const id = useId();
+  useBackAction(onDismiss);
+
+  useLayoutEffect(() => {
+    const content = (
+      <View onAccessibilityEscape={onDismiss} style={styles.layer}>
+        <Arriving
+          testID="veil"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())}
+          style={[StyleSheet.absoluteFill, styles.veil]}
+        />
+        {children}
+      </View>
+    );
+    setLayers((layers) => new Map(layers).set(id, content));
+  }, [children, id, onDismiss, setLayers, styles]);
+
+  useLayoutEffect(() => {
+    // A keyboard left open for a field beneath would cover this layer.
+    Keyboard.dismiss();
+    return () => setLayers((layers) => new Map([...layers].filter(([key]) => key !== id)));
+  }, [id, setLayers]);
+
+  return null;
+}
+
+const useStyles = paletteStyles((palette) => ({
+  layer: { flex: 1, overflow: 'hidden' },
+  veil: { backgroundColor: palette.veil },
+}));

@@ -1,0 +1,21 @@
+// The outline that text inputs and pickers share.
+import { corner, space } from '../../theme/metrics';
+import { paletteStyles } from '../../theme/PaletteProvider';
+
+export const useBoxStyles = paletteStyles((palette) => ({
+  box: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.snug,
+    borderRadius: corner.medium,
+    borderWidth: 1.5,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.brand },
+  refused: { borderColor: palette.ink },
+  content: { flex: 1, minWidth: 0, paddingVertical: space.snug },
+  choice: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
+}));

@@ -1,0 +1,43 @@
+// Every colour in the app, by role. There is no red or green: nothing here is a verdict.
+
+export const LIGHT = {
+  scheme: 'light',
+  page: '#FBF8F2',
+  card: '#FFFFFF',
+  well: '#F4EFE5',
+  line: '#E4DACA',
+  ink: '#1E1913',
+  softInk: '#5D5343',
+  faintInk: '#736957',
+  brand: '#C8831F',
+  onBrand: '#2A1B05',
+  brandInk: '#83500F',
+  brandWash: '#FDF6EA',
+  brandLine: '#F2CE8E',
+  beer: '#E2A53C',
+  foam: '#FFF6E0',
+  frost: 'rgba(255, 255, 255, 0.88)',
+  veil: 'rgba(30, 25, 19, 0.45)',
+  shadow: 'rgba(60, 45, 25, 0.12)',
+};
+
+export const DARK = {
+  scheme: 'dark',
+  page: '#0D0F16',
+  card: '#171B28',
+  well: '#1D2231',
+  line: '#262C3D',
+  ink: '#F2EEE5',
+  softInk: '#A8AABC',
+  faintInk: '#8D90A5',
+  brand: '#DFA23F',
+  onBrand: '#221604',
+  brandInk: '#F2CE8E',
+  brandWash: 'rgba(223, 162, 63, 0.14)',
+  brandLine: 'rgba(223, 162, 63, 0.4)',
+  beer: '#DFA23F',
+  foam: '#FFF6E0',
+  frost: 'rgba(23, 27, 40, 0.9)',
+  veil: 'rgba(0, 0, 0, 0.62)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+};
