@@ -1,0 +1,35 @@
+// A currency and a price in it. The currency comes first, because changing it can replace the price.
+import { useWatch } from 'react-hook-form';
+import { format } from '../../lib/locale';
+import { Labelled } from '../ui/Labelled';
+import { CurrencyDropdown } from './CurrencyDropdown';
+import { FieldPair } from './FieldPair';
+import { TypedField } from './TypedField';
+
+const describe = (minor, { currency, shared }) =>
+  shared ? 'Shared, so no price is kept' : format.money(minor, currency);
+
+export function PriceFields({ form, journal, label, handle, onCurrency, onType }) {
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  return (
+    <FieldPair>
+      <Labelled label="Currency">
+        <CurrencyDropdown
+          testID={`${handle}-currency`}
+          label="Currency"
+          journal={journal}
+          value={currency}
+          onChange={onCurrency}
+        />
+      </Labelled>
+      <TypedField
+        testID={`${handle}-price`}
+        form={form}
+        name="price"
+        label={label}
+        describe={describe}
+        onChange={onType}
+      />
+    </FieldPair>
+  );
+}

@@ -1,0 +1,42 @@
+// Today's count, with what it comes to. Its height does not change, so a tap never moves the glass.
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../ui/AppText';
+
+export function DayTally({ count, measure, yesterday, style }) {
+  return (
+    <View style={[styles.tally, style]}>
+      <AppText
+        testID="today-count"
+        kind="hero"
+        figure
+        centred
+        maxFontSizeMultiplier={1.2}
+        style={styles.count}
+      >
+        {count}
+      </AppText>
+      <AppText ink="softInk" centred>
+        {count === 0 ? 'Tap the glass to log one' : `${count === 1 ? 'drink' : 'drinks'} today`}
+      </AppText>
+      <View style={styles.measure}>
+        {count > 0 && (
+          <AppText testID="today-measure" kind="note" ink="faintInk" centred>
+            {measure}
+          </AppText>
+        )}
+      </View>
+      {yesterday > 0 && (
+        <AppText kind="note" ink="faintInk" centred>
+          {`${yesterday} yesterday`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { gap: 2 },
+  // Digits have no descenders, so the line can give back some of its height.
+  count: { marginVertical: -8 },
+  measure: { minHeight: 16 },
+});

@@ -1,0 +1,58 @@
+// The week so far. The intention is only ever a pair of numbers, in the same ink on either side of it.
+import { StyleSheet, View } from 'react-native';
+import { format } from '../../lib/locale';
+import { space } from '../../theme/metrics';
+import { RateWarning } from '../rates/RateWarning';
+import { AppText } from '../ui/AppText';
+import { FigureTile } from './FigureTile';
+
+export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
+  const tiles = [
+    ['week-count', 'beer-outline', week.count, week.count === 1 ? 'Drink' : 'Drinks'],
+    ['week-spend', 'wallet-outline', format.spend(week.spend), 'Spent'],
+    [
+      'week-quiet',
+      'moon-outline',
+      week.quietDays,
+      week.quietDays === 1 ? 'Quiet day' : 'Quiet days',
+    ],
+  ];
+  return (
+    <View style={styles.week}>
+      <View style={styles.head}>
+        <AppText role="heading" aria-level={2} kind="section" ink="faintInk">
+          This week
+        </AppText>
+        {intention !== null && (
+          <AppText testID="week-intention" kind="small" ink="softInk" figure>
+            {`${week.count} of ${intention}`}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.tiles}>
+        {tiles.map(([testID, icon, figure, label]) => (
+          <FigureTile
+            key={testID}
+            testID={testID}
+            icon={isCompact ? null : icon}
+            figure={figure}
+            label={label}
+          />
+        ))}
+      </View>
+      <RateWarning missing={week.spend.missing} onPress={onOpenRates} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { gap: space.tight },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.hair,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+});

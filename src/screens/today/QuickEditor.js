@@ -1,0 +1,19 @@
+// Logs one drink that is not the usual one.
+import { DrinkSheet } from '../../components/forms/DrinkSheet';
+import { quickDrinkForm } from '../../journal/forms/drinkForms';
+import { decimalMark } from '../../lib/locale';
+import { useActions } from '../../store/context';
+
+export function QuickEditor({ journal, shared, onClose }) {
+  const { logDrink } = useActions();
+  return (
+    <DrinkSheet
+      title="Just this one"
+      saveLabel="Log drink"
+      journal={journal}
+      define={() => quickDrinkForm(journal, { shared, decimalMark })}
+      onSave={logDrink}
+      onClose={onClose}
+    />
+  );
+}
