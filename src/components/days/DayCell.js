@@ -1,0 +1,61 @@
+// One day of the calendar, with a dot that grows with its drinks.
+import { Pressable, View } from 'react-native';
+import { dayLabel } from '../../journal/dateLabels';
+import { counted } from '../../journal/format';
+import { corner, space, TARGET } from '../../theme/metrics';
+import { paletteStyles } from '../../theme/PaletteProvider';
+import { AppText } from '../ui/AppText';
+
+const LARGEST_DOT = 16;
+
+const dotSize = (count) => Math.min(LARGEST_DOT, 1 + 5 * Math.sqrt(count));
+
+export function DayCell({ dayKey, today, count, onOpen }) {
+  const styles = useStyles();
+  const isToday = dayKey === today;
+  // A flight west can leave drinks on tomorrow, and those must stay within reach.
+  const isClosed = dayKey > today && count === 0;
+  const size = dotSize(count);
+
+  return (
+    <Pressable
+      testID={`day-${dayKey}`}
+      role="button"
+      aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${counted(count, 'drink')}`}
+      disabled={isClosed}
+      onPress={() => onOpen(dayKey)}
+      style={({ pressed }) => [
+        styles.cell,
+        isToday && styles.today,
+        pressed && styles.pressed,
+        isClosed && styles.closed,
+      ]}
+    >
+      <AppText kind={isToday ? 'strong' : 'body'} figure maxFontSizeMultiplier={1.6}>
+        {Number(dayKey.slice(8))}
+      </AppText>
+      <View style={styles.dotRoom}>
+        {count > 0 && (
+          <View testID={`dot-${dayKey}`} style={[styles.dot, { width: size, height: size }]} />
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  cell: {
+    minHeight: TARGET + space.tight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: corner.small,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: palette.brandLine, backgroundColor: palette.brandWash },
+  pressed: { backgroundColor: palette.well },
+  closed: { opacity: 0.35 },
+  dotRoom: { height: LARGEST_DOT, justifyContent: 'center' },
+  dot: { borderRadius: corner.round, backgroundColor: palette.brand },
+}));

@@ -1,0 +1,69 @@
+// A month under its name, turned by its arrows or by a swipe. `onNext` is null at the last month.
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { monthLabel } from '../../journal/dateLabels';
+import { useAnnouncement } from '../../lib/useAnnouncement';
+import { space } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+import { GlyphButton } from '../ui/GlyphButton';
+import { Panel } from '../ui/Panel';
+
+const SWIPE = 48;
+
+export function MonthCard({ month, onPrevious, onNext, children }) {
+  const title = monthLabel(month);
+  useAnnouncement(title);
+
+  const drag = useSharedValue(0);
+  const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: drag.get() }] }));
+  const swipe = Gesture.Pan()
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-24, 24])
+    .onUpdate((event) => drag.set(event.translationX / 3))
+    .onEnd(({ translationX }) => {
+      const turn = translationX > 0 ? onPrevious : onNext;
+      if (turn && Math.abs(translationX) > SWIPE) scheduleOnRN(turn);
+      drag.set(withTiming(0, { duration: 160 }));
+    });
+
+  return (
+    <Panel style={styles.card}>
+      <View style={styles.head}>
+        <GlyphButton
+          testID="month-prev"
+          icon="chevron-back"
+          label="Previous month"
+          onPress={onPrevious}
+        />
+        <AppText
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          kind="strong"
+          centred
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <GlyphButton
+          testID="month-next"
+          icon="chevron-forward"
+          label="Next month"
+          disabled={!onNext}
+          onPress={onNext}
+        />
+      </View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={dragged}>{children}</Animated.View>
+      </GestureDetector>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.hair },
+  head: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

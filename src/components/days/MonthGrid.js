@@ -1,0 +1,43 @@
+// The days of one month, in weeks. Cells are keyed by place, so another month reuses them.
+import { StyleSheet, View } from 'react-native';
+import { monthGrid, weekdayNames } from '../../journal/calendar';
+import { drinksOn } from '../../journal/dayIndex';
+import { space } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+import { DayCell } from './DayCell';
+
+export function MonthGrid({ month, days, today, weekStart, onOpen }) {
+  return (
+    <>
+      <View aria-hidden style={[styles.week, styles.names]}>
+        {weekdayNames(weekStart).map((name) => (
+          <AppText key={name} kind="note" ink="faintInk" centred style={styles.seventh}>
+            {name[0]}
+          </AppText>
+        ))}
+      </View>
+      {monthGrid(month, weekStart).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((dayKey, column) => (
+            <View key={column} style={styles.seventh}>
+              {dayKey && (
+                <DayCell
+                  dayKey={dayKey}
+                  today={today}
+                  count={drinksOn(days, dayKey).length}
+                  onOpen={onOpen}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  names: { paddingVertical: space.hair },
+  seventh: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+// The region, with the size that a tap would then log.
+import { useWatch } from 'react-hook-form';
+import { REGIONS } from '../../journal/regions';
+import { format } from '../../lib/locale';
+import { Dropdown } from '../ui/Dropdown';
+import { Labelled } from '../ui/Labelled';
+import { OPTIONS } from './options';
+
+export function RegionField({ form, onRegion }) {
+  const { region, defaultVolumeMl, volumeUnit } = useWatch({ control: form.control });
+  return (
+    <Labelled label="Region" hint={`A tap logs ${format.volume(defaultVolumeMl, volumeUnit)}.`}>
+      <Dropdown
+        testID="setup-region"
+        label="Region"
+        text={REGIONS[region].label}
+        options={OPTIONS.region}
+        value={region}
+        onChange={onRegion}
+      />
+    </Labelled>
+  );
+}

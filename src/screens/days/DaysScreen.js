@@ -1,0 +1,70 @@
+// Days: a calendar of the month, and what the month came to.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MonthCard } from '../../components/days/MonthCard';
+import { MonthGrid } from '../../components/days/MonthGrid';
+import { RateWarning } from '../../components/rates/RateWarning';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
+import { Page } from '../../components/ui/Page';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { monthOf, monthRange } from '../../journal/calendar';
+import { drinksIn } from '../../journal/dayIndex';
+import { counted, dotted } from '../../journal/format';
+import { neighbouringMonths } from '../../journal/monthSteps';
+import { spendOn } from '../../journal/spend';
+import { format } from '../../lib/locale';
+import { space } from '../../theme/metrics';
+import { useJournal } from '../useJournal';
+
+export function DaysScreen({ navigation }) {
+  const { journal, today } = useJournal();
+  const { days, settings } = journal;
+
+  // While it is null the calendar follows today into a new month.
+  const [turnedTo, setTurnedTo] = useState(null);
+  const month = turnedTo ?? monthOf(today);
+  const turnTo = (other) => setTurnedTo(other === monthOf(today) ? null : other);
+  const { previous, next } = neighbouringMonths(days, month, today);
+
+  const drinks = drinksIn(days, monthRange(month));
+  const spend = spendOn(drinks, journal);
+
+  return (
+    <Page header={<TitleBar title="Days" onSettings={() => navigation.navigate('Settings')} />}>
+      <ScrollBody>
+        <MonthCard
+          month={month}
+          onPrevious={() => turnTo(previous)}
+          onNext={next && (() => turnTo(next))}
+        >
+          <MonthGrid
+            month={month}
+            days={days}
+            today={today}
+            weekStart={settings.weekStart}
+            onOpen={(dayKey) => navigation.navigate('Day', { dayKey })}
+          />
+        </MonthCard>
+        <View style={styles.summary}>
+          <AppText testID="month-summary" kind="note" ink="faintInk">
+            {drinks.length === 0
+              ? 'Tap a day to add a drink to it.'
+              : dotted(counted(drinks.length, 'drink'), format.spend(spend))}
+          </AppText>
+          <RateWarning missing={spend.missing} onPress={() => navigation.navigate('Rates')} />
+        </View>
+        {month !== monthOf(today) && (
+          <ActionButton
+            label="Back to this month"
+            weight="quiet"
+            onPress={() => setTurnedTo(null)}
+          />
+        )}
+      </ScrollBody>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { paddingHorizontal: space.hair } });

@@ -1,0 +1,64 @@
+// Export, restore and Delete all data.
+import { useState } from 'react';
+import { EraseQuestions } from '../../components/settings/EraseQuestions';
+import { RestoreQuestion } from '../../components/settings/RestoreQuestion';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { useActions } from '../../store/context';
+
+export function JournalRows() {
+  const { exportJournal, chooseBackup, restore, eraseAll } = useActions();
+  const [offer, setOffer] = useState(null);
+  const [isErasing, setErasing] = useState(false);
+
+  // A phone refuses a second share sheet or file picker while the first is opening.
+  const [isBusy, setBusy] = useState(false);
+  const alone = (work) => async () => {
+    setBusy(true);
+    await work();
+    setBusy(false);
+  };
+
+  async function confirmRestore() {
+    await restore(offer.backup);
+    setOffer(null);
+  }
+
+  return (
+    <>
+      <ListGroup
+        title="Your journal"
+        note="Your journal is only on this phone, and in no cloud backup. Export it to keep a copy or to move to a new phone."
+      >
+        <ListRow
+          testID="export"
+          icon="share-outline"
+          label="Export"
+          disabled={isBusy}
+          onPress={alone(exportJournal)}
+        />
+        <ListRow
+          testID="restore"
+          icon="download-outline"
+          label="Restore from an export"
+          disabled={isBusy}
+          onPress={alone(async () => setOffer(await chooseBackup()))}
+        />
+        <ListRow
+          testID="wipe"
+          icon="trash-outline"
+          label="Delete all data"
+          onPress={() => setErasing(true)}
+        />
+      </ListGroup>
+      {offer && (
+        <RestoreQuestion
+          adds={offer.adds}
+          onConfirm={confirmRestore}
+          onCancel={() => setOffer(null)}
+        />
+      )}
+      {isErasing && <EraseQuestions onErase={eraseAll} onClose={() => setErasing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+// The exchange rates that the person has entered. None is ever fetched.
+import { useState } from 'react';
+import { RateRow } from '../../components/rates/RateRow';
+import { RateSheet } from '../../components/rates/RateSheet';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { Page } from '../../components/ui/Page';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { Statement } from '../../components/ui/Statement';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { rateRows } from '../../journal/rateList';
+import { useActions } from '../../store/context';
+import { useJournal } from '../useJournal';
+
+export function RatesScreen({ navigation }) {
+  const { journal, today } = useJournal();
+  const { saveRates, removeRate } = useActions();
+  const [openRow, setOpenRow] = useState(null);
+  const rows = rateRows(journal);
+
+  const header = (
+    <TitleBar
+      title="Exchange rates"
+      subtitle={`Totals are shown in ${journal.settings.displayCurrency}`}
+      onBack={navigation.goBack}
+    />
+  );
+
+  return (
+    <Page header={header}>
+      <ScrollBody>
+        {rows.length === 0 ? (
+          <Statement
+            title="No rates needed"
+            text="A currency appears here once you log a drink in it."
+          />
+        ) : (
+          <ListGroup note="The app never goes online, so rates are the ones that you enter. One rate covers every drink in its currency, past ones too.">
+            {rows.map((row) => (
+              <RateRow key={row.currency} row={row} today={today} onPress={() => setOpenRow(row)} />
+            ))}
+          </ListGroup>
+        )}
+      </ScrollBody>
+      {openRow && (
+        <RateSheet
+          row={openRow}
+          onSave={saveRates}
+          onRemove={removeRate}
+          onClose={() => setOpenRow(null)}
+        />
+      )}
+    </Page>
+  );
+}

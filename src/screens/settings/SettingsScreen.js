@@ -1,0 +1,67 @@
+// Settings, as grouped rows that each open a small form.
+import { useState } from 'react';
+import { FIGURE_ROWS, USUAL_ROWS } from '../../components/settings/settingRows';
+import { SettingSheet } from '../../components/settings/SettingSheet';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Page } from '../../components/ui/Page';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { useActions } from '../../store/context';
+import { useJournal } from '../useJournal';
+import { JournalRows } from './JournalRows';
+
+export function SettingsScreen({ navigation }) {
+  const { journal } = useJournal();
+  const { saveSettings } = useActions();
+  const [openRow, setOpenRow] = useState(null);
+
+  const renderRow = (row) => (
+    <ListRow
+      key={row.id}
+      testID={`setting-${row.id}`}
+      icon={row.icon}
+      label={row.label}
+      value={row.value(journal.settings)}
+      onPress={() => setOpenRow(row)}
+    />
+  );
+
+  return (
+    <Page header={<TitleBar title="Settings" onBack={navigation.goBack} />}>
+      <ScrollBody>
+        <ListGroup
+          title="Your usual"
+          note="These apply to new drinks. Past ones stay as they were logged."
+        >
+          {USUAL_ROWS.map(renderRow)}
+          <ListRow
+            testID="open-setup"
+            icon="options-outline"
+            label="Setup"
+            onPress={() => navigation.navigate('Setup')}
+          />
+        </ListGroup>
+        <ListGroup title="Figures">
+          {FIGURE_ROWS.map(renderRow)}
+          <ListRow
+            testID="open-rates"
+            icon="swap-horizontal"
+            label="Exchange rates"
+            value={journal.settings.displayCurrency}
+            onPress={() => navigation.navigate('Rates')}
+          />
+        </ListGroup>
+        <JournalRows />
+      </ScrollBody>
+      {openRow && (
+        <SettingSheet
+          row={openRow}
+          journal={journal}
+          onSave={saveSettings}
+          onClose={() => setOpenRow(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+// Setup at first launch. Saving it records the age confirmation too, and that opens Today.
+import { useDefinedForm } from '../../components/forms/useDefinedForm';
+import { SetupPage } from '../../components/settings/SetupPage';
+import { setupForm } from '../../journal/forms/settingsForms';
+import { startingSettings } from '../../journal/settings';
+import { decimalMark, home } from '../../lib/locale';
+import { useActions } from '../../store/context';
+import { useJournal } from '../useJournal';
+
+export function FirstSetupScreen({ navigation }) {
+  const { journal } = useJournal();
+  const { saveSettings } = useActions();
+  const settings = { ...(journal.settings ?? startingSettings(home)), ageConfirmed: true };
+  const form = useDefinedForm(() => setupForm(settings, decimalMark));
+  return (
+    <SetupPage
+      form={form}
+      journal={{ ...journal, settings }}
+      isFirstSetup
+      onSave={saveSettings}
+      onBack={navigation.goBack}
+    />
+  );
+}
