@@ -1,0 +1,50 @@
+// Draws the app's icons and splash from the glass on Today: node scripts/icons.js
+const { chromium } = require('@playwright/test');
+const { launchOptions } = require('./chromium');
+const { loadSource } = require('./loadSource');
+
+const { BEER_TOP, BUBBLES, OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
+const { DARK, LIGHT } = loadSource('src/theme/palettes.js');
+
+function glass({ foam, beer, softInk }) {
+  const bubbles = BUBBLES.map(([x, y, r]) => `<circle cx="${x}" cy="${y}" r="${r}"/>`).join('');
+  return `
+    <clipPath id="beer"><rect y="${BEER_TOP * PINT.height}" width="100%" height="100%"/></clipPath>
+    <path d="${OUTLINE}" fill="${foam}"/>
+    <path d="${OUTLINE}" fill="${beer}" clip-path="url(#beer)"/>
+    <path d="${SHINE}" stroke="${foam}" opacity=".5" stroke-width="7" stroke-linecap="round"/>
+    <g fill="${foam}" opacity=".65">${bubbles}</g>
+    <path d="${OUTLINE}" fill="none" stroke="${softInk}" stroke-width="5" stroke-linejoin="round"/>`;
+}
+
+const ON_DARK = { ...DARK, softInk: DARK.foam };
+
+// Android masks an adaptive icon and the splash to a circle, so their glass is smaller.
+const IMAGES = [
+  { name: 'icon', size: 1024, share: 0.68, colours: ON_DARK, ground: DARK.page },
+  { name: 'favicon', size: 64, share: 0.96, colours: LIGHT },
+  { name: 'adaptive-icon', size: 1024, share: 0.48, colours: ON_DARK },
+  {
+    name: 'monochrome-icon',
+    size: 1024,
+    share: 0.48,
+    colours: { foam: 'none', beer: '#fff', softInk: '#fff' },
+  },
+  { name: 'splash', size: 1024, share: 0.48, colours: LIGHT },
+];
+
+async function main() {
+  const browser = await chromium.launch(launchOptions);
+  const page = await browser.newPage();
+  for (const { name, size, share, colours, ground } of IMAGES) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.setContent(`
+      <body style="margin:0;height:100vh;display:grid;place-items:center;background:${ground ?? 'none'}">
+        <svg viewBox="${PINT.viewBox}" height="${size * share}">${glass(colours)}</svg>
+      </body>`);
+    await page.screenshot({ path: `assets/${name}.png`, omitBackground: !ground });
+  }
+  await browser.close();
+}
+
+main();

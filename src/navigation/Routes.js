@@ -1,0 +1,52 @@
+// The stack: the first-run screens until Setup is saved, and the journal after.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { DayScreen } from '../screens/days/DayScreen';
+import { RatesScreen } from '../screens/settings/RatesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SetupScreen } from '../screens/settings/SetupScreen';
+import { AgeGateScreen } from '../screens/welcome/AgeGateScreen';
+import { FirstSetupScreen } from '../screens/welcome/FirstSetupScreen';
+import { useStoreValue } from '../store/context';
+import { usePalette } from '../theme/PaletteProvider';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// A browser's tab and history then show the app's name and no more.
+const KEEP_TITLE = { enabled: false };
+
+export function Routes() {
+  const isSetUp = useStoreValue((state) => Boolean(state.journal?.settings?.ageConfirmed));
+  const { scheme, page } = usePalette();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
+    [scheme, page],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSetUp ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Day" getComponent={() => DayScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+            <Stack.Screen name="Rates" getComponent={() => RatesScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="AgeGate" getComponent={() => AgeGateScreen} />
+            <Stack.Screen name="FirstSetup" getComponent={() => FirstSetupScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
