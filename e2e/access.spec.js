@@ -1,0 +1,73 @@
+// Every screen, on the phones that strain it most. Each leaves a screenshot in test-results/.
+const { AxeBuilder } = require('@axe-core/playwright');
+const { expect, test } = require('./app');
+const { tour } = require('./tour');
+
+const SMALL = { width: 320, height: 568 };
+const PHONES = {
+  light: { deviceScaleFactor: 2, checksAxe: true },
+  dark: { deviceScaleFactor: 2, colorScheme: 'dark', checksAxe: true },
+  small: { viewport: SMALL },
+  'small-dark': { viewport: SMALL, colorScheme: 'dark' },
+  'large-text': { viewport: SMALL, textScale: 2 },
+  thai: { viewport: SMALL, locale: 'th-TH' },
+  arabic: { viewport: SMALL, locale: 'ar-EG' },
+  german: { viewport: SMALL, locale: 'de-DE' },
+};
+
+/** Scales the text styles as a phone's setting would, with no cap. Icons keep their size. */
+function scaleText(scale) {
+  const scaled = new Set();
+  new MutationObserver(() => {
+    for (const { style } of document.getElementById('react-native-stylesheet')?.sheet.cssRules ??
+      []) {
+      if (style?.length !== 1 || !style.fontSize || scaled.has(style)) continue;
+      style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
+      scaled.add(style);
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
+
+/** Text that runs off the screen or out of its box, and targets too small for a thumb. */
+function layoutFaults() {
+  const inReach = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) => element.offsetWidth > 0 && !element.closest('[inert], [data-testid="trend"]'),
+    );
+  const cut = inReach('[dir]').filter((text) => {
+    const isSwiped = text.closest('[data-testid="drink-row"]');
+    const { left, right } = text.getBoundingClientRect();
+    return text.scrollWidth > text.clientWidth + 1 || (left < 0 && !isSwiped) || right > innerWidth;
+  });
+  const small = inReach(
+    'button, input, select, [role="radio"], [role="switch"], [role="tab"]',
+  ).filter(
+    ({ offsetHeight, offsetWidth, dataset }) =>
+      offsetHeight < 44 || (offsetWidth < 44 && !dataset.testid?.startsWith('day-')),
+  );
+  return [...cut, ...small].map((element) => element.dataset.testid ?? element.textContent);
+}
+
+for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES)) {
+  test.describe(name, () => {
+    test.use({ ...options, reducedMotion: 'reduce' });
+
+    test('every screen fits, and can be read and reached', async ({ app, page }) => {
+      test.slow();
+      if (textScale) await page.addInitScript(scaleText, textScale);
+      await tour({ app, page }, async (screen) => {
+        await page.waitForTimeout(100);
+        await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
+        expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+        const words = await page.locator('body').innerText();
+        expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);
+        if (!checksAxe) return;
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const faults = violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+        expect.soft(faults, screen).toEqual([]);
+      });
+    });
+  });
+}

@@ -1,0 +1,85 @@
+// The `app` fixture. Every test that uses it fails on an outside request or a logged error.
+const base = require('@playwright/test');
+const { storedDrinks, storedKeys } = require('../test/journals');
+
+const { expect } = base;
+
+const TODAY = '2027-01-08';
+
+function driver(page) {
+  // Screens beneath the top one stay in the page, hidden from assistive technology.
+  const inReach = page.locator(':not([aria-hidden="true"] *)');
+  const get = (handle) => page.getByTestId(handle).and(inReach);
+  const keys = () => page.evaluate(() => ({ ...localStorage }));
+
+  return {
+    get,
+    keys,
+    text: (words) => page.getByText(words, { exact: true }).and(inReach),
+    drinks: async () => storedDrinks(await keys()),
+    saved: async (key) => JSON.parse((await keys())[key]),
+
+    /** Opens the app on a journal, or on raw `keys`, with the clock running from `time`. */
+    async open(
+      journal,
+      { time = `${TODAY}T20:00:00Z`, raw = journal && storedKeys(journal) } = {},
+    ) {
+      await page.clock.install({ time: new Date(time) });
+      await page.goto('/metadata.json');
+      await page.evaluate((entries) => Object.assign(localStorage, entries) && null, raw ?? {});
+      await page.goto('/');
+    },
+
+    async tap(...handles) {
+      for (const handle of handles) await get(handle).tap();
+    },
+
+    /** Types into text fields and chooses from pickers, in the order given. */
+    async enter(values) {
+      for (const [handle, value] of Object.entries(values)) {
+        const isPicker = await get(handle).evaluate((field) => field.tagName === 'SELECT');
+        await (isPicker ? get(handle).selectOption(value) : get(handle).fill(value));
+      }
+    },
+
+    async shows(texts) {
+      for (const [handle, text] of Object.entries(texts))
+        await expect(get(handle)).toHaveText(text);
+    },
+
+    async restore(name, buffer) {
+      const chooser = page.waitForEvent('filechooser');
+      await get('restore').tap();
+      await (await chooser).setFiles({ name, mimeType: 'application/json', buffer });
+    },
+
+    /** Makes the next call of a localStorage method throw. */
+    failNext: (method) =>
+      page.evaluate((name) => {
+        const real = Storage.prototype[name];
+        Storage.prototype[name] = () => {
+          Storage.prototype[name] = real;
+          throw new Error('Storage refused');
+        };
+      }, method),
+  };
+}
+
+const test = base.test.extend({
+  async app({ page, context, baseURL }, provide) {
+    const faults = [];
+    context.on('weberror', (error) => faults.push(`Uncaught: ${error.error()}`));
+    context.on('console', (entry) => entry.type() === 'error' && faults.push(entry.text()));
+    await context.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(driver(page));
+    expect(faults).toEqual([]);
+  },
+});
+
+module.exports = { expect, test, TODAY };

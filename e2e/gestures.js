@@ -1,0 +1,34 @@
+// Real touches, sent through Chromium's input pipeline.
+
+async function touchAt(locator) {
+  const page = locator.page();
+  // A trial tap waits until the target has stopped moving.
+  await locator.tap({ trial: true });
+  const box = await locator.boundingBox();
+  const client = await page.context().newCDPSession(page);
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const send = (type, dx = 0, dy = 0) =>
+    client.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: x + dx, y: y + dy }],
+    });
+  await send('touchStart');
+  return send;
+}
+
+async function hold(locator, ms = 700) {
+  const send = await touchAt(locator);
+  await locator.page().waitForTimeout(ms);
+  await send('touchEnd');
+}
+
+async function swipe(locator, dx, dy = 0) {
+  const send = await touchAt(locator);
+  for (let step = 1; step <= 8; step += 1)
+    await send('touchMove', (dx * step) / 8, (dy * step) / 8);
+  // Lifting on the move starts a fling, and Chromium spends the next tap on stopping it.
+  await locator.page().waitForTimeout(150);
+  await send('touchEnd');
+}
+
+module.exports = { hold, swipe };
