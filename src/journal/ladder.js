@@ -12,7 +12,7 @@ const ITEMS = [
   ['trainers', 'Trainers', 120],
   ['bicycle', 'Second-hand bicycle', 250],
   ['camping', 'Camping trip', 300],
-  ['subscriptions', 'A year of music and video subscriptions', 400],
+  ['subscriptions', 'A year of subscriptions', 400],
   ['console', 'Games console', 500],
   ['gym', 'A year at the gym', 600],
   ['espresso', 'Espresso machine', 1500],

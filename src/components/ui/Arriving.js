@@ -1,16 +1,11 @@
-// Fades its content in from `rise` points below, and on a phone fades it out again.
+// Fades its content in from `rise` points below.
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import Animated, {
   Easing,
-  FadeOut,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-
-// On the web an exit animation leaves a dead copy of the content in the page.
-const EXIT = Platform.OS === 'web' ? undefined : FadeOut.duration(140);
 
 export function Arriving({ rise = 0, style, ...props }) {
   const progress = useSharedValue(0);
@@ -23,5 +18,5 @@ export function Arriving({ rise = 0, style, ...props }) {
     transform: [{ translateY: (1 - progress.get()) * rise }],
   }));
 
-  return <Animated.View {...props} exiting={EXIT} style={[style, arriving]} />;
+  return <Animated.View {...props} style={[style, arriving]} />;
 }

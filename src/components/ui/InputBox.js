@@ -1,6 +1,6 @@
 // A text input for a number or a time, with its unit at the end.
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { lettering } from '../../theme/lettering';
 import { TARGET } from '../../theme/metrics';
 import { paletteStyles, usePalette } from '../../theme/PaletteProvider';
@@ -19,7 +19,8 @@ export function InputBox({ label, unit, isRefused, onBlur, ...props }) {
         aria-invalid={isRefused}
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        // A browser selects a moment late, over the first key typed.
+        selectTextOnFocus={Platform.OS !== 'web'}
         selectionColor={palette.brand}
         onFocus={() => setFocused(true)}
         onBlur={() => {

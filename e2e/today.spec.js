@@ -1,0 +1,97 @@
+// The tap, Undo, free drinks and the week, from a fresh install on.
+const { aDrink, FREE } = require('../test/journals');
+const { expect, test, TODAY } = require('./app');
+const { hold } = require('./gestures');
+
+test('a fresh install is set up, logs a drink, and undoes it', async ({ app }) => {
+  await app.open();
+  await app.tap('age-confirm');
+  await app.enter({ 'setup-region': 'UK_IE', 'setup-currency': 'GBP', 'setup-price': '5.50' });
+  expect(await app.keys()).toEqual({});
+  await app.tap('setup-save');
+  await app.shows({
+    'today-count': '0',
+    'week-count': '0',
+    'week-spend': '£0.00',
+    'week-quiet': '4',
+  });
+  await app.tap('log-glass');
+  await app.shows({ 'today-count': '1', 'week-spend': '£5.50' });
+  await app.tap('undo');
+  await app.shows({ 'today-count': '0' });
+  await app.tap('tab-days');
+  await expect(app.get(`day-${TODAY}`)).toBeVisible();
+  await expect(app.get(`dot-${TODAY}`)).toHaveCount(0);
+});
+
+test('Undo expires, and the drink outlasts a restart', async ({ app, page }) => {
+  await app.open({});
+  await app.tap('log-glass');
+  await expect(app.get('undo')).toBeVisible();
+  await page.clock.fastForward(6000);
+  await expect(app.get('undo')).toHaveCount(0);
+  await page.reload();
+  await app.shows({ 'today-count': '1' });
+});
+
+test('a shared drink counts, costs nothing and resets the chip', async ({ app }) => {
+  await app.open({ drinks: [aDrink(TODAY)] });
+  await app.tap('free-chip', 'log-glass');
+  await app.shows({ 'today-count': '2', 'week-spend': '£5.50' });
+  await expect(app.get('free-chip')).not.toBeChecked();
+  await expect.poll(app.drinks).toMatchObject([{}, FREE]);
+});
+
+test('another region empties the price, and brings its own measures', async ({ app }) => {
+  await app.open();
+  await app.tap('age-confirm');
+  await app.enter({ 'setup-price': '5.50', 'setup-region': 'US' });
+  await app.tap('setup-save');
+  await expect(app.text('Enter a price in USD.')).toBeVisible();
+  await app.enter({ 'setup-price': '7' });
+  await app.tap('setup-save', 'log-glass');
+  await app.shows({ 'today-measure': '16 oz · 1.3 standard drinks', 'week-spend': 'US$7.00' });
+});
+
+test('passing the intention changes only its number', async ({ app }) => {
+  await app.open({});
+  await app.tap('open-settings', 'setting-intention', 'intention-on');
+  await app.enter({ 'intention-value': '2' });
+  await app.tap('setting-save', 'back', 'log-glass');
+  const look = () => app.get('week-intention').getAttribute('class');
+  const before = await look();
+  await app.tap('log-glass', 'log-glass');
+  await app.shows({ 'week-intention': '3 of 2' });
+  expect(await look()).toBe(before);
+});
+
+test('holding the glass logs nothing until the editor is saved', async ({ app }) => {
+  await app.open({});
+  await hold(app.get('log-glass'));
+  await app.enter({ 'drink-price': '6,20', 'drink-size': '330' });
+  await app.tap('drink-save');
+  await app.shows({
+    'today-count': '1',
+    'week-spend': '£6.20',
+    'today-measure': '330 ml · 1.7 units',
+  });
+  await app.tap('log-glass');
+  await app.shows({ 'week-spend': '£11.70' });
+});
+
+test("midnight starts a new day and keeps last night's count in sight", async ({ app, page }) => {
+  await app.open({ drinks: [aDrink(TODAY), aDrink(TODAY)] }, { time: `${TODAY}T23:50:00Z` });
+  await app.shows({ 'today-count': '2' });
+  await page.clock.fastForward('11:00');
+  await app.shows({ 'today-count': '0', 'week-count': '2' });
+  await expect(app.text('2 yesterday')).toBeVisible();
+});
+
+test('all of Today shows at once on a 360 by 640 phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open({});
+  await app.tap('log-glass');
+  for (const handle of ['today-count', 'log-glass', 'free-chip', 'week-quiet', 'undo']) {
+    await expect(app.get(handle)).toBeInViewport({ ratio: 0.99 });
+  }
+});

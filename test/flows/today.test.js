@@ -1,0 +1,89 @@
+// The core flows through the whole app, as iOS and as Android.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { aDrink, storedDrinks, storedKeys } from '../journals';
+import { FAILS } from '../memoryStorage';
+import { phone, resetPhone } from '../phone';
+import { pass, withFakeTime } from '../stores';
+
+withFakeTime();
+
+const wait = (ms = 100) => act(() => pass(ms));
+
+async function launch(keys) {
+  resetPhone(keys);
+  render(<App />);
+  await wait();
+}
+
+async function press(...handles) {
+  for (const handle of handles) {
+    await act(async () => fireEvent.press(screen.getByTestId(handle)));
+    await wait();
+  }
+}
+
+function expectTexts(texts) {
+  for (const [handle, text] of Object.entries(texts)) {
+    expect(screen.getByTestId(handle)).toHaveTextContent(text);
+  }
+}
+
+test('a fresh install is set up, logs a drink and undoes it', async () => {
+  await launch({});
+  await press('age-confirm');
+  fireEvent.changeText(screen.getByTestId('setup-price'), '5.50');
+  await press('setup-save');
+  expectTexts({ 'today-count': '0', 'week-count': '0' });
+  await press('log-glass');
+  expectTexts({ 'today-count': '1', 'week-spend': '£5.50' });
+  await press('undo');
+  expectTexts({ 'today-count': '0' });
+  expect(storedDrinks(phone.storage.keys)).toEqual([]);
+});
+
+test('Undo expires, and paid and shared drinks outlast a restart', async () => {
+  await launch(storedKeys({ settings: { weeklyIntention: 2 } }));
+  await press('log-glass', 'log-glass', 'free-chip', 'log-glass');
+  expect(screen.getByTestId('free-chip')).not.toBeChecked();
+  await wait(6000);
+  expect(screen.queryByTestId('undo')).toBeNull();
+  screen.unmount();
+  await launch(phone.storage.keys);
+  expectTexts({ 'today-count': '3', 'week-spend': '£11.00', 'week-intention': '3 of 2' });
+});
+
+test('a US pint is 1.3 standard drinks', async () => {
+  const settings = {
+    region: 'US',
+    alcoholMeasure: 'standard',
+    volumeUnit: 'oz',
+    defaultVolumeMl: 473,
+  };
+  await launch(storedKeys({ settings }));
+  await press('log-glass');
+  expectTexts({ 'today-measure': '16 oz · 1.3 standard drinks' });
+});
+
+test('a failed write takes the tap back and says so', async () => {
+  await launch(storedKeys());
+  phone.storage.plan('setItem', FAILS);
+  await press('log-glass');
+  expectTexts({ 'today-count': '0', 'error-toast': /isn't logged/ });
+});
+
+test('an unreadable journal opens on Retry once it can be read', async () => {
+  await launch({ ...storedKeys(), drinks: '[' });
+  expect(screen.getByText("Couldn't read your journal")).toBeOnTheScreen();
+  phone.storage.keys.drinks = JSON.stringify([aDrink('2027-01-08')]);
+  await press('retry');
+  expectTexts({ 'today-count': '1' });
+});
+
+test('the other tabs show the same drink', async () => {
+  await launch(storedKeys({ drinks: [aDrink('2027-01-08')] }));
+  await press('tab-spent');
+  expectTexts({ 'spent-total': '£5.50' });
+  await press('tab-days', 'day-2027-01-08');
+  expectTexts({ 'drink-row': /12:00.*£5\.50/ });
+});
