@@ -18,7 +18,7 @@ export function OccasionFields({ form }) {
         keyboardType="numbers-and-punctuation"
         describe={wallTime}
       />
-      <Labelled label="Someone's round?">
+      <Labelled label="Who paid">
         <FreeChip
           testID="drink-shared"
           isOn={shared}

@@ -10,9 +10,10 @@ export const equation = ({ currency, displayCurrency }, rate) =>
 
 export const recordEquation = (record) => equation(record, record.perDisplayUnit);
 
-/** "THB 120.00 is £2.64": a rate typed the wrong way round makes it absurd. */
+/** "So THB 120.00 is £2.64": a rate typed the wrong way round makes it absurd. */
 export function preview({ sampleMinor, currency, displayCurrency }, link) {
   const converted = convert([{ minor: sampleMinor, currency, link }], displayCurrency);
   const amounts = [format.money(sampleMinor, currency), format.money(converted, displayCurrency)];
-  return amounts.map(inline).join(' is ');
+  // An English first word keeps the line left to right when the amounts are not.
+  return `So ${amounts.map(inline).join(' is ')}`;
 }
