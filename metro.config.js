@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The benchmark builds its bare screen with this same configuration.
+if (process.env.BENCH_BASELINE) {
+  config.resolver.resolveRequest = (context, name, platform) =>
+    context.resolveRequest(context, name === './App' ? './bench/Baseline' : name, platform);
+}
+
 module.exports = config;
