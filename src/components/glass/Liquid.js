@@ -2,6 +2,7 @@
 // inside it, so a pour is only transforms and the drawing is never redrawn.
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MOVES } from '../../theme/metrics';
 
 export function Liquid({ level, top, height, children }) {
   const window = useAnimatedStyle(() => ({
@@ -12,9 +13,12 @@ export function Liquid({ level, top, height, children }) {
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.window, window]}>
-      <Animated.View style={drawing}>{children}</Animated.View>
+      <Animated.View style={[styles.drawing, drawing]}>{children}</Animated.View>
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ window: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  window: { ...MOVES, overflow: 'hidden' },
+  drawing: { ...MOVES },
+});

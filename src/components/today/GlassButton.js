@@ -3,7 +3,7 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
-import { corner } from '../../theme/metrics';
+import { corner, MOVES } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PintGlass } from '../glass/PintGlass';
 import { Touch } from '../ui/Touch';
@@ -47,6 +47,7 @@ export const GlassButton = memo(function GlassButton({ size, level, next, onLog,
 
 const useStyles = paletteStyles((palette) => ({
   coaster: {
+    ...MOVES,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.round,

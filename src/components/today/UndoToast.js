@@ -1,6 +1,6 @@
 // What was just logged, with Undo and a line that runs down with its time. It has a place of its own
 // below the screen's content, so it covers nothing.
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   Easing,
@@ -9,12 +9,23 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useAnnouncement } from '../../lib/useAnnouncement';
-import { corner, space, TARGET } from '../../theme/metrics';
+import { corner, MOVES, space, TARGET } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 import { Arriving } from '../ui/Arriving';
 import { Touch } from '../ui/Touch';
 import { useBottomClearance } from '../ui/useBottomClearance';
+
+const UndoButton = memo(function UndoButton({ onPress }) {
+  const styles = useStyles();
+  return (
+    <Touch testID="undo" onPress={onPress} style={styles.undo}>
+      <AppText kind="strong" ink="brandInk">
+        Undo
+      </AppText>
+    </Touch>
+  );
+});
 
 export function UndoToast({ drinkId, text, duration, onUndo }) {
   const styles = useStyles();
@@ -36,11 +47,7 @@ export function UndoToast({ drinkId, text, duration, onUndo }) {
           <AppText key={drinkId} kind="small" style={styles.text}>
             {text}
           </AppText>
-          <Touch testID="undo" onPress={onUndo} style={styles.undo}>
-            <AppText kind="strong" ink="brandInk">
-              Undo
-            </AppText>
-          </Touch>
+          <UndoButton onPress={onUndo} />
           <Animated.View style={[styles.timer, running]} />
         </Arriving>
       )}
@@ -62,6 +69,7 @@ const useStyles = paletteStyles((palette) => ({
   text: { flex: 1, alignSelf: 'center', paddingLeft: space.base, paddingVertical: space.hair },
   undo: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.base },
   timer: {
+    ...MOVES,
     position: 'absolute',
     left: 0,
     right: 0,
