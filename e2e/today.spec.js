@@ -95,3 +95,25 @@ test('all of Today shows at once on a 360 by 640 phone', async ({ app, page }) =
     await expect(app.get(handle)).toBeInViewport({ ratio: 0.99 });
   }
 });
+
+test('a hold with a mouse logs nothing either, and the next click does', async ({ app }) => {
+  await app.open({});
+  await app.get('log-glass').click({ delay: 700 });
+  await app.get('sheet-cancel').click();
+  await app.shows({ 'today-count': '0' });
+  await app.get('log-glass').click();
+  await app.shows({ 'today-count': '1' });
+});
+
+test('a second tab sees the first one’s drinks, and does not overwrite them', async ({
+  app,
+  context,
+}) => {
+  await app.open({});
+  const other = await context.newPage();
+  await other.goto('/');
+  await other.getByTestId('log-glass').tap();
+  await app.shows({ 'today-count': '1' });
+  await app.tap('log-glass');
+  await expect.poll(app.drinks).toHaveLength(2);
+});

@@ -1,4 +1,4 @@
-// Setup, reached again from Settings. Leaving it with unsaved changes asks first.
+// Setup, reached again from Settings. Saving leads to Today; leaving with changes asks first.
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { DiscardQuestion } from '../../components/forms/DiscardQuestion';
@@ -14,23 +14,26 @@ export function SetupScreen({ navigation }) {
   const { saveSettings } = useActions();
   const form = useDefinedForm(() => setupForm(journal.settings, decimalMark));
   const [isAsking, setAsking] = useState(false);
-  const [isFinished, setFinished] = useState(false);
+  const [outcome, setOutcome] = useState(null);
 
-  usePreventRemove(form.isDirty && !isFinished, () => setAsking(true));
+  usePreventRemove(form.isDirty && !outcome, () => setAsking(true));
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (outcome === 'saved') navigation.popTo('Tabs', { screen: 'Today' });
+    if (outcome === 'discarded') navigation.goBack();
+  }, [outcome, navigation]);
+
+  async function save(settings) {
+    if (await saveSettings(settings)) setOutcome('saved');
+  }
 
   return (
     <>
-      <SetupPage
-        form={form}
-        journal={journal}
-        onSave={async (settings) => setFinished(await saveSettings(settings))}
-        onBack={navigation.goBack}
-      />
-      {isAsking && !isFinished && (
-        <DiscardQuestion onDiscard={() => setFinished(true)} onKeep={() => setAsking(false)} />
+      <SetupPage form={form} journal={journal} onSave={save} onBack={navigation.goBack} />
+      {isAsking && !outcome && (
+        <DiscardQuestion
+          onDiscard={() => setOutcome('discarded')}
+          onKeep={() => setAsking(false)}
+        />
       )}
     </>
   );
