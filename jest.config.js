@@ -6,6 +6,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: PHONE,
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro takes this entry from source; jest would take a build whose gestures are not worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneMocks.js'],
 });
 
