@@ -38,6 +38,7 @@ export function MonthCard({ month, onPrevious, onNext, children }) {
           onPress={onPrevious}
         />
         <AppText
+          testID="month-title"
           role="heading"
           aria-level={2}
           aria-live="polite"
@@ -56,7 +57,9 @@ export function MonthCard({ month, onPrevious, onNext, children }) {
         />
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={dragged}>{children}</Animated.View>
+        <Animated.View testID="month-grid" style={dragged}>
+          {children}
+        </Animated.View>
       </GestureDetector>
     </Panel>
   );
