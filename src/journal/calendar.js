@@ -2,12 +2,13 @@
 // longer than another. A range is `{ from, to }`, both days included.
 import moment from 'moment';
 
-const DAY_KEY = 'YYYY-MM-DD';
 const FIRST_WEEKDAY = { sun: 0, mon: 1 };
 
-export const dateOf = (dayKey) => moment.utc(dayKey, DAY_KEY);
+// A day key is an ISO date. Date reads and writes those far faster than moment's format strings do.
+export const dateOf = (dayKey) => moment.utc(Date.parse(dayKey));
+const keyOf = (date) => date.toISOString().slice(0, 10);
 
-export const addDays = (dayKey, days) => dateOf(dayKey).add(days, 'days').format(DAY_KEY);
+export const addDays = (dayKey, days) => keyOf(dateOf(dayKey).add(days, 'days'));
 
 export const daysApart = (from, to) => dateOf(to).diff(dateOf(from), 'days');
 
@@ -18,7 +19,7 @@ export function eachDay({ from, to }) {
 export const monthOf = (dayKey) => dayKey.slice(0, 7);
 
 export const addMonths = (month, months) =>
-  dateOf(`${month}-01`).add(months, 'months').format('YYYY-MM');
+  monthOf(keyOf(dateOf(`${month}-01`).add(months, 'months')));
 
 const placeInWeek = (dayKey, weekStart) =>
   (dateOf(dayKey).day() - FIRST_WEEKDAY[weekStart] + 7) % 7;

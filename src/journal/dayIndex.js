@@ -49,6 +49,8 @@ export function daysIn(days, { from, to }) {
   return found;
 }
 
-export const drinksIn = (days, range) => daysIn(days, range).flatMap(([, drinks]) => drinks);
+export const drinksOf = (someDays) => someDays.flatMap(([, drinks]) => drinks);
+
+export const drinksIn = (days, range) => drinksOf(daysIn(days, range));
 
 export const monthsWithDrinks = (days) => [...days.keys()].sort();

@@ -1,4 +1,5 @@
 // What some drinks cost: as logged in each currency, and converted into the display currency.
+import { drinksIn } from './dayIndex';
 import { paidFor } from './drinks';
 import { convert, findLink } from './rates';
 
@@ -32,3 +33,5 @@ export function spendOn(drinks, { rates, settings: { displayCurrency } }) {
     minor: isUnknown ? null : convert(known, displayCurrency),
   };
 }
+
+export const spendIn = (journal, range) => spendOn(drinksIn(journal.days, range), journal);

@@ -12,7 +12,7 @@ export const clockText = (minutes) =>
   `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 
 export function stampOf(instant, offset) {
-  const wall = moment.utc(instant + offset * MINUTE_MS).format('YYYY-MM-DDTHH:mm:ss.SSS');
+  const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, -1);
   return `${wall}${offset < 0 ? '-' : '+'}${clockText(Math.abs(offset))}`;
 }
 

@@ -1,6 +1,6 @@
 // The three periods of Spent, and the points of their chart.
 import { dateOf, eachDay, eachWeek, monthOf, monthRange, weekRange, yearRange } from './calendar';
-import { daysIn } from './dayIndex';
+import { daysIn, drinksOf } from './dayIndex';
 import { spendOn } from './spend';
 
 export function periodRange(period, today, weekStart) {
@@ -35,7 +35,7 @@ export function trendOf(journal, period, today) {
   const ticks = spans.map((span) => tickOf(period, span));
   return spans.map((span, index) => {
     const ownDays = daysIn(journal.days, span);
-    const drinks = ownDays.flatMap(([, drinksOfDay]) => drinksOfDay);
+    const drinks = drinksOf(ownDays);
     return {
       ...span,
       tick: ticks[index] === ticks[index - 1] ? '' : ticks[index],

@@ -1,12 +1,12 @@
 // The three figures for the week so far.
 import { daysApart, weekRange } from './calendar';
-import { daysIn } from './dayIndex';
+import { daysIn, drinksOf } from './dayIndex';
 import { spendOn } from './spend';
 
 export function weekFigures(journal, today) {
   const range = weekRange(today, journal.settings.weekStart);
   const days = daysIn(journal.days, range);
-  const drinks = days.flatMap(([, drinksOfDay]) => drinksOfDay);
+  const drinks = drinksOf(days);
   // Today can only be called quiet once it is over.
   const pastDaysWithDrinks = days.filter(([dayKey]) => dayKey < today).length;
   return {
