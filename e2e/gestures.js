@@ -1,4 +1,4 @@
-// Real touches, sent through Chromium's input pipeline.
+// Real touches and drags, sent through Chromium's input pipeline.
 
 async function touchAt(locator) {
   const page = locator.page();
@@ -31,4 +31,13 @@ async function swipe(locator, dx, dy = 0) {
   await send('touchEnd');
 }
 
-module.exports = { hold, swipe };
+async function dragWithMouse(locator, dx) {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const box = await locator.boundingBox();
+  await mouse.down();
+  await mouse.move(box.x + box.width / 2 + dx, box.y + box.height / 2, { steps: 8 });
+  await mouse.up();
+}
+
+module.exports = { dragWithMouse, hold, swipe };

@@ -2,7 +2,7 @@
 const fs = require('node:fs');
 const { aDrink, TRAVEL_RATES } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
-const { swipe } = require('./gestures');
+const { dragWithMouse, swipe } = require('./gestures');
 
 test('a drink is added to a past day, edited, and swiped away', async ({ app }) => {
   await app.open({});
@@ -25,6 +25,40 @@ test('a drink is added to a past day, edited, and swiped away', async ({ app }) 
   await expect(app.get('day-2027-01-07')).toBeVisible();
   await expect(app.get('dot-2027-01-07')).toHaveCount(0);
   expect(await app.drinks()).toEqual([]);
+});
+
+test('a short swipe, a swipe back and a press each leave a drink as it was', async ({
+  app,
+  page,
+}) => {
+  await app.open({ drinks: [aDrink(TODAY)] });
+  await app.tap('tab-days', `day-${TODAY}`);
+  const [row, deleteButton] = [app.get('drink-row'), app.get('drink-delete')];
+  const cover = row.locator('..');
+  await swipe(row, -35);
+  await expect(deleteButton).toHaveCount(0);
+
+  for (const putBack of [() => swipe(cover, 120), () => cover.tap()]) {
+    await swipe(row, -120);
+    await deleteButton.tap({ trial: true });
+    await putBack();
+    await expect(deleteButton).toHaveCount(0);
+    await expect.poll(async () => (await row.boundingBox()).x).toBeGreaterThan(0);
+  }
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await app.drinks()).toHaveLength(1);
+});
+
+test('a drag with a mouse turns a month and reveals Delete, and opens nothing', async ({ app }) => {
+  await app.open({ drinks: [aDrink('2026-12-10')] });
+  await app.tap('tab-days');
+  await dragWithMouse(app.get('day-2027-01-06'), 120);
+  await app.shows({ 'month-title': 'December 2026' });
+  await app.get('day-2026-12-10').click();
+  await dragWithMouse(app.get('drink-row'), -120);
+  await app.get('drink-delete').click();
+  await app.get('confirm').click();
+  await expect.poll(app.drinks).toEqual([]);
 });
 
 test('a swipe turns the month, and a drink dated tomorrow can be opened', async ({ app }) => {

@@ -6,16 +6,19 @@ import { corner, space, TARGET } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 
+export const SEVENTH = `${100 / 7}%`;
 const LARGEST_DOT = 16;
 
-const dotSize = (count) => Math.min(LARGEST_DOT, 1 + 5 * Math.sqrt(count));
+function dotOf(count) {
+  const size = Math.min(LARGEST_DOT, 1 + 5 * Math.sqrt(count));
+  return { width: size, height: size, bottom: space.hair + (LARGEST_DOT - size) / 2 };
+}
 
 export function DayCell({ dayKey, today, count, onOpen }) {
   const styles = useStyles();
   const isToday = dayKey === today;
   // A flight west can leave drinks on tomorrow, and those must stay within reach.
   const isClosed = dayKey > today && count === 0;
-  const size = dotSize(count);
 
   return (
     <Pressable
@@ -34,21 +37,18 @@ export function DayCell({ dayKey, today, count, onOpen }) {
       <AppText kind={isToday ? 'strong' : 'body'} figure maxFontSizeMultiplier={1.6}>
         {Number(dayKey.slice(8))}
       </AppText>
-      <View style={styles.dotRoom}>
-        {count > 0 && (
-          <View testID={`dot-${dayKey}`} style={[styles.dot, { width: size, height: size }]} />
-        )}
-      </View>
+      {count > 0 && <View testID={`dot-${dayKey}`} style={[styles.dot, dotOf(count)]} />}
     </Pressable>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
   cell: {
+    width: SEVENTH,
     minHeight: TARGET + space.tight,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    paddingBottom: LARGEST_DOT + 2,
     borderRadius: corner.small,
     borderWidth: 1,
     borderColor: 'transparent',
@@ -56,6 +56,5 @@ const useStyles = paletteStyles((palette) => ({
   today: { borderColor: palette.brandLine, backgroundColor: palette.brandWash },
   pressed: { backgroundColor: palette.well },
   closed: { opacity: 0.35 },
-  dotRoom: { height: LARGEST_DOT, justifyContent: 'center' },
-  dot: { borderRadius: corner.round, backgroundColor: palette.brand },
+  dot: { position: 'absolute', borderRadius: corner.round, backgroundColor: palette.brand },
 }));

@@ -1,54 +1,43 @@
 // A drink in a day's list. A press edits it, and a swipe to the left reveals Delete.
-import { useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState } from 'react';
+import { Pressable } from 'react-native';
 import { dotted } from '../../journal/format';
 import { wallTime } from '../../journal/stamps';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
+import { SwipeAside } from '../ui/SwipeAside';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function DrinkRow({ drink, unit, onEdit, onDelete }) {
+export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
   const styles = useStyles();
-  const swipeable = useRef(null);
-  // Delete exists only while it shows, so a screen reader does not find one behind every row.
   const [isSwiped, setSwiped] = useState(false);
 
   function askToDelete() {
-    swipeable.current.close();
+    setSwiped(false);
     onDelete(drink);
   }
 
-  const renderDelete = () => (
-    <View style={styles.behind}>
-      {isSwiped && (
-        <Pressable
-          testID="drink-delete"
-          role="button"
-          onPress={askToDelete}
-          style={({ pressed }) => [styles.delete, pressed && styles.pressed]}
-        >
-          <AppText kind="small" ink="page" centred>
-            Delete
-          </AppText>
-        </Pressable>
-      )}
-    </View>
+  const deleteButton = (
+    <Pressable
+      testID="drink-delete"
+      role="button"
+      onPress={askToDelete}
+      style={({ pressed }) => [styles.delete, pressed && styles.pressed]}
+    >
+      <AppText kind="small" ink="page" centred>
+        Delete
+      </AppText>
+    </Pressable>
   );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderDelete}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
-    >
+    <SwipeAside isAside={isSwiped} onChange={setSwiped} behind={deleteButton} style={style}>
       <ListRow
         testID="drink-row"
+        isFirst={isFirst}
         icon={drink.shared ? 'people-outline' : 'beer-outline'}
         label={dotted(wallTime(drink.loggedAt), format.volume(drink.volumeMl, unit))}
         value={format.price(drink)}
@@ -56,12 +45,11 @@ export function DrinkRow({ drink, unit, onEdit, onDelete }) {
         onAccessibilityAction={askToDelete}
         onPress={() => isSwiped || onEdit(drink)}
       />
-    </Swipeable>
+    </SwipeAside>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  behind: { width: 96, backgroundColor: palette.ink },
-  delete: { flex: 1, justifyContent: 'center' },
+  delete: { flex: 1, justifyContent: 'center', backgroundColor: palette.ink },
   pressed: { opacity: 0.6 },
 }));

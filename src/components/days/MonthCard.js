@@ -9,10 +9,11 @@ import { space } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Panel } from '../ui/Panel';
+import { MonthGrid } from './MonthGrid';
 
 const SWIPE = 48;
 
-export function MonthCard({ month, onPrevious, onNext, children }) {
+export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
   const title = monthLabel(month);
   useAnnouncement(title);
 
@@ -27,6 +28,8 @@ export function MonthCard({ month, onPrevious, onNext, children }) {
       if (turn && Math.abs(translationX) > SWIPE) scheduleOnRN(turn);
       drag.set(withTiming(0, { duration: 160 }));
     });
+  // A browser takes the end of a drag with a mouse for a press on the day beneath it.
+  const openIfStill = (dayKey) => drag.get() === 0 && onOpen(dayKey);
 
   return (
     <Panel style={styles.card}>
@@ -58,7 +61,7 @@ export function MonthCard({ month, onPrevious, onNext, children }) {
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View testID="month-grid" style={dragged}>
-          {children}
+          <MonthGrid {...gridProps} month={month} onOpen={openIfStill} />
         </Animated.View>
       </GestureDetector>
     </Panel>

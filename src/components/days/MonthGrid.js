@@ -4,7 +4,7 @@ import { monthGrid, weekdayNames } from '../../journal/calendar';
 import { drinksOn } from '../../journal/dayIndex';
 import { space } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
-import { DayCell } from './DayCell';
+import { DayCell, SEVENTH } from './DayCell';
 
 export function MonthGrid({ month, days, today, weekStart, onOpen }) {
   return (
@@ -18,18 +18,19 @@ export function MonthGrid({ month, days, today, weekStart, onOpen }) {
       </View>
       {monthGrid(month, weekStart).map((week, row) => (
         <View key={row} style={styles.week}>
-          {week.map((dayKey, column) => (
-            <View key={column} style={styles.seventh}>
-              {dayKey && (
-                <DayCell
-                  dayKey={dayKey}
-                  today={today}
-                  count={drinksOn(days, dayKey).length}
-                  onOpen={onOpen}
-                />
-              )}
-            </View>
-          ))}
+          {week.map((dayKey, column) =>
+            dayKey ? (
+              <DayCell
+                key={column}
+                dayKey={dayKey}
+                today={today}
+                count={drinksOn(days, dayKey).length}
+                onOpen={onOpen}
+              />
+            ) : (
+              <View key={column} style={styles.seventh} />
+            ),
+          )}
         </View>
       ))}
     </>
@@ -39,5 +40,5 @@ export function MonthGrid({ month, days, today, weekStart, onOpen }) {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   names: { paddingVertical: space.hair },
-  seventh: { flex: 1 },
+  seventh: { width: SEVENTH },
 });

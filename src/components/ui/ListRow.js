@@ -6,8 +6,21 @@ import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 
-export function ListRow({ icon, label, detail, value, onPress, children, ...props }) {
+export function ListRow({ icon, label, detail, value, isFirst, onPress, children, ...props }) {
   const styles = useStyles();
+  const line = (
+    <View style={[styles.line, !children && styles.words]}>
+      <AppText style={styles.shrinks}>
+        {label}
+        {detail && <AppText kind="note" ink="faintInk">{`  ${detail}`}</AppText>}
+      </AppText>
+      {value && (
+        <AppText ink="softInk" figure style={styles.shrinks}>
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <>
       {icon && (
@@ -15,20 +28,14 @@ export function ListRow({ icon, label, detail, value, onPress, children, ...prop
           <Glyph name={icon} size={17} />
         </View>
       )}
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <AppText style={styles.shrinks}>
-            {label}
-            {detail && <AppText kind="note" ink="faintInk">{`  ${detail}`}</AppText>}
-          </AppText>
-          {value && (
-            <AppText ink="softInk" figure style={styles.shrinks}>
-              {value}
-            </AppText>
-          )}
+      {children ? (
+        <View style={styles.words}>
+          {line}
+          {children}
         </View>
-        {children}
-      </View>
+      ) : (
+        line
+      )}
     </>
   );
 
@@ -47,7 +54,7 @@ export function ListRow({ icon, label, detail, value, onPress, children, ...prop
         tick();
         onPress();
       }}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, isFirst && styles.first, pressed && styles.pressed]}
     >
       {content}
       <Glyph name="chevron-forward" size={17} ink="faintInk" />
@@ -67,6 +74,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  first: { borderTopWidth: 0 },
   pressed: { backgroundColor: palette.well },
   icon: {
     width: 30,
@@ -76,7 +84,7 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: corner.small,
     backgroundColor: palette.well,
   },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, rowGap: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MonthCard } from '../../components/days/MonthCard';
-import { MonthGrid } from '../../components/days/MonthGrid';
 import { RateWarning } from '../../components/rates/RateWarning';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
@@ -38,15 +37,11 @@ export function DaysScreen({ navigation }) {
           month={month}
           onPrevious={() => turnTo(previous)}
           onNext={next && (() => turnTo(next))}
-        >
-          <MonthGrid
-            month={month}
-            days={days}
-            today={today}
-            weekStart={settings.weekStart}
-            onOpen={(dayKey) => navigation.navigate('Day', { dayKey })}
-          />
-        </MonthCard>
+          days={days}
+          today={today}
+          weekStart={settings.weekStart}
+          onOpen={(dayKey) => navigation.navigate('Day', { dayKey })}
+        />
         <View style={styles.summary}>
           <AppText testID="month-summary" kind="note" ink="faintInk">
             {drinks.length === 0
