@@ -6,10 +6,12 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: PHONE,
   resolver: 'react-native-worklets/jest/resolver',
-  // Metro takes this entry from source; jest would take a build whose gestures are not worklets.
-  moduleNameMapper: {
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  // Components are tested as the React Compiler leaves them, since that is what phones run.
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneMocks.js'],
 });

@@ -79,6 +79,16 @@ test('holding the glass logs nothing until the editor is saved', async ({ app })
   await app.shows({ 'week-spend': '£11.70' });
 });
 
+test('a tap outside the editor closes it, and does not reach the glass', async ({ app, page }) => {
+  await app.open({});
+  const glass = await app.get('log-glass').boundingBox();
+  await app.tap('next-drink');
+  await app.get('sheet-cancel').tap({ trial: true });
+  await page.touchscreen.tap(glass.x + glass.width / 2, glass.y + 20);
+  await app.tap('free-chip');
+  await app.shows({ 'today-count': '0' });
+});
+
 test("midnight starts a new day and keeps last night's count in sight", async ({ app, page }) => {
   await app.open({ drinks: [aDrink(TODAY), aDrink(TODAY)] }, { time: `${TODAY}T23:50:00Z` });
   await app.shows({ 'today-count': '2' });

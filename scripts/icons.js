@@ -3,17 +3,16 @@ const { chromium } = require('@playwright/test');
 const { launchOptions } = require('./chromium');
 const { loadSource } = require('./loadSource');
 
-const { BEER_TOP, BUBBLES, OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
+const { BEER, BUBBLES, OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
 const { DARK, LIGHT } = loadSource('src/theme/palettes.js');
 
 function glass({ foam, beer, softInk }) {
-  const bubbles = BUBBLES.map(([x, y, r]) => `<circle cx="${x}" cy="${y}" r="${r}"/>`).join('');
   return `
-    <clipPath id="beer"><rect y="${BEER_TOP * PINT.height}" width="100%" height="100%"/></clipPath>
+    <clipPath id="beer"><path d="${BEER}"/></clipPath>
     <path d="${OUTLINE}" fill="${foam}"/>
     <path d="${OUTLINE}" fill="${beer}" clip-path="url(#beer)"/>
     <path d="${SHINE}" stroke="${foam}" opacity=".5" stroke-width="7" stroke-linecap="round"/>
-    <g fill="${foam}" opacity=".65">${bubbles}</g>
+    <path d="${BUBBLES}" fill="${foam}" opacity=".65"/>
     <path d="${OUTLINE}" fill="none" stroke="${softInk}" stroke-width="5" stroke-linejoin="round"/>`;
 }
 

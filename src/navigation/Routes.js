@@ -1,7 +1,6 @@
 // The stack: the first-run screens until Setup is saved, and the journal after.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
 import { DayScreen } from '../screens/days/DayScreen';
 import { RatesScreen } from '../screens/settings/RatesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -20,14 +19,11 @@ const KEEP_TITLE = { enabled: false };
 export function Routes() {
   const isSetUp = useStoreValue((state) => Boolean(state.journal?.settings?.ageConfirmed));
   const { scheme, page } = usePalette();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: page },
-    }),
-    [scheme, page],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: page },
+  };
 
   return (
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>

@@ -1,5 +1,4 @@
 // Spacing, corners and the sizes that layouts share.
-import { Platform } from 'react-native';
 
 export const space = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
 
@@ -12,6 +11,3 @@ export const TARGET = 44;
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' };
 
 export const floating = (palette) => ({ boxShadow: `0 6px 18px ${palette.shadow}` });
-
-/** Asks a browser to move a view without repainting it, as a phone does unasked. */
-export const MOVES = Platform.select({ web: { willChange: 'transform' } });

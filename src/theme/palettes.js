@@ -13,6 +13,7 @@ export const LIGHT = {
   onBrand: '#2A1B05',
   brandInk: '#83500F',
   brandWash: '#FDF6EA',
+  coaster: '#FDF6EA',
   brandLine: '#F2CE8E',
   beer: '#E2A53C',
   foam: '#FFF6E0',
@@ -34,6 +35,8 @@ export const DARK = {
   onBrand: '#221604',
   brandInk: '#F2CE8E',
   brandWash: 'rgba(223, 162, 63, 0.14)',
+  // The wash over the page, made solid so that it can mask the beer.
+  coaster: '#2A241C',
   brandLine: 'rgba(223, 162, 63, 0.4)',
   beer: '#DFA23F',
   foam: '#FFF6E0',

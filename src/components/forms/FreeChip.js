@@ -1,8 +1,7 @@
 // The switch that makes a drink shared, on Today and in the drink form.
-import { memo } from 'react';
 import { SHARED_LABEL } from '../../journal/format';
 import { Pill } from '../ui/Pill';
 
-export const FreeChip = memo(function FreeChip(props) {
+export function FreeChip(props) {
   return <Pill {...props} role="switch" icon="people" label={SHARED_LABEL} />;
-});
+}

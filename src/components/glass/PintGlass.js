@@ -1,45 +1,39 @@
-// A pint glass filled to `level`, a shared value from 0 to 1.
-import { memo } from 'react';
+// A pint glass, full or empty, and never part-way to anything. Each new `pourId` pours it afresh.
+// The beer is a plain block, seen through a glass-shaped hole in the colour of the `ground` behind.
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
-import { Liquid } from './Liquid';
-import { BEER_TOP, BUBBLES, FOAM_TOP, OUTLINE, PINT, SHINE } from './pint';
+import { Beer } from './Beer';
+import { CANVAS, OUTLINE, PINT } from './pint';
 
-export const PintGlass = memo(function PintGlass({ level, height }) {
-  const { card, foam, beer, softInk } = usePalette();
+export function PintGlass({ isFull, pourId, height = 96, ground = 'page' }) {
+  const palette = usePalette();
   const size = { width: (height * PINT.width) / PINT.height, height };
   const canvas = { ...size, viewBox: PINT.viewBox };
   return (
     <View aria-hidden style={[size, styles.glass]}>
-      <Svg {...canvas}>
-        <Path d={OUTLINE} fill={card} />
-      </Svg>
-      <Liquid level={level} top={FOAM_TOP} height={height}>
-        <Svg {...canvas}>
-          <Path d={OUTLINE} fill={foam} />
-        </Svg>
-      </Liquid>
-      <Liquid level={level} top={BEER_TOP} height={height}>
-        <Svg {...canvas}>
-          <Path d={OUTLINE} fill={beer} />
-          <Path
-            d={SHINE}
-            stroke={foam}
-            strokeOpacity={0.45}
-            strokeWidth={6}
-            strokeLinecap="round"
-          />
-          {BUBBLES.map(([x, y, radius]) => (
-            <Circle key={y} cx={x} cy={y} r={radius} fill={foam} fillOpacity={0.6} />
-          ))}
-        </Svg>
-      </Liquid>
       <Svg {...canvas} style={StyleSheet.absoluteFill}>
-        <Path d={OUTLINE} fill="none" stroke={softInk} strokeWidth={4} strokeLinejoin="round" />
+        <Path d={OUTLINE} fill={palette.card} />
+      </Svg>
+      <View style={styles.inside}>
+        {isFull && <Beer key={pourId} canvas={canvas} isPouring={Boolean(pourId)} />}
+      </View>
+      <Svg {...canvas} style={StyleSheet.absoluteFill}>
+        <Path d={`${CANVAS} ${OUTLINE}`} fillRule="evenodd" fill={palette[ground]} />
+        <Path
+          d={OUTLINE}
+          fill="none"
+          stroke={palette.softInk}
+          strokeWidth={4}
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );
-});
+}
 
-const styles = StyleSheet.create({ glass: { overflow: 'hidden', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  glass: { pointerEvents: 'none' },
+  // It ends at the glass's foot, so that no sliver of rising beer shows at the canvas's edge.
+  inside: { height: `${(100 * PINT.foot) / PINT.height}%`, overflow: 'hidden' },
+});

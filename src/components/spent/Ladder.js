@@ -1,7 +1,8 @@
 // The last 365 days' spend among other things with a price.
-import { memo } from 'react';
 import { View } from 'react-native';
+import { yearRange } from '../../journal/calendar';
 import { LADDER_CURRENCY, ladderFor } from '../../journal/ladder';
+import { spendIn } from '../../journal/spend';
 import { format } from '../../lib/locale';
 import { RateWarning } from '../rates/RateWarning';
 import { ListGroup } from '../ui/ListGroup';
@@ -10,8 +11,9 @@ import { LadderMarker } from './LadderMarker';
 
 const TITLE = 'A year of beer';
 
-export const Ladder = memo(function Ladder({ spend, rates, onOpenRates }) {
-  const ladder = ladderFor(spend, rates);
+export function Ladder({ journal, today, onOpenRates }) {
+  const spend = spendIn(journal, yearRange(today));
+  const ladder = ladderFor(spend, journal.rates);
   if (!ladder) {
     return (
       <ListGroup title={TITLE}>
@@ -48,4 +50,4 @@ export const Ladder = memo(function Ladder({ spend, rates, onOpenRates }) {
       </ListGroup>
     </View>
   );
-});
+}

@@ -1,12 +1,11 @@
 // One of the week's three figures.
-import { memo } from 'react';
 import { View } from 'react-native';
 import { corner, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
 
-export const FigureTile = memo(function FigureTile({ icon, figure, label, testID }) {
+export function FigureTile({ icon, figure, label, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.tile}>
@@ -19,7 +18,7 @@ export const FigureTile = memo(function FigureTile({ icon, figure, label, testID
       </AppText>
     </View>
   );
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
   // A long amount widens its tile, and large text wraps the row, so that no figure is ever cut.

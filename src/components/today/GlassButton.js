@@ -1,58 +1,42 @@
-// The glass. A tap logs a drink; holding it opens the quick editor and logs nothing.
-import { memo, useRef } from 'react';
+// The coaster that the glass stands on. A tap logs a drink; holding it opens the quick editor and logs nothing.
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { tick } from '../../lib/haptics';
-import { corner, MOVES } from '../../theme/metrics';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { corner } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { PintGlass } from '../glass/PintGlass';
 import { Touch } from '../ui/Touch';
+import { useHold } from './useHold';
 
-const HOLD_MS = 450;
 const ACTIONS = [{ name: 'longpress', label: 'Change this drink first' }];
 
-export const GlassButton = memo(function GlassButton({ size, level, next, onLog, onHold }) {
+export function GlassButton({ size, next, onLog, onHold, children }) {
   const styles = useStyles();
-
-  // A phone cancels the press when the hold begins; a browser still reports it on release.
-  const isHeld = useRef(false);
-  const hold = Gesture.LongPress()
-    .withTestId('hold-glass')
-    .minDuration(HOLD_MS)
-    .runOnJS(true)
-    .onStart(() => {
-      isHeld.current = true;
-      tick();
-      onHold();
-    })
-    .onEnd(() => setTimeout(() => (isHeld.current = false), 100));
+  const { gesture, isHeld } = useHold(onHold);
 
   return (
-    <GestureDetector gesture={hold}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false}>
         <Touch
           testID="log-glass"
           aria-label={`Log a drink: ${next}`}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={onHold}
-          onPress={() => isHeld.current || onLog()}
+          onPress={() => isHeld() || onLog()}
           style={[styles.coaster, { width: size, height: size }]}
         >
-          <PintGlass level={level} height={Math.round(size * 0.74)} />
+          {children}
         </Touch>
       </View>
     </GestureDetector>
   );
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
   coaster: {
-    ...MOVES,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.round,
     borderWidth: 1,
     borderColor: palette.brandLine,
-    backgroundColor: palette.brandWash,
+    backgroundColor: palette.coaster,
   },
 }));

@@ -1,11 +1,10 @@
 // What the next tap will log. Pressing it is the visible way into the quick editor.
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TARGET } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Touch } from '../ui/Touch';
 
-export const NextDrink = memo(function NextDrink({ next, onPress }) {
+export function NextDrink({ next, onPress }) {
   return (
     <Touch testID="next-drink" onPress={onPress} style={styles.line}>
       <AppText kind="note" ink="faintInk" centred>
@@ -16,6 +15,6 @@ export const NextDrink = memo(function NextDrink({ next, onPress }) {
       </AppText>
     </Touch>
   );
-});
+}
 
 const styles = StyleSheet.create({ line: { minHeight: TARGET, justifyContent: 'center' } });

@@ -1,22 +1,24 @@
-// Fades its content in from `rise` points below.
-import { useEffect } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+// Brings its content in by one of the ways below.
+import Animated, { css, cubicBezier } from 'react-native-reanimated';
+import { useMotion } from './useMotion';
 
-export function Arriving({ rise = 0, style, ...props }) {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: 220, easing: Easing.out(Easing.cubic) }));
-  }, [progress]);
-
-  const arriving = useAnimatedStyle(() => ({
-    opacity: Math.min(1, progress.get() * 2),
-    transform: [{ translateY: (1 - progress.get()) * rise }],
-  }));
-
-  return <Animated.View {...props} style={[style, arriving]} />;
+export function Arriving({ by, style, ...props }) {
+  const arrival = useMotion(arrivals[by]);
+  return <Animated.View {...props} style={[style, arrival]} />;
 }
+
+const fromBelow = (points) => ({
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: points }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 220,
+  animationTimingFunction: cubicBezier(0.2, 0.9, 0.3, 1),
+});
+
+const arrivals = css.create({
+  fading: fromBelow(0),
+  rising: fromBelow(12),
+  dropping: fromBelow(-16),
+  sliding: fromBelow(240),
+});

@@ -30,7 +30,7 @@ export function BottomSheet({ title, onDismiss, children }) {
   return (
     <Layer onDismiss={onDismiss}>
       <AboveKeyboard style={[styles.room, { paddingTop }]}>
-        <Arriving rise={240} style={styles.column}>
+        <Arriving by="sliding" style={styles.column}>
           <Animated.View
             role="dialog"
             aria-modal

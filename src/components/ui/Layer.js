@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackAction } from '../../lib/useBackAction';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { Arriving } from './Arriving';
+import { Cover } from './Cover';
 import { SetLayersContext } from './LayerHost';
 
 export function Layer({ onDismiss, children }) {
@@ -15,12 +16,9 @@ export function Layer({ onDismiss, children }) {
   useLayoutEffect(() => {
     const content = (
       <View onAccessibilityEscape={onDismiss} style={styles.layer}>
-        <Arriving
-          testID="veil"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())}
-          style={[StyleSheet.absoluteFill, styles.veil]}
-        />
+        <Arriving by="fading" style={[StyleSheet.absoluteFill, styles.veil]}>
+          <Cover onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())} />
+        </Arriving>
         {children}
       </View>
     );

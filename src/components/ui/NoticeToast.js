@@ -18,7 +18,12 @@ export function NoticeToast({ notice }) {
   return (
     <View aria-live="assertive" style={[styles.slot, { top }]}>
       {notice && (
-        <Arriving key={notice.id} rise={-16} testID={`${notice.kind}-toast`} style={styles.toast}>
+        <Arriving
+          key={notice.id}
+          by="dropping"
+          testID={`${notice.kind}-toast`}
+          style={styles.toast}
+        >
           <Glyph name={ICONS[notice.kind]} ink="page" />
           <AppText kind="small" ink="page" style={styles.text}>
             {notice.text}

@@ -35,7 +35,13 @@ export function Question({
   return (
     <Layer onDismiss={cancel}>
       <View style={[styles.room, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <Arriving rise={16} role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <Arriving
+          by="rising"
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          style={styles.dialog}
+        >
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" kind="heading" aria-live="polite">
               {title}

@@ -1,23 +1,23 @@
 // A press that sinks, springs back and ticks.
+import { useState } from 'react';
 import { Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { tick } from '../../lib/haptics';
+import { useMotion } from './useMotion';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
-// The threshold ends the spring once its motion is too small to see.
-const SPRING = { stiffness: 520, damping: 22, mass: 0.7, energyThreshold: 1e-3 };
 
 export function Touch({ onPress, style, role = 'button', ...props }) {
-  const scale = useSharedValue(1);
-  const sinking = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [isPressed, setPressed] = useState(false);
+  const spring = useMotion(styles.spring);
 
   return (
     <SpringyPressable
       {...props}
       role={role}
-      style={[style, sinking]}
-      onPressIn={() => scale.set(withSpring(0.96, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      style={[style, spring, isPressed ? styles.sunk : styles.raised]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       onPress={() => {
         tick();
         onPress();
@@ -25,3 +25,13 @@ export function Touch({ onPress, style, role = 'button', ...props }) {
     />
   );
 }
+
+const styles = css.create({
+  spring: {
+    transitionProperty: 'transform',
+    transitionDuration: 220,
+    transitionTimingFunction: cubicBezier(0.2, 1.8, 0.5, 1),
+  },
+  raised: { transform: [{ scale: 1 }] },
+  sunk: { transform: [{ scale: 0.96 }] },
+});

@@ -19,8 +19,8 @@ export function JournalRows() {
     setBusy(false);
   };
 
-  async function confirmRestore() {
-    await restore(offer.backup);
+  async function confirmRestore({ backup }) {
+    await restore(backup);
     setOffer(null);
   }
 
@@ -54,7 +54,7 @@ export function JournalRows() {
       {offer && (
         <RestoreQuestion
           adds={offer.adds}
-          onConfirm={confirmRestore}
+          onConfirm={() => confirmRestore(offer)}
           onCancel={() => setOffer(null)}
         />
       )}

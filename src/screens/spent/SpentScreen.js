@@ -1,21 +1,20 @@
 // Spent: totals in each currency and in one, how they moved, and what a year of them would buy.
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { CurrencyDropdown } from '../../components/forms/CurrencyDropdown';
-import { StillGlass } from '../../components/glass/StillGlass';
+import { PintGlass } from '../../components/glass/PintGlass';
 import { CurrencyTable } from '../../components/spent/CurrencyTable';
 import { Ladder } from '../../components/spent/Ladder';
 import { TotalCard } from '../../components/spent/TotalCard';
 import { TrendChart } from '../../components/spent/TrendChart';
+import { AfterPaint } from '../../components/ui/AfterPaint';
 import { Labelled } from '../../components/ui/Labelled';
 import { OneOf } from '../../components/ui/OneOf';
 import { Page } from '../../components/ui/Page';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { Statement } from '../../components/ui/Statement';
 import { TitleBar } from '../../components/ui/TitleBar';
-import { yearRange } from '../../journal/calendar';
-import { drinksIn } from '../../journal/dayIndex';
 import { hasPaidDrink } from '../../journal/history';
-import { spendOn } from '../../journal/spend';
+import { spendIn } from '../../journal/spend';
 import { periodRange, trendOf } from '../../journal/trend';
 import { useActions } from '../../store/context';
 import { useJournal } from '../useJournal';
@@ -26,16 +25,13 @@ const PERIODS = [
   { value: 'year', label: '365 days', testID: 'period-year' },
 ];
 
-const spendIn = (journal, range) => spendOn(drinksIn(journal.days, range), journal);
-
 export function SpentScreen({ navigation }) {
   const { journal, today } = useJournal();
   const { displayCurrency, weekStart } = journal.settings;
   const { saveSettings } = useActions();
   const [period, setPeriod] = useState('week');
 
-  const yearSpend = useMemo(() => spendIn(journal, yearRange(today)), [journal, today]);
-  const openRates = useCallback(() => navigation.navigate('Rates'), [navigation]);
+  const openRates = () => navigation.navigate('Rates');
 
   const header = <TitleBar title="Spent" onSettings={() => navigation.navigate('Settings')} />;
   const picker = (
@@ -54,7 +50,7 @@ export function SpentScreen({ navigation }) {
         <ScrollBody>
           <Labelled label="Show totals in">{picker}</Labelled>
           <Statement
-            picture={<StillGlass />}
+            picture={<PintGlass />}
             title="Nothing spent yet"
             text="What you pay for will add up here."
           />
@@ -64,7 +60,7 @@ export function SpentScreen({ navigation }) {
   }
 
   const range = periodRange(period, today, weekStart);
-  const spend = period === 'year' ? yearSpend : spendIn(journal, range);
+  const spend = spendIn(journal, range);
   return (
     <Page header={header}>
       <ScrollBody>
@@ -77,7 +73,9 @@ export function SpentScreen({ navigation }) {
           />
         </TotalCard>
         <CurrencyTable totals={spend.totals} />
-        <Ladder spend={yearSpend} rates={journal.rates} onOpenRates={openRates} />
+        <AfterPaint>
+          <Ladder journal={journal} today={today} onOpenRates={openRates} />
+        </AfterPaint>
       </ScrollBody>
     </Page>
   );

@@ -1,16 +1,20 @@
-// The Undo toast, listening for itself so that its coming and going does not redraw Today.
+// The Undo toast of the last tap.
 import { UndoToast } from '../../components/today/UndoToast';
 import { format } from '../../lib/locale';
-import { useActions, useStoreValue } from '../../store/context';
+import { useActions } from '../../store/context';
 import { UNDO_MS } from '../../store/logging';
+import { useShownValue } from '../useJournal';
+import { useJustLogged } from './useJustLogged';
 
-export function PendingUndo({ unit }) {
-  const pendingUndo = useStoreValue((state) => state.pendingUndo);
+export function PendingUndo() {
+  const logged = useJustLogged();
+  const unit = useShownValue((state) => state.journal.settings.volumeUnit);
   const { undo } = useActions();
   return (
     <UndoToast
-      drinkId={pendingUndo?.drinkId}
-      text={pendingUndo && `Logged · ${format.drink(pendingUndo.drink, unit)}`}
+      drinkId={logged?.drinkId}
+      text={logged && `Logged · ${format.drink(logged.drink, unit)}`}
+      endsAt={logged?.expiresAt}
       duration={UNDO_MS}
       onUndo={undo}
     />

@@ -3,8 +3,10 @@ import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { quickDrinkForm } from '../../journal/forms/drinkForms';
 import { decimalMark } from '../../lib/locale';
 import { useActions } from '../../store/context';
+import { useJournal } from '../useJournal';
 
-export function QuickEditor({ journal, shared, onClose }) {
+export function QuickEditor({ shared, onClose }) {
+  const { journal } = useJournal();
   const { logDrink } = useActions();
   return (
     <DrinkSheet

@@ -1,51 +1,41 @@
-// Today: the count, the glass, the free chip and the week so far.
-import { useCallback, useMemo, useState } from 'react';
+// Today: the count, the glass, the free chip and the week so far. The parts that a tap changes each
+// listen to the store for themselves, so it does not redraw the frame around them.
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FreeChip } from '../../components/forms/FreeChip';
-import { usePour } from '../../components/glass/usePour';
-import { DayTally } from '../../components/today/DayTally';
 import { GlassButton } from '../../components/today/GlassButton';
 import { NextDrink } from '../../components/today/NextDrink';
 import { useTodayLayout } from '../../components/today/useTodayLayout';
-import { WeekTiles } from '../../components/today/WeekTiles';
 import { Page } from '../../components/ui/Page';
 import { TitleBar } from '../../components/ui/TitleBar';
-import { addDays } from '../../journal/calendar';
 import { dayLabel } from '../../journal/dateLabels';
-import { drinksOn } from '../../journal/dayIndex';
 import { usualDetails } from '../../journal/drinks';
-import { weekFigures } from '../../journal/week';
 import { format } from '../../lib/locale';
-import { useActions, useStoreValue } from '../../store/context';
+import { useActions } from '../../store/context';
 import { space } from '../../theme/metrics';
-import { useJournal } from '../useJournal';
+import { useShownValue } from '../useJournal';
 import { PendingUndo } from './PendingUndo';
 import { QuickEditor } from './QuickEditor';
+import { ThisWeek } from './ThisWeek';
+import { TodayCount } from './TodayCount';
+import { TodayGlass } from './TodayGlass';
 
 export function TodayScreen({ navigation }) {
-  const { journal, today } = useJournal();
-  const { days, settings } = journal;
-  const isNextFree = useStoreValue((state) => state.isNextFree);
-  const isSmallHours = useStoreValue((state) => state.isSmallHours);
+  const today = useShownValue((state) => state.today);
+  const settings = useShownValue((state) => state.journal.settings);
+  const isNextFree = useShownValue((state) => state.isNextFree);
   const { logDrink, toggleFree } = useActions();
   const { isCompact, glassSize } = useTodayLayout();
-
   const [isEditing, setEditing] = useState(false);
-  const edit = useCallback(() => setEditing(true), []);
 
-  const drinks = drinksOn(days, today);
-  const level = usePour(drinks.length);
+  const edit = () => setEditing(true);
   const next = format.drink(usualDetails(settings, isNextFree), settings.volumeUnit);
-
-  const header = useMemo(
-    () => (
-      <TitleBar
-        title="Today"
-        subtitle={dayLabel(today, today)}
-        onSettings={() => navigation.navigate('Settings')}
-      />
-    ),
-    [navigation, today],
+  const header = (
+    <TitleBar
+      title="Today"
+      subtitle={dayLabel(today, today)}
+      onSettings={() => navigation.navigate('Settings')}
+    />
   );
 
   return (
@@ -53,34 +43,18 @@ export function TodayScreen({ navigation }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.bar}>
           <View style={[styles.pour, isCompact && styles.beside]}>
-            <DayTally
-              count={drinks.length}
-              measure={format.measure(drinks, settings)}
-              yesterday={isSmallHours ? drinksOn(days, addDays(today, -1)).length : 0}
-              style={isCompact && styles.tallyBeside}
-            />
-            <GlassButton
-              size={glassSize}
-              level={level}
-              next={next}
-              onLog={logDrink}
-              onHold={edit}
-            />
+            <TodayCount style={isCompact && styles.tallyBeside} />
+            <GlassButton size={glassSize} next={next} onLog={logDrink} onHold={edit}>
+              <TodayGlass height={Math.round(glassSize * 0.74)} />
+            </GlassButton>
           </View>
           <NextDrink next={next} onPress={edit} />
           <FreeChip testID="free-chip" isOn={isNextFree} onPress={toggleFree} />
         </View>
-        <WeekTiles
-          week={weekFigures(journal, today)}
-          intention={settings.weeklyIntention}
-          isCompact={isCompact}
-          onOpenRates={() => navigation.navigate('Rates')}
-        />
+        <ThisWeek isCompact={isCompact} onOpenRates={() => navigation.navigate('Rates')} />
       </ScrollView>
-      <PendingUndo unit={settings.volumeUnit} />
-      {isEditing && (
-        <QuickEditor journal={journal} shared={isNextFree} onClose={() => setEditing(false)} />
-      )}
+      <PendingUndo />
+      {isEditing && <QuickEditor shared={isNextFree} onClose={() => setEditing(false)} />}
     </Page>
   );
 }

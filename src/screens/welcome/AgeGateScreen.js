@@ -1,6 +1,6 @@
 // Asks for legal drinking age. Neither answer is stored here.
 import { useState } from 'react';
-import { StillGlass } from '../../components/glass/StillGlass';
+import { PintGlass } from '../../components/glass/PintGlass';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { Page } from '../../components/ui/Page';
@@ -21,7 +21,7 @@ export function AgeGateScreen({ navigation }) {
           </Statement>
         ) : (
           <Statement
-            picture={<StillGlass isFull height={170} />}
+            picture={<PintGlass isFull height={170} />}
             title="A private beer journal"
             text="One tap logs a drink and what it cost. There is no account, and nothing leaves this phone."
           >

@@ -1,0 +1,31 @@
+// A long-press gesture, and whether a press belongs to it. A phone cancels the press when the hold
+// begins; a browser still reports it on release.
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { tick } from '../../lib/haptics';
+
+const HOLD_MS = 450;
+const RELEASE_MS = 100;
+
+function createLatch() {
+  let isHeld = false;
+  return {
+    isHeld: () => isHeld,
+    hold: () => (isHeld = true),
+    release: () => setTimeout(() => (isHeld = false), RELEASE_MS),
+  };
+}
+
+export function useHold(onHold) {
+  const [{ isHeld, hold, release }] = useState(createLatch);
+  const gesture = Gesture.LongPress()
+    .minDuration(HOLD_MS)
+    .runOnJS(true)
+    .onStart(() => {
+      hold();
+      tick();
+      onHold();
+    })
+    .onEnd(() => release());
+  return { gesture, isHeld };
+}

@@ -1,0 +1,15 @@
+// The glass, which is full once today has a drink and pours afresh for each tap.
+import { useDeferredValue } from 'react';
+import { PintGlass } from '../../components/glass/PintGlass';
+import { drinksOn } from '../../journal/dayIndex';
+import { useShownValue } from '../useJournal';
+import { useJustLogged } from './useJustLogged';
+
+const hasDrinksToday = ({ journal, today }) => drinksOn(journal.days, today).length > 0;
+
+export function TodayGlass({ height }) {
+  // Deferred like the pour, or the first drink would show a full glass before it.
+  const isFull = useDeferredValue(useShownValue(hasDrinksToday));
+  const pourId = useJustLogged()?.drinkId;
+  return <PintGlass isFull={isFull} pourId={pourId} height={height} ground="coaster" />;
+}
