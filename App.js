@@ -1,6 +1,7 @@
 // The providers, and the one store that is wired to the phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -16,7 +17,11 @@ import { Notices } from './src/screens/Notices';
 import { StoreContext } from './src/store/context';
 import { createJournalStore } from './src/store/createJournalStore';
 import { useLifecycle } from './src/store/useLifecycle';
+import { FONTS } from './src/theme/fonts';
 import { PaletteProvider } from './src/theme/PaletteProvider';
+
+// The fonts load while the rest of the code does. Launch waits for them, and deals with a failure.
+Promise.allSettled([loadAsync(FONTS)]);
 
 export default function App() {
   const [store] = useState(() =>

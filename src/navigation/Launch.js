@@ -2,14 +2,13 @@
 import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { GLYPH_FACE } from '../components/ui/Glyph';
 import { ReadFailureScreen } from '../screens/welcome/ReadFailureScreen';
 import { useStoreValue } from '../store/context';
-import { FACES } from '../theme/lettering';
+import { FONTS } from '../theme/fonts';
 import { Routes } from './Routes';
 
 export function Launch() {
-  const [hasFonts, fontError] = useFonts({ ...FACES, ...GLYPH_FACE });
+  const [hasFonts, fontError] = useFonts(FONTS);
   const hasJournal = useStoreValue((state) => state.journal !== null);
   const readFailure = useStoreValue((state) => state.readFailure);
 
