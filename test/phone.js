@@ -7,8 +7,10 @@ export function resetPhone(keys = {}) {
   Object.assign(phone, {
     storage: createMemoryStorage(keys),
     timeZone: 'Europe/London',
-    /** The cache directory, as text by URI. */
-    cache: new Map(),
+    /** The files in the app's own folders, as text by URI. */
+    files: new Map(),
+    /** The folders that were created, by URI. */
+    folders: new Set(),
     canShare: true,
     shared: [],
     /** The text of the file that the person will pick, or `null` to cancel. */

@@ -43,32 +43,56 @@ jest.mock('expo-sharing', () => ({
 }));
 
 jest.mock('expo-document-picker', () => ({
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory }) {
     if (mockPhone.picked === null) return { canceled: true, assets: null };
-    const uri = 'file:///cache/DocumentPicker/copy.json';
-    mockPhone.cache.set(uri, mockPhone.picked);
-    return { canceled: false, assets: [{ uri }] };
+    const copies = [
+      require('react-native').Platform.OS === 'ios' && 'file:///tmp/app-Inbox/journal.json',
+      copyToCacheDirectory && 'file:///cache/DocumentPicker/copy.json',
+    ].filter(Boolean);
+    copies.forEach((uri) => mockPhone.files.set(uri, mockPhone.picked));
+    return { canceled: false, assets: [{ uri: copies.at(-1) ?? 'content://journal.json' }] };
   },
 }));
 
 jest.mock('expo-file-system', () => {
   function File(...parts) {
-    const uri = parts.join('/');
+    const { files } = mockPhone;
     return {
-      uri,
-      size: mockPhone.cache.get(uri)?.length ?? 0,
-      create: () => mockPhone.cache.set(uri, ''),
-      write: (text) => mockPhone.cache.set(uri, text),
-      text: async () => mockPhone.cache.get(uri),
+      uri: parts.join('/'),
+      get size() {
+        return files.get(this.uri)?.length ?? null;
+      },
+      create() {
+        files.set(this.uri, '');
+      },
+      write(text) {
+        files.set(this.uri, text);
+      },
+      async text() {
+        return files.get(this.uri);
+      },
+      moveSync(directory) {
+        if (!directory.exists) throw new Error('No such folder');
+        const from = this.uri;
+        this.uri = `${directory.uri}/${from.split('/').pop()}`;
+        files.set(this.uri, files.get(from)).delete(from);
+      },
     };
   }
   function Directory(...parts) {
-    const inside = [...mockPhone.cache.keys()].filter((uri) =>
-      uri.startsWith(`${parts.join('/')}/`),
-    );
+    const { files, folders } = mockPhone;
+    const uri = parts.join('/');
+    const inside = () => [...files.keys()].filter((file) => file.startsWith(`${uri}/`));
     return {
-      exists: inside.length > 0,
-      delete: () => inside.forEach((uri) => mockPhone.cache.delete(uri)),
+      uri,
+      get exists() {
+        return folders.has(uri) || inside().length > 0;
+      },
+      create: () => folders.add(uri),
+      delete() {
+        inside().forEach((file) => files.delete(file));
+        folders.delete(uri);
+      },
     };
   }
   return { File, Directory, Paths: { cache: 'file:///cache' } };
