@@ -1,38 +1,17 @@
 // The core flows through the whole app, as iOS and as Android.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import App from '../../App';
+import { screen } from '@testing-library/react-native';
+import { expectTexts, launch, press, type, wait } from '../app';
 import { aDrink, storedDrinks, storedKeys } from '../journals';
 import { FAILS } from '../memoryStorage';
-import { phone, resetPhone } from '../phone';
-import { pass, withFakeTime } from '../stores';
+import { phone } from '../phone';
+import { withFakeTime } from '../stores';
 
 withFakeTime();
-
-const wait = (ms = 100) => act(() => pass(ms));
-
-async function launch(keys) {
-  resetPhone(keys);
-  render(<App />);
-  await wait();
-}
-
-async function press(...handles) {
-  for (const handle of handles) {
-    await act(async () => fireEvent.press(screen.getByTestId(handle)));
-    await wait();
-  }
-}
-
-function expectTexts(texts) {
-  for (const [handle, text] of Object.entries(texts)) {
-    expect(screen.getByTestId(handle)).toHaveTextContent(text);
-  }
-}
 
 test('a fresh install is set up, logs a drink and undoes it', async () => {
   await launch({});
   await press('age-confirm');
-  fireEvent.changeText(screen.getByTestId('setup-price'), '5.50');
+  await type({ 'setup-price': '5.50' });
   await press('setup-save');
   expectTexts({ 'today-count': '0', 'week-count': '0' });
   await press('log-glass');
