@@ -1,0 +1,56 @@
+// Adding, editing and deleting a drink through Days.
+import { screen } from '@testing-library/react-native';
+import { expectTexts, expectTyped, launch, press, type } from '../app';
+import { aDrink, FREE, storedDrinks, storedKeys } from '../journals';
+import { FAILS } from '../memoryStorage';
+import { phone } from '../phone';
+import { withFakeTime } from '../stores';
+
+withFakeTime();
+
+const THURSDAY = '2027-01-07';
+
+async function openThursday(drinks) {
+  await launch(storedKeys({ drinks }));
+  await press('tab-days', `day-${THURSDAY}`);
+}
+
+test('a drink added to a past day is at 21:00, earns a dot and counts in the week', async () => {
+  await openThursday([]);
+  await press('add-drink');
+  await type({ 'drink-price': '6,20' });
+  await press('drink-save');
+  expectTexts({ 'drink-row': /21:00.*£6\.20/ });
+  await press('back');
+  expect(screen.getByTestId(`dot-${THURSDAY}`)).toBeOnTheScreen();
+  await press('tab-today');
+  expectTexts({ 'today-count': '0', 'week-count': '1', 'week-spend': '£6.20', 'week-quiet': '3' });
+});
+
+test('an edit outlasts a failed write, and changes only what was edited', async () => {
+  const drink = aDrink(THURSDAY);
+  await openThursday([drink]);
+  await press('drink-row', 'drink-shared');
+  await type({ 'drink-time': '9:30 pm', 'drink-size': '330' });
+
+  phone.storage.plan('setItem', FAILS);
+  await press('drink-save');
+  expectTexts({ 'error-toast': /nothing has changed/ });
+  expectTyped({ 'drink-time': '9:30 pm', 'drink-size': '330' });
+
+  await press('drink-save');
+  expectTexts({ 'drink-row': /21:30 · 330 ml.*Shared · free/ });
+  expect(storedDrinks(phone.storage.keys)).toEqual([
+    { ...drink, ...FREE, volumeMl: 330, loggedAt: `${THURSDAY}T21:30:00.000+00:00` },
+  ]);
+});
+
+test("deleting a day's last drink asks first, and takes the dot away", async () => {
+  await openThursday([aDrink(THURSDAY)]);
+  await press('drink-row', 'drink-form-delete', 'cancel');
+  expect(storedDrinks(phone.storage.keys)).toHaveLength(1);
+  await press('drink-form-delete', 'confirm', 'back');
+  expectTexts({ [`day-${THURSDAY}`]: '7' });
+  expect(screen.queryByTestId(`dot-${THURSDAY}`)).toBeNull();
+  expect(storedDrinks(phone.storage.keys)).toEqual([]);
+});
