@@ -93,3 +93,16 @@ describe('a restore', () => {
     expect(planRestore({ ...held, drinks: [first] }, records).settings).toBeNull();
   });
 });
+
+test('a file of exactly 40 MB and a price of exactly a million are within bounds', async () => {
+  const text = JSON.stringify(withDrink({ price: 100_000_000 }));
+  const backup = await readBackup({ size: 40 * 1024 * 1024, text: async () => text });
+  expect(backup.drinks[2].price).toBe(100_000_000);
+});
+
+test('the newer of two rates is the later in time, whatever their clocks read', () => {
+  const bangkok = { ...aRate('THB', 'GBP', 0.021), updatedAt: '2027-01-02T01:00:00.000+07:00' };
+  const london = { ...aRate('THB', 'GBP', 0.023), updatedAt: '2027-01-01T20:00:00.000+00:00' };
+  const plan = planRestore({ ...records, rates: [bangkok] }, { ...records, rates: [london] });
+  expect(plan.rates).toEqual([london]);
+});

@@ -27,3 +27,9 @@ test('free drinks use a currency without paying in it', () => {
   expect(hasPaidDrink(days)).toBe(false);
   expect(hasPaidDrink(aJournal({ drinks: [aDrink('2016-01-01')] }).days)).toBe(true);
 });
+
+test('on a day in two zones, the last price is the latest in time and not on the clock', () => {
+  const bangkok = baht('2026-12-20', 12000, { loggedAt: '2026-12-20T22:00:00.000+07:00' });
+  const dubai = baht('2026-12-20', 30000, { loggedAt: '2026-12-20T21:00:00.000+04:00' });
+  expect(lastPricePaid(aJournal({ drinks: [dubai, bangkok] }).days, 'THB')).toBe(30000);
+});

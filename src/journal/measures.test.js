@@ -38,3 +38,13 @@ test("a day's measure gives volume and alcohol, to one decimal", () => {
   expect(british.measure(drinks(2, 568, 5), UK_SETTINGS)).toBe('1,136 ml · 5.7 units');
   expect(british.measure(drinks(1, 568, 5.2), UK_SETTINGS)).toBe('568 ml · 3.0 units');
 });
+
+// One decimal of a single drink would hide a slightly wrong constant.
+test.each([
+  ['UK_IE', 280.1],
+  ['US', 160.1],
+  ['CA', 166.6],
+  ...['AU_NZ', 'EU', 'PH', 'TH', 'ASIA_ME'].map((region) => [region, 224.1]),
+])('the 2,240.76 g in a hundred pints are, in %s, %d standard drinks', (region, amount) => {
+  expect(alcoholIn(drinks(100, 568, 5), { alcoholMeasure: 'standard', region })).toBe(amount);
+});

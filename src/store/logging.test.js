@@ -130,3 +130,14 @@ test('a failed Undo brings the drink back and says so', async () => {
   expect(app.inMemory()).toHaveLength(1);
   expect(app.errors()).toEqual([expect.stringMatching(/still logged/)]);
 });
+
+test("a free tap that fails after midnight does not turn on the new day's chip", async () => {
+  jest.setSystemTime(new Date('2027-01-08T23:59:59Z'));
+  app.enterForeground();
+  app.storage.plan('setItem', { ...FAILS, delay: 2000 });
+  app.toggleFree();
+  app.logDrink();
+  await pass(2100);
+  expect(app.errors()).toHaveLength(1);
+  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false });
+});

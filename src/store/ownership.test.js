@@ -125,3 +125,22 @@ test('an unreadable journal can be exported as raw text, and erased', async () =
   await app.read();
   expect(app.state()).toMatchObject({ readFailure: null, journal: { settings: null } });
 });
+
+test('a key that could not be read is simply empty once it is erased', async () => {
+  const storage = createMemoryStorage({ ...storedKeys(), drinks: '[' });
+  const app = await openStore(null, { storage });
+  await app.eraseAll();
+  await app.read();
+  expect(app.state()).toMatchObject({ readFailure: null, journal: { settings: null } });
+});
+
+test('an erase cut short before its last key does not reopen at the Age gate', async () => {
+  const app = await openStore({ drinks: years(3) });
+  app.storage.multiRemove.mockImplementationOnce(async (keys) => {
+    keys.slice(0, -1).forEach((key) => delete app.storage.keys[key]);
+    throw new Error('cut short');
+  });
+  await app.eraseAll();
+  const reopened = await openStore(null, { storage: app.storage });
+  expect(reopened.state().journal.settings).toEqual(UK_SETTINGS);
+});

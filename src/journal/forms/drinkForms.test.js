@@ -61,3 +61,9 @@ test('each bad field gets its own message', () => {
   const { errors } = submit(adding('2027-01-07'), { price: 'x', size: '0', abv: '41', time: '' });
   expect(Object.keys(errors).sort()).toEqual(['abv', 'price', 'size', 'time']);
 });
+
+test('the present instant is not in the future', () => {
+  const clock = aClock('2027-01-08T18:10:00Z');
+  const form = addDrinkForm(aJournal(), { ...phone, dayKey: '2027-01-08', clock });
+  expect(submit(form)).toMatchObject({ result: { loggedAt: '2027-01-08T18:10:00.000+00:00' } });
+});
