@@ -1,17 +1,17 @@
 // The providers, and the one store that is wired to the phone.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { hide } from 'expo-splash-screen';
 import { CrashNotice } from './src/components/ui/CrashNotice';
 import { LayerHost } from './src/components/ui/LayerHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
+import { storage } from './src/lib/storage';
 import { Launch } from './src/navigation/Launch';
 import { Notices } from './src/screens/Notices';
 import { StoreContext } from './src/store/context';
@@ -24,9 +24,7 @@ import { PaletteProvider } from './src/theme/PaletteProvider';
 Promise.allSettled([loadAsync(FONTS)]);
 
 export default function App() {
-  const [store] = useState(() =>
-    createJournalStore({ storage: AsyncStorage, clock, newId: randomUUID, files }),
-  );
+  const [store] = useState(() => createJournalStore({ storage, clock, newId: randomUUID, files }));
   useLifecycle(store);
 
   return (

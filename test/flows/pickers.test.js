@@ -62,6 +62,11 @@ describeOn('android', 'the dialog', () => {
     await expectToLog({ currency: 'THB', price: 12000 });
   });
 
+  test('gives TalkBack its label and its choice', async () => {
+    await openQuickEditor();
+    expect(screen.getByTestId('drink-currency')).toHaveAccessibleName('Currency: GBP');
+  });
+
   test('reports a tap on the current choice too, which keeps what was typed', async () => {
     await launch({});
     await press('age-confirm');

@@ -14,7 +14,7 @@ export function RegionField({ form, onRegion }) {
         testID="setup-region"
         label="Region"
         text={REGIONS[region].label}
-        options={OPTIONS.region}
+        listOptions={() => OPTIONS.region}
         value={region}
         onChange={onRegion}
       />

@@ -1,5 +1,5 @@
-// A choice from a long list of `{ value, label }`. The platform's own picker lies unseen over our
-// box, which can then show a shorter `text` than the list does.
+// A choice among the `{ value, label }` options that `listOptions` returns. The platform's own picker
+// lies unseen over our box, which can then show a shorter `text` than the list does.
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AfterPaint } from './AfterPaint';
@@ -14,6 +14,7 @@ export function Dropdown({ text, ...props }) {
       <AfterPaint>
         <UnseenPicker
           {...props}
+          text={text}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
         />

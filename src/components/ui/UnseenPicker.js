@@ -1,12 +1,17 @@
 // The platform's own picker, transparent and as large as its parent.
 import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-export function UnseenPicker({ label, options, value, onChange, ...props }) {
+export function UnseenPicker({ label, text, listOptions, value, onChange, ...props }) {
+  // Fixed while it is on screen: a list that reorders under a native picker moves its selection.
+  const [options] = useState(listOptions);
   return (
     <Picker
       {...props}
       aria-label={label}
+      // Android's picker drops `aria-label`.
+      accessibilityLabel={`${label}: ${text}`}
       prompt={label}
       selectedValue={value}
       onValueChange={onChange}
