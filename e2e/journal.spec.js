@@ -27,6 +27,15 @@ test('a drink is added to a past day, edited, and swiped away', async ({ app }) 
   expect(await app.drinks()).toEqual([]);
 });
 
+test("a change of currency that is taken back leaves a drink's price alone", async ({ app }) => {
+  await app.open({ drinks: [aDrink('2027-01-06', { price: 720 }), aDrink('2027-01-07')] });
+  await app.tap('tab-days', 'day-2027-01-06', 'drink-row');
+  await app.enter({ 'drink-currency': 'EUR' });
+  await expect(app.get('drink-price')).toHaveValue('');
+  await app.enter({ 'drink-currency': 'GBP' });
+  await expect(app.get('drink-price')).toHaveValue('7.20');
+});
+
 test('a short swipe, a swipe back and a press each leave a drink as it was', async ({
   app,
   page,
@@ -111,6 +120,7 @@ test('a journal is exported, deleted and restored', async ({ app, page }) => {
   await app.restore('cut.json', file.subarray(0, 90));
   await app.shows({ 'error-toast': /complete JSON/ });
   await app.restore('journal.json', file);
+  await expect(app.get('error-toast')).toHaveCount(0, { timeout: 2000 });
   await app.tap('confirm', 'back');
   await app.shows({ 'today-count': '1' });
   expect(await app.keys()).toEqual(before);

@@ -12,9 +12,12 @@ export const inline = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069
 
 export const dotted = (...parts) => parts.filter(Boolean).map(inline).join(' · ');
 
-/** "3 drinks". Grouped in English, like the word beside it. */
-export const counted = (count, noun) =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+/** A whole number grouped in English, like the words around it. */
+export const grouped = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
+
+export const counted = (count, noun) => `${grouped(count)} ${nounFor(count, noun)}`;
 
 export function createFormat(languageTag) {
   // Making an Intl formatter costs far more than using one.

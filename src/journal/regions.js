@@ -35,7 +35,7 @@ const COUNTRIES = {
 export const regionOfCountry = (country) =>
   Object.keys(COUNTRIES).find((id) => COUNTRIES[id].split(' ').includes(country)) ?? 'EU';
 
-/** What choosing a region sets. Only the first Setup lets it set the display currency and week. */
+/** What choosing a region sets. Only the first Setup lets it set the week. */
 export function regionDefaults(id, { isFirstSetup }) {
   const { defaultVolumeMl, defaultCurrency } = REGIONS[id];
   return {
@@ -44,9 +44,6 @@ export function regionDefaults(id, { isFirstSetup }) {
     alcoholMeasure: id === 'UK_IE' ? 'units' : 'standard',
     defaultVolumeMl,
     logCurrency: defaultCurrency,
-    ...(isFirstSetup && {
-      displayCurrency: defaultCurrency,
-      weekStart: id === 'US' || id === 'CA' ? 'sun' : 'mon',
-    }),
+    ...(isFirstSetup && { weekStart: id === 'US' || id === 'CA' ? 'sun' : 'mon' }),
   };
 }

@@ -6,10 +6,13 @@ const DEFAULT_ABV_PCT = 5;
 
 /** The price is left for the person to type. The phone's currency tells Dublin from London. */
 export function startingSettings({ country, currency }) {
+  const defaults = regionDefaults(regionOfCountry(country), { isFirstSetup: true });
+  const logCurrency = isSpendable(currency) ? currency : defaults.logCurrency;
   return {
     ageConfirmed: true,
-    ...regionDefaults(regionOfCountry(country), { isFirstSetup: true }),
-    ...(isSpendable(currency) && { logCurrency: currency, displayCurrency: currency }),
+    ...defaults,
+    logCurrency,
+    displayCurrency: logCurrency,
     usualPriceMinor: null,
     defaultAbvPct: DEFAULT_ABV_PCT,
     weeklyIntention: null,

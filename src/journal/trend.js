@@ -46,6 +46,12 @@ export function trendOf(journal, period, today) {
   });
 }
 
+/** Labels for the days of a week that are still to come, so that its chart keeps a week's shape. */
+export function ticksAhead(period, range, points) {
+  const days = period === 'week' ? eachDay(range).slice(points.length) : [];
+  return days.map((from) => tickOf(period, { from }));
+}
+
 /** Round, evenly spaced amounts from 0 that cover the highest, in at most three steps. */
 export function axisFor(highestMinor) {
   if (highestMinor === 0) return [0];

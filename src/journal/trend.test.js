@@ -1,6 +1,6 @@
 import { aDrink, FREE } from '../../test/journals';
 import { aJournal } from '../../test/rules';
-import { axisFor, trendOf } from './trend';
+import { axisFor, periodRange, ticksAhead, trendOf } from './trend';
 
 const times = (count, dayKey, changes) =>
   Array.from({ length: count }, () => aDrink(dayKey, changes));
@@ -16,6 +16,13 @@ test('a week plots its days so far, each glass against the busiest', () => {
     [0, 0],
     [0, 0.25],
   ]);
+});
+
+test('only a week labels its days to come', () => {
+  const ahead = (period) =>
+    ticksAhead(period, periodRange(period, '2027-01-06', 'mon'), trend([], period));
+  expect(ahead('week')).toEqual(['Thu', 'Fri', 'Sat', 'Sun']);
+  expect(ahead('month')).toEqual([]);
 });
 
 test('the first of a month is one point, and a drink dated tomorrow adds its own', () => {

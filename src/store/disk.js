@@ -35,7 +35,9 @@ export function createDisk(storage) {
     }
   }
 
-  /** After a failed erase: the saved journal less the keys that did go. Settings always stay. */
+  const write = (journal, key) => storage.setItem(key, JSON.stringify(partAt(journal, key)));
+
+  /** After a failed erase: the saved journal less the keys that did go. Settings are put back. */
   async function survivors() {
     const parts = { settings: saved.settings };
     for (const key of KEYS) {
@@ -44,6 +46,8 @@ export function createDisk(storage) {
         () => false,
       );
       if (!isGone) parts[key] = partAt(saved, key);
+      // Without them the next launch would open at the Age gate, as if all were gone.
+      else if (key === 'settings' && saved.settings) await Promise.allSettled([write(saved, key)]);
     }
     return journalFrom(parts);
   }
@@ -65,7 +69,7 @@ export function createDisk(storage) {
       if (!saved) throw new Refusal('Nothing can be saved until your journal has been read.');
       const next = change(saved);
       const key = KEYS.find((each) => partAt(next, each) !== partAt(saved, each));
-      if (key) await storage.setItem(key, JSON.stringify(partAt(next, key)));
+      if (key) await write(next, key);
       saved = next;
     },
 

@@ -15,6 +15,8 @@ export function createNotices({ set }) {
   }
 
   return {
+    dismiss: () => set({ notice: null }),
+
     inform: (text) => show('info', text),
 
     /** Resolves to whether the work succeeded. A failure shows its own cause, or else `fallback`. */

@@ -38,6 +38,8 @@ export function createOwnership({ set, clock, files, disk, queue, notices, loggi
     /** Resolves to the picked backup and what it would add, or to `null` if there is none to offer. */
     async chooseBackup() {
       let offer = null;
+      // The refusal of one file must not stand over the offer of the next.
+      notices.dismiss();
       await notices.attempt(async () => {
         const backup = await files.readPicked(readBackup);
         if (!backup) return;

@@ -113,6 +113,7 @@ test('a failed erase shows what is still stored, and keeps the settings', async 
     settings: UK_SETTINGS,
     rates: [],
   });
+  expect(JSON.parse(app.storage.keys.settings)).toEqual(UK_SETTINGS);
   expect(app.errors()).toHaveLength(1);
 });
 

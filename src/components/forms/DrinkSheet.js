@@ -17,7 +17,7 @@ export function DrinkSheet({ define, journal, ...props }) {
 
   return (
     <FormSheet {...props} form={form} saveHandle="drink-save">
-      {'time' in form.initial && <OccasionFields form={form} />}
+      <OccasionFields form={form} />
       <PriceFields
         form={form}
         journal={journal}

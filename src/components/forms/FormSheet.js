@@ -1,5 +1,7 @@
 // A form in a sheet. It closes once `onSave` resolves to true, so a failed write loses nothing typed.
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/metrics';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { DiscardQuestion } from './DiscardQuestion';
@@ -16,24 +18,42 @@ export function FormSheet({
 }) {
   const [isAsking, setAsking] = useState(false);
 
+  const leave = () => (form.isDirty ? setAsking(true) : onClose());
+
   async function save(result) {
     if (await onSave(result)) onClose();
   }
 
   return (
     <>
-      <BottomSheet title={title} onDismiss={() => (form.isDirty ? setAsking(true) : onClose())}>
+      <BottomSheet title={title} onDismiss={leave}>
         {children}
-        <ActionButton
-          testID={saveHandle}
-          label={saveLabel}
-          disabled={form.isSubmitting}
-          onPress={form.submitTo(save)}
-        />
+        {/* In one row, Save lies below Today's Undo, so a double tap cannot undo what it logged. */}
+        <View style={styles.answers}>
+          <ActionButton
+            testID="sheet-cancel"
+            label="Cancel"
+            weight="quiet"
+            onPress={leave}
+            style={styles.cancel}
+          />
+          <ActionButton
+            style={styles.save}
+            testID={saveHandle}
+            label={saveLabel}
+            disabled={form.isSubmitting}
+            onPress={form.submitTo(save)}
+          />
+        </View>
         {extra}
-        <ActionButton testID="sheet-cancel" label="Cancel" weight="quiet" onPress={onClose} />
       </BottomSheet>
       {isAsking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  cancel: { flexGrow: 1 },
+  save: { flexGrow: 3 },
+});

@@ -1,7 +1,7 @@
 // A size and a strength, with the region's common sizes a tap away.
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { sizeText } from '../../journal/forms/typedFields';
+import { sizeValues } from '../../journal/forms/commonFields';
 import { REGIONS } from '../../journal/regions';
 import { decimalMark, format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
@@ -33,14 +33,14 @@ export function SizeFields({ form, settings: { region, volumeUnit }, handle }) {
       </FieldPair>
       <View role="radiogroup" aria-label="Common sizes" style={styles.sizes}>
         {REGIONS[region].commonSizesMl.map((ml) => {
-          const text = sizeText(ml, volumeUnit, decimalMark);
+          const values = sizeValues(ml, volumeUnit, decimalMark);
           return (
             <Pill
               key={ml}
               role="radio"
               label={format.volume(ml, volumeUnit)}
-              isOn={text === size}
-              onPress={() => form.change({ size: text })}
+              isOn={values.size === size}
+              onPress={() => form.change(values)}
               style={styles.size}
             />
           );

@@ -3,7 +3,8 @@ import { counted } from '../../journal/format';
 import { Question } from '../ui/Question';
 
 export function RestoreQuestion({ adds, ...props }) {
-  const rates = adds.rates > 0 ? ` and ${counted(adds.rates, 'exchange rate')}` : '';
+  const rates =
+    adds.rates > 0 ? `, and adds or updates ${counted(adds.rates, 'exchange rate')}` : '';
   const settings = adds.settings
     ? "Its settings replace this phone's."
     : 'Your settings stay as they are.';

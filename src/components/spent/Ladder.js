@@ -44,7 +44,7 @@ export function Ladder({ journal, today, onOpenRates }) {
       <RateWarning testID="ladder-rate-warning" missing={spend.missing} onPress={onOpenRates} />
       <ListGroup
         title={TITLE}
-        note="Your last 365 days, among rough prices in US dollars at your rate."
+        note="Your last 365 days, among rough prices converted at your dollar rate."
       >
         {rows}
       </ListGroup>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { decimalsOf } from '../../journal/currencies';
 import { rangeLabel } from '../../journal/dateLabels';
 import { counted } from '../../journal/format';
-import { axisFor } from '../../journal/trend';
+import { axisFor, ticksAhead } from '../../journal/trend';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -23,13 +23,14 @@ function inWords(points) {
   return `Spend and drinks. ${spoken.join('. ') || 'No drinks in this period'}.`;
 }
 
-export function TrendChart({ points, period, currency }) {
+export function TrendChart({ points, period, range, currency }) {
   const scroller = useRef(null);
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
+  const ticks = [...points.map((point) => point.tick), ...ticksAhead(period, range, points)];
   const step = Math.max(
     LEAST_STEP[period] * Math.max(1, fontScale),
-    Math.floor(width / points.length),
+    Math.floor(width / ticks.length),
   );
 
   const axis = axisFor(Math.max(...points.map((point) => point.spend.minor ?? 0)));
@@ -60,13 +61,13 @@ export function TrendChart({ points, period, currency }) {
         onContentSizeChange={() => scroller.current.scrollToEnd({ animated: false })}
       >
         <View testID="trend" accessible role="img" aria-label={inWords(points)}>
-          <TrendPlot points={points} axis={axis} step={step} />
+          <TrendPlot points={points} axis={axis} step={step} width={step * ticks.length} />
           <View style={[styles.ticks, { height: 18 * Math.max(1, fontScale) }]}>
-            {points.map(
-              ({ from, tick }, index) =>
+            {ticks.map(
+              (tick, index) =>
                 tick !== '' && (
                   <AppText
-                    key={from}
+                    key={index}
                     kind="note"
                     ink="faintInk"
                     centred

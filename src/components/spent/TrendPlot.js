@@ -1,5 +1,5 @@
 // The drawing in the trend chart: grid lines, the line of spend, and a glass on each point.
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
 import { SMALL_GLASS, SmallGlasses } from '../glass/SmallGlasses';
 
@@ -7,9 +7,8 @@ export const PLOT_HEIGHT = 156;
 /** Room above the highest amount and below zero, for half a glass. */
 export const PLOT_INSET = SMALL_GLASS.height / 2 + 6;
 
-export function TrendPlot({ points, axis, step }) {
+export function TrendPlot({ points, axis, step, width }) {
   const { line, brand } = usePalette();
-  const width = step * points.length;
   const top = axis.at(-1) || 1;
   const yOf = (minor) => PLOT_HEIGHT - PLOT_INSET - (minor / top) * (PLOT_HEIGHT - 2 * PLOT_INSET);
 
@@ -19,7 +18,7 @@ export function TrendPlot({ points, axis, step }) {
     fill,
   }));
 
-  // The line breaks at a spend that could not be converted, which is not the same as zero.
+  // A spend that could not be converted is not zero: the line breaks there, and the glass fades.
   const isKnown = (index) => index >= 0 && points[index].spend.minor !== null;
   const trend = glasses.map(({ x, y }, index) =>
     isKnown(index) && isKnown(index - 1) ? `L${x} ${y}` : `M${x} ${y}`,
@@ -29,7 +28,10 @@ export function TrendPlot({ points, axis, step }) {
     <Svg width={width} height={PLOT_HEIGHT}>
       <Path d={axis.map((minor) => `M0 ${yOf(minor)}h${width}`).join('')} stroke={line} />
       <Path d={trend.join('')} fill="none" stroke={brand} strokeWidth={2} strokeLinejoin="round" />
-      <SmallGlasses glasses={glasses} />
+      <SmallGlasses glasses={glasses.filter((_, index) => isKnown(index))} />
+      <G opacity={0.35}>
+        <SmallGlasses glasses={glasses.filter((_, index) => !isKnown(index))} />
+      </G>
     </Svg>
   );
 }

@@ -25,7 +25,7 @@ export function Labelled({ label, hint, error, children }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.hair },
+  field: { gap: space.hair, marginBottom: space.hair },
   // The line is kept when it is empty, so that a form does not jump as it is typed in.
   message: { minHeight: 16 },
 });

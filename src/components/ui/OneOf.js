@@ -7,6 +7,8 @@ import { Touch } from './Touch';
 
 export function OneOf({ label, options, value, onChange }) {
   const styles = useStyles();
+  // Options are equal in width until large text needs more, and then they wrap.
+  const share = { minWidth: `${Math.floor(99 / options.length)}%` };
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -18,7 +20,7 @@ export function OneOf({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isChosen && styles.chosen]}
+            style={[styles.option, share, isChosen && styles.chosen]}
           >
             <AppText kind="small" ink={isChosen ? 'ink' : 'faintInk'} centred>
               {option.label}
@@ -40,7 +42,6 @@ const useStyles = paletteStyles((palette) => ({
   },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.tight,

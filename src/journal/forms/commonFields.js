@@ -9,10 +9,20 @@ export const priceFields = ({ price, currency }, decimalMark) => ({
   },
 });
 
-export const sizeFields = ({ volumeMl, abvPct }, unit, decimalMark) => ({
-  initial: { size: sizeText(volumeMl, unit, decimalMark), abv: numberText(abvPct, decimalMark) },
-  readers: {
-    size: (values) => readSize(values.size, { unit, openedMl: volumeMl, decimalMark }),
-    abv: (values) => readAbv(values.abv, { decimalMark }),
-  },
+/** The values that put an exact size in the field, however its text is rounded. */
+export const sizeValues = (ml, unit, decimalMark) => ({
+  size: sizeText(ml, unit, decimalMark),
+  shownMl: ml,
 });
+
+export function sizeFields({ volumeMl, abvPct }, unit, decimalMark) {
+  const abvText = numberText(abvPct, decimalMark);
+  return {
+    initial: { ...sizeValues(volumeMl, unit, decimalMark), abv: abvText },
+    readers: {
+      size: ({ size, shownMl }) => readSize(size, { unit, shownMl, decimalMark }),
+      // A restored drink can have more decimals than may be typed.
+      abv: ({ abv }) => (abv === abvText ? { value: abvPct } : readAbv(abv, { decimalMark })),
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { aDrink, FREE } from '../../../test/journals';
 import { aClock, aJournal, submit } from '../../../test/rules';
+import { sizeValues } from './commonFields';
 import { addDrinkForm, editDrinkForm, quickDrinkForm } from './drinkForms';
 
 const phone = { clock: aClock('2027-01-08T18:10:20Z'), decimalMark: '.' };
@@ -17,6 +18,10 @@ describe('a size in ounces', () => {
 
   test('is converted exactly when it is', () => {
     expect(submit(form, { size: '12' }).result.volumeMl).toBe(354.882);
+  });
+
+  test('keeps the millilitres of a common size that is chosen', () => {
+    expect(submit(form, sizeValues(330, 'oz', '.')).result.volumeMl).toBe(330);
   });
 });
 
@@ -55,6 +60,11 @@ test('an edit checks for the future only if the time was changed', () => {
 test('a shared drink is free whatever its price field holds, and unshares to the usual price', () => {
   expect(submit(adding('2027-01-07'), { shared: true, price: '' }).result).toMatchObject(FREE);
   expect(submit(editing(aDrink('2027-01-07', FREE)), { shared: false }).result.price).toBe(550);
+});
+
+test('a restored ABV with three decimals survives an edit of the price', () => {
+  const form = editing(aDrink('2027-01-07', { abvPct: 4.125 }));
+  expect(submit(form, { price: '6' }).result).toMatchObject({ abvPct: 4.125, price: 600 });
 });
 
 test('each bad field gets its own message', () => {

@@ -77,7 +77,7 @@ test('a rate takes a comma as its decimal mark', () => {
 });
 
 test('sizes, strengths and intentions keep to their ranges', () => {
-  const size = (text, unit) => readSize(text, { unit, openedMl: 570, ...BRITISH }).value;
+  const size = (text, unit) => readSize(text, { unit, shownMl: 570, ...BRITISH }).value;
   const each = (read, texts) => texts.map((text) => read(text, BRITISH).value);
   expect([size('169', 'oz'), size('169.1', 'oz')]).toEqual([4997.9215, undefined]);
   expect([size('1', 'ml'), size('5,000', 'ml')]).toEqual([1, 5000]);

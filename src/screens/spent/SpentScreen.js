@@ -69,6 +69,7 @@ export function SpentScreen({ navigation }) {
           <TrendChart
             points={trendOf(journal, period, today)}
             period={period}
+            range={range}
             currency={displayCurrency}
           />
         </TotalCard>
