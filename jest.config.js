@@ -1,4 +1,6 @@
 // The rules and the store run once in plain Node; all that touches the phone runs as iOS and Android.
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const PURE = ['<rootDir>/src/(journal|store)/**/*.test.js', '<rootDir>/plugins/*.test.js'];
 const PHONE = ['<rootDir>/src/!(journal|store)/**/*.test.js', '<rootDir>/test/flows/*.test.js'];
 
@@ -13,6 +15,10 @@ const phone = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
   },
+  // Yoga ships only as ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((each) =>
+    each.replace('(?!(', '(?!(yoga-layout|'),
+  ),
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneMocks.js'],
 });
 

@@ -16,9 +16,10 @@ async function touchAt(locator) {
   return send;
 }
 
-async function hold(locator, ms = 700) {
+async function hold(locator, { drift = 0 } = {}) {
   const send = await touchAt(locator);
-  await locator.page().waitForTimeout(ms);
+  if (drift) await send('touchMove', drift);
+  await locator.page().waitForTimeout(700);
   await send('touchEnd');
 }
 

@@ -97,13 +97,78 @@ test("midnight starts a new day and keeps last night's count in sight", async ({
   await expect(app.text('2 yesterday')).toBeVisible();
 });
 
-test('all of Today shows at once on a 360 by 640 phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+for (const [width, height, top, bottom] of [
+  [320, 568, 20, 0],
+  [360, 640, 24, 0],
+  [375, 667, 20, 0],
+  [360, 800, 24, 48],
+  [375, 812, 50, 34],
+  [390, 844, 47, 34],
+]) {
+  test(`all of Today shows at once at ${width} by ${height}, inside the safe area`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const client = await context.newCDPSession(page);
+    await client.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
+    // The fullest that Today gets: last night's count, an intention and a missing rate.
+    const drinks = [aDrink('2027-01-07', { currency: 'THB' })];
+    await app.open({ drinks, settings: { weeklyIntention: 9 } }, { time: `${TODAY}T01:00:00Z` });
+    const glass = await app.get('log-glass').boundingBox();
+    await app.tap('log-glass');
+    for (const handle of ['today-count', 'log-glass', 'week-quiet', 'rate-warning', 'undo']) {
+      await expect(app.get(handle)).toBeInViewport({ ratio: 0.99 });
+    }
+    await expect.poll(() => app.get('log-glass').boundingBox()).toEqual(glass);
+    await page.screenshot({ path: `test-results/screens/safe-areas/${width}x${height}.png` });
+  });
+}
+
+test('a hold that follows a tap, or that drifts, opens the editor and logs nothing', async ({
+  app,
+}) => {
   await app.open({});
   await app.tap('log-glass');
-  for (const handle of ['today-count', 'log-glass', 'free-chip', 'week-quiet', 'undo']) {
-    await expect(app.get(handle)).toBeInViewport({ ratio: 0.99 });
+  for (const drift of [0, 25]) {
+    await hold(app.get('log-glass'), { drift });
+    await app.tap('sheet-cancel');
   }
+  await app.shows({ 'today-count': '1' });
+});
+
+test('a double tap on Log drink does not undo the drink', async ({ app, page }) => {
+  await app.open({});
+  await app.tap('next-drink');
+  await app.get('drink-save').tap({ trial: true });
+  const { x, y, width, height } = await app.get('drink-save').boundingBox();
+  const tapItsEnd = () => page.touchscreen.tap(x + width * 0.9, y + height / 2);
+  await tapItsEnd();
+  await app.get('undo').tap({ trial: true });
+  await tapItsEnd();
+  await app.tap('tab-today');
+  await app.shows({ 'today-count': '1' });
+});
+
+test('the editor opens as the chip stands, and can make the drink a paid one', async ({ app }) => {
+  await app.open({});
+  await app.tap('free-chip', 'next-drink');
+  await expect(app.get('drink-shared')).toBeChecked();
+  await app.tap('drink-shared');
+  await app.enter({ 'drink-price': '7', 'drink-abv': '4' });
+  await app.tap('drink-save');
+  await app.shows({ 'week-spend': '£7.00', 'today-measure': '568 ml · 2.3 units' });
+});
+
+test('a currency chosen for totals outlasts a change of region at first Setup', async ({ app }) => {
+  await app.open();
+  await app.tap('age-confirm');
+  await app.enter({ 'setup-region': 'US' });
+  await expect(app.get('setup-display-currency')).toHaveValue('USD');
+  await app.enter({ 'setup-display-currency': 'EUR', 'setup-region': 'TH' });
+  await expect(app.get('setup-currency')).toHaveValue('THB');
+  await expect(app.get('setup-display-currency')).toHaveValue('EUR');
 });
 
 test('a hold with a mouse logs nothing either, and the next click does', async ({ app }) => {

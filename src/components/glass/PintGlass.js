@@ -1,24 +1,23 @@
 // A pint glass, full or empty, and never part-way to anything. Each new `pourId` pours it afresh.
 // The beer is a plain block, seen through a glass-shaped hole in the colour of the `ground` behind.
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Beer } from './Beer';
 import { CANVAS, OUTLINE, PINT } from './pint';
+import { PintCanvas } from './PintCanvas';
 
 export function PintGlass({ isFull, pourId, height = 96, ground = 'page' }) {
   const palette = usePalette();
-  const size = { width: (height * PINT.width) / PINT.height, height };
-  const canvas = { ...size, viewBox: PINT.viewBox };
   return (
-    <View aria-hidden style={[size, styles.glass]}>
-      <Svg {...canvas} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.glass, { height }]}>
+      <PintCanvas>
         <Path d={OUTLINE} fill={palette.card} />
-      </Svg>
+      </PintCanvas>
       <View style={styles.inside}>
-        {isFull && <Beer key={pourId} canvas={canvas} isPouring={Boolean(pourId)} />}
+        {isFull && <Beer key={pourId} isPouring={Boolean(pourId)} />}
       </View>
-      <Svg {...canvas} style={StyleSheet.absoluteFill}>
+      <PintCanvas>
         <Path d={`${CANVAS} ${OUTLINE}`} fillRule="evenodd" fill={palette[ground]} />
         <Path
           d={OUTLINE}
@@ -27,13 +26,13 @@ export function PintGlass({ isFull, pourId, height = 96, ground = 'page' }) {
           strokeWidth={4}
           strokeLinejoin="round"
         />
-      </Svg>
+      </PintCanvas>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  glass: { pointerEvents: 'none' },
+  glass: { aspectRatio: PINT.aspectRatio, pointerEvents: 'none' },
   // It ends at the glass's foot, so that no sliver of rising beer shows at the canvas's edge.
   inside: { height: `${(100 * PINT.foot) / PINT.height}%`, overflow: 'hidden' },
 });

@@ -1,6 +1,6 @@
 // The drawing of a pint glass, as paths on a canvas of 120 by 190.
 
-export const PINT = { width: 120, height: 190, foot: 185, viewBox: '0 0 120 190' };
+export const PINT = { aspectRatio: 120 / 190, height: 190, foot: 185, viewBox: '0 0 120 190' };
 
 export const CANVAS = 'M0 0 H120 V190 H0 Z';
 

@@ -5,10 +5,14 @@ import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
 import { Touch } from '../ui/Touch';
 
-export function RateWarning({ missing, onPress, testID = 'rate-warning' }) {
+export function RateWarning({ missing, onPress, style, testID = 'rate-warning' }) {
   if (missing.length === 0) return null;
   return (
-    <Touch onPress={onPress} accessibilityHint="Opens exchange rates" style={styles.warning}>
+    <Touch
+      onPress={onPress}
+      accessibilityHint="Opens exchange rates"
+      style={[styles.warning, style]}
+    >
       <Glyph name="swap-horizontal" size={16} ink="brandInk" />
       <AppText testID={testID} kind="small" ink="brandInk" style={styles.text}>
         {`Rate missing for ${missing.join(', ')} — excluded`}

@@ -1,5 +1,6 @@
 // Today's count, with what it comes to. Its height does not change, so a tap never moves the glass.
 import { StyleSheet, View } from 'react-native';
+import { nounFor } from '../../journal/format';
 import { AppText } from '../ui/AppText';
 
 export function DayTally({ count, measure, yesterday, style }) {
@@ -15,10 +16,10 @@ export function DayTally({ count, measure, yesterday, style }) {
       >
         {count}
       </AppText>
-      <AppText ink="softInk" centred>
-        {count === 0 ? 'Tap the glass to log one' : `${count === 1 ? 'drink' : 'drinks'} today`}
-      </AppText>
-      <View style={styles.measure}>
+      <View style={styles.caption}>
+        <AppText ink="softInk" centred>
+          {count === 0 ? 'Tap the glass to log one' : `${nounFor(count, 'drink')} today`}
+        </AppText>
         {count > 0 && (
           <AppText testID="today-measure" kind="note" ink="faintInk" centred>
             {measure}
@@ -37,6 +38,6 @@ export function DayTally({ count, measure, yesterday, style }) {
 const styles = StyleSheet.create({
   tally: { gap: 2 },
   // Digits have no descenders, so the line can give back some of its height.
-  count: { marginVertical: -8 },
-  measure: { minHeight: 16 },
+  count: { marginBottom: -12 },
+  caption: { minHeight: 38, gap: 2 },
 });

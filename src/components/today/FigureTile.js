@@ -5,15 +5,15 @@ import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
 
-export function FigureTile({ icon, figure, label, testID }) {
+export function FigureTile({ icon, figure, label, isCompact, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.tile}>
-      {icon && <Glyph name={icon} size={17} ink="brandInk" />}
+      {!isCompact && <Glyph name={icon} size={17} ink="brandInk" />}
       <AppText testID={testID} kind="heading" figure centred>
         {figure}
       </AppText>
-      <AppText kind="note" ink="faintInk" centred>
+      <AppText kind="note" ink="faintInk" centred style={!isCompact && styles.roomy}>
         {label}
       </AppText>
     </View>
@@ -33,4 +33,6 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: corner.medium,
     backgroundColor: palette.well,
   },
+  // Wider than most amounts, so that the three tiles come out equal.
+  roomy: { minWidth: 76 },
 }));

@@ -1,36 +1,47 @@
-// The coaster that the glass stands on. A tap logs a drink; holding it opens the quick editor and logs nothing.
-import { View } from 'react-native';
+// The coaster that the glass stands on, as large as the room that it is given, up to `largest`. A tap
+// logs a drink; holding it opens the quick editor and logs nothing.
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { swallowClick } from '../../lib/swallowClick';
 import { corner } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { Touch } from '../ui/Touch';
 import { useHold } from './useHold';
 
+const SMALLEST = 120;
 const ACTIONS = [{ name: 'longpress', label: 'Change this drink first' }];
 
-export function GlassButton({ size, next, onLog, onHold, children }) {
+export function GlassButton({ largest, next, onLog, onHold, style, children }) {
   const styles = useStyles();
   const { gesture, isHeld } = useHold(onHold);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false}>
-        <Touch
-          testID="log-glass"
-          aria-label={`Log a drink: ${next}`}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={onHold}
-          onPress={() => isHeld() || onLog()}
-          style={[styles.coaster, { width: size, height: size }]}
+    <View style={[styles.room, { width: largest }, style]}>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          onTouchEnd={(event) => isHeld() && swallowClick(event)}
+          style={[styles.square, { maxWidth: largest, maxHeight: largest }]}
         >
-          {children}
-        </Touch>
-      </View>
-    </GestureDetector>
+          <Touch
+            testID="log-glass"
+            aria-label={`Log a drink: ${next}`}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={onHold}
+            onPress={() => isHeld() || onLog()}
+            style={[StyleSheet.absoluteFill, styles.coaster]}
+          >
+            {children}
+          </Touch>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  room: { minHeight: SMALLEST, alignItems: 'center', justifyContent: 'center' },
+  square: { position: 'absolute', height: '100%', aspectRatio: 1 },
   coaster: {
     alignItems: 'center',
     justifyContent: 'center',

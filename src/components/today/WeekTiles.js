@@ -1,5 +1,6 @@
 // The week so far. The intention is only ever a pair of numbers, in the same ink on either side of it.
 import { StyleSheet, View } from 'react-native';
+import { nounFor } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
@@ -8,14 +9,9 @@ import { FigureTile } from './FigureTile';
 
 export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
   const tiles = [
-    ['week-count', 'beer-outline', week.count, week.count === 1 ? 'Drink' : 'Drinks'],
+    ['week-count', 'beer-outline', week.count, nounFor(week.count, 'Drink')],
     ['week-spend', 'wallet-outline', format.spend(week.spend), 'Spent'],
-    [
-      'week-quiet',
-      'moon-outline',
-      week.quietDays,
-      week.quietDays === 1 ? 'Quiet day' : 'Quiet days',
-    ],
+    ['week-quiet', 'moon-outline', week.quietDays, nounFor(week.quietDays, 'Quiet day')],
   ];
   return (
     <View style={styles.week}>
@@ -34,13 +30,14 @@ export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
           <FigureTile
             key={testID}
             testID={testID}
-            icon={isCompact ? null : icon}
+            icon={icon}
+            isCompact={isCompact}
             figure={figure}
             label={label}
           />
         ))}
       </View>
-      <RateWarning missing={week.spend.missing} onPress={onOpenRates} />
+      <RateWarning missing={week.spend.missing} onPress={onOpenRates} style={styles.warning} />
     </View>
   );
 }
@@ -55,4 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.hair,
   },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  // Its target is taller than its words, and takes in the gaps around it.
+  warning: { marginVertical: -space.tight },
 });

@@ -5,6 +5,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
 
 const HOLD_MS = 450;
+// A finger that drifts across the glass is still holding it, and must not log when it lifts.
+const DRIFT = 300;
 const RELEASE_MS = 100;
 
 function createLatch() {
@@ -20,6 +22,7 @@ export function useHold(onHold) {
   const [{ isHeld, hold, release }] = useState(createLatch);
   const gesture = Gesture.LongPress()
     .minDuration(HOLD_MS)
+    .maxDistance(DRIFT)
     .runOnJS(true)
     .onStart(() => {
       hold();

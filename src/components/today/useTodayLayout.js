@@ -1,18 +1,16 @@
-// Sizes the glass so that all of Today shows at once. On a short screen the count sits beside it.
+// The glass takes whatever height the rest of Today leaves, up to `largestGlass`. Where that would be
+// too little, the count sits beside it.
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../theme/metrics';
 import { useBottomClearance } from '../ui/useBottomClearance';
 
-// The height of everything else on Today, with the count above the glass and beside it.
-const REST = { stacked: 420, compact: 300 };
-const LEAST_STACKED_GLASS = 190;
+// Enough for the count above a glass of 180, and for all that is beneath them.
+const STACKED_HEIGHT = 660;
 
 export function useTodayLayout() {
   const { width, height } = useWindowDimensions();
-  const room = height - useSafeAreaInsets().top - useBottomClearance();
-  const isCompact = room - REST.stacked < LEAST_STACKED_GLASS;
-  const glassSize = isCompact
-    ? Math.max(120, Math.min(room - REST.compact, width / 2, 220))
-    : Math.min(room - REST.stacked - 16, 270);
-  return { isCompact, glassSize: Math.round(glassSize) };
+  const isCompact = height - useSafeAreaInsets().top - useBottomClearance() < STACKED_HEIGHT;
+  const widest = isCompact ? width / 2 : width - 2 * space.base;
+  return { isCompact, largestGlass: Math.min(widest, isCompact ? 220 : 300) };
 }

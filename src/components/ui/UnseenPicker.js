@@ -25,6 +25,9 @@ export function UnseenPicker({ label, text, listOptions, value, onChange, ...pro
 }
 
 const styles = StyleSheet.create({
-  // TalkBack passes over a view that is wholly transparent.
-  picker: { width: '100%', height: '100%', opacity: Platform.OS === 'android' ? 0.01 : 0 },
+  picker: Platform.select({
+    // TalkBack passes over a view that is wholly transparent.
+    android: { opacity: 0.01 },
+    web: { width: '100%', height: '100%', opacity: 0 },
+  }),
 });

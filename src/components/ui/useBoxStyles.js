@@ -7,6 +7,7 @@ export const useBoxStyles = paletteStyles((palette) => ({
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.tight,
     paddingHorizontal: space.snug,
     borderRadius: corner.medium,
@@ -17,5 +18,5 @@ export const useBoxStyles = paletteStyles((palette) => ({
   focused: { borderColor: palette.brand },
   refused: { borderColor: palette.ink },
   content: { flex: 1, minWidth: 0, paddingVertical: space.snug },
-  choice: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
+  choice: { flexShrink: 1, paddingVertical: space.tight },
 }));

@@ -7,9 +7,9 @@ import { useJustLogged } from './useJustLogged';
 
 const hasDrinksToday = ({ journal, today }) => drinksOn(journal.days, today).length > 0;
 
-export function TodayGlass({ height }) {
+export function TodayGlass() {
   // Deferred like the pour, or the first drink would show a full glass before it.
   const isFull = useDeferredValue(useShownValue(hasDrinksToday));
   const pourId = useJustLogged()?.drinkId;
-  return <PintGlass isFull={isFull} pourId={pourId} height={height} ground="coaster" />;
+  return <PintGlass isFull={isFull} pourId={pourId} height="74%" ground="coaster" />;
 }

@@ -25,7 +25,7 @@ export function TodayScreen({ navigation }) {
   const settings = useShownValue((state) => state.journal.settings);
   const isNextFree = useShownValue((state) => state.isNextFree);
   const { logDrink, toggleFree } = useActions();
-  const { isCompact, glassSize } = useTodayLayout();
+  const { isCompact, largestGlass } = useTodayLayout();
   const [isEditing, setEditing] = useState(false);
 
   const edit = () => setEditing(true);
@@ -37,17 +37,33 @@ export function TodayScreen({ navigation }) {
       onSettings={() => navigation.navigate('Settings')}
     />
   );
+  const glass = (
+    <GlassButton
+      largest={largestGlass}
+      next={next}
+      onLog={logDrink}
+      onHold={edit}
+      style={isCompact ? styles.glassBeside : styles.glassBelow}
+    >
+      <TodayGlass />
+    </GlassButton>
+  );
 
   return (
     <Page header={header}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.bar}>
-          <View style={[styles.pour, isCompact && styles.beside]}>
-            <TodayCount style={isCompact && styles.tallyBeside} />
-            <GlassButton size={glassSize} next={next} onLog={logDrink} onHold={edit}>
-              <TodayGlass height={Math.round(glassSize * 0.74)} />
-            </GlassButton>
+        {isCompact ? (
+          <View style={styles.pair}>
+            <TodayCount style={styles.countBeside} />
+            {glass}
           </View>
+        ) : (
+          <>
+            <TodayCount />
+            {glass}
+          </>
+        )}
+        <View style={[styles.choices, !isCompact && styles.roomy]}>
           <NextDrink next={next} onPress={edit} />
           <FreeChip testID="free-chip" isOn={isNextFree} onPress={toggleFree} />
         </View>
@@ -59,15 +75,13 @@ export function TodayScreen({ navigation }) {
   );
 }
 
+// Only a child of `content` may grow: on a phone, one nested deeper takes the whole screen's height.
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: space.tight,
-    paddingHorizontal: space.base,
-    paddingBottom: space.tight,
-  },
-  bar: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  pour: { alignItems: 'center', gap: space.tight },
-  beside: { flexDirection: 'row', alignSelf: 'stretch' },
-  tallyBeside: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: space.base, paddingBottom: space.tight },
+  pair: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  countBeside: { flex: 1 },
+  glassBeside: { alignSelf: 'stretch' },
+  glassBelow: { flexGrow: 1, alignSelf: 'center', marginTop: space.tight },
+  choices: { alignItems: 'center', marginBottom: space.tight },
+  roomy: { marginBottom: space.base },
 });
