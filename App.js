@@ -1,6 +1,5 @@
 // The providers, and the one store that is wired to the phone.
 import { randomUUID } from 'expo-crypto';
-import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -17,11 +16,7 @@ import { Notices } from './src/screens/Notices';
 import { StoreContext } from './src/store/context';
 import { createJournalStore } from './src/store/createJournalStore';
 import { useLifecycle } from './src/store/useLifecycle';
-import { FONTS } from './src/theme/fonts';
 import { PaletteProvider } from './src/theme/PaletteProvider';
-
-// The fonts load while the rest of the code does. Launch waits for them, and deals with a failure.
-Promise.allSettled([loadAsync(FONTS)]);
 
 export default function App() {
   const [store] = useState(() => createJournalStore({ storage, clock, newId: randomUUID, files }));
