@@ -32,6 +32,15 @@ test('a phone that cannot tick still logs', async () => {
   expectTexts({ 'today-count': '1' });
 });
 
+test('coming back to Today does not speak the last log again', async () => {
+  await press('log-glass');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await press('open-settings', 'back');
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  await press('undo');
+  expectTexts({ 'today-count': '0' });
+});
+
 test('iOS speaks every log, a repeat included; Android is left to its live region', async () => {
   await press('log-glass', 'log-glass', 'free-chip', 'log-glass');
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(

@@ -28,7 +28,7 @@ export function FormSheet({
     <>
       <BottomSheet title={title} onDismiss={leave}>
         {children}
-        {/* In one row, Save lies below Today's Undo, so a double tap cannot undo what it logged. */}
+        {/* In one row, Save lies lower than Today's Undo, which a double tap would press. */}
         <View style={styles.answers}>
           <ActionButton
             testID="sheet-cancel"

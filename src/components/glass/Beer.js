@@ -3,7 +3,7 @@
 import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
-import { useMotion } from '../ui/useMotion';
+import { UNSEEN_UNTIL_STARTED, useMotion } from '../ui/useMotion';
 import { BEER, BUBBLES, FOAM, PINT, SHINE } from './pint';
 import { PintCanvas } from './PintCanvas';
 
@@ -25,9 +25,10 @@ export function Beer({ isPouring }) {
 const styles = css.create({
   block: { width: '100%', aspectRatio: PINT.aspectRatio },
   pour: {
+    ...UNSEEN_UNTIL_STARTED,
     animationName: {
-      from: { transform: [{ translateY: '85%' }] },
-      to: { transform: [{ translateY: '0%' }] },
+      from: { opacity: 1, transform: [{ translateY: '85%' }] },
+      to: { opacity: 1, transform: [{ translateY: '0%' }] },
     },
     animationDuration: 650,
     animationTimingFunction: cubicBezier(0.3, 0.7, 0.4, 1),

@@ -11,10 +11,11 @@ import { Touch } from '../ui/Touch';
 import { useBottomClearance } from '../ui/useBottomClearance';
 import { Countdown } from './Countdown';
 
-export function UndoToast({ drinkId, text, endsAt, duration, onUndo }) {
+export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }) {
   const styles = useStyles();
   const marginBottom = useBottomClearance() + space.tight;
-  const isStill = useReducedMotion();
+  // Out of sight, a browser would hold the line back and then start it afresh.
+  const isCounting = !useReducedMotion() && isInSight;
   useAnnouncement(text, drinkId);
 
   return (
@@ -30,7 +31,7 @@ export function UndoToast({ drinkId, text, endsAt, duration, onUndo }) {
               Undo
             </AppText>
           </Touch>
-          {!isStill && <Countdown key={endsAt} endsAt={endsAt} duration={duration} />}
+          {isCounting && <Countdown key={endsAt} endsAt={endsAt} duration={duration} />}
         </Arriving>
       )}
     </View>

@@ -5,7 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
 
 const HOLD_MS = 450;
-// A finger that drifts across the glass is still holding it, and must not log when it lifts.
+// A finger that drifts across the glass or off it is still holding, and must not log when it lifts.
 const DRIFT = 300;
 const RELEASE_MS = 100;
 
@@ -23,6 +23,7 @@ export function useHold(onHold) {
   const gesture = Gesture.LongPress()
     .minDuration(HOLD_MS)
     .maxDistance(DRIFT)
+    .shouldCancelWhenOutside(false)
     .runOnJS(true)
     .onStart(() => {
       hold();

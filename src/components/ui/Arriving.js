@@ -1,6 +1,6 @@
 // Brings its content in by one of the ways below.
 import Animated, { css, cubicBezier } from 'react-native-reanimated';
-import { useMotion } from './useMotion';
+import { UNSEEN_UNTIL_STARTED, useMotion } from './useMotion';
 
 export function Arriving({ by, style, ...props }) {
   const arrival = useMotion(arrivals[by]);
@@ -8,6 +8,7 @@ export function Arriving({ by, style, ...props }) {
 }
 
 const fromBelow = (points) => ({
+  ...UNSEEN_UNTIL_STARTED,
   animationName: {
     from: { opacity: 0, transform: [{ translateY: points }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },

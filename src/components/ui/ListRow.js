@@ -8,6 +8,7 @@ import { Glyph } from './Glyph';
 
 export function ListRow({ icon, label, detail, value, isFirst, onPress, children, ...props }) {
   const styles = useStyles();
+  const frame = [styles.row, isFirst && styles.first];
   const line = (
     <View style={[styles.line, !children && styles.words]}>
       <AppText style={styles.shrinks}>
@@ -41,7 +42,7 @@ export function ListRow({ icon, label, detail, value, isFirst, onPress, children
 
   if (!onPress) {
     return (
-      <View {...props} accessible style={styles.row}>
+      <View {...props} accessible style={frame}>
         {content}
       </View>
     );
@@ -54,7 +55,7 @@ export function ListRow({ icon, label, detail, value, isFirst, onPress, children
         tick();
         onPress();
       }}
-      style={({ pressed }) => [styles.row, isFirst && styles.first, pressed && styles.pressed]}
+      style={({ pressed }) => [frame, pressed && styles.pressed]}
     >
       {content}
       <Glyph name="chevron-forward" size={17} ink="faintInk" />

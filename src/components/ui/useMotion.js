@@ -3,3 +3,9 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
 export const useMotion = (style) => (useReducedMotion() ? null : style);
+
+/**
+ * A phone starts an animation after its view has mounted, which could flash the view's last state
+ * first. The keyframes that go with this must set the opacity.
+ */
+export const UNSEEN_UNTIL_STARTED = { opacity: 0, animationFillMode: 'both' };

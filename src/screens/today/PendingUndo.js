@@ -1,4 +1,5 @@
 // The Undo toast of the last tap.
+import { useIsFocused } from '@react-navigation/native';
 import { UndoToast } from '../../components/today/UndoToast';
 import { format } from '../../lib/locale';
 import { useActions } from '../../store/context';
@@ -10,12 +11,14 @@ export function PendingUndo() {
   const logged = useJustLogged();
   const unit = useShownValue((state) => state.journal.settings.volumeUnit);
   const { undo } = useActions();
+  const isInSight = useIsFocused();
   return (
     <UndoToast
       drinkId={logged?.drinkId}
       text={logged && `Logged · ${format.drink(logged.drink, unit)}`}
       endsAt={logged?.expiresAt}
       duration={UNDO_MS}
+      isInSight={isInSight}
       onUndo={undo}
     />
   );
