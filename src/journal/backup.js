@@ -42,11 +42,13 @@ const RATE_CHECKS = [...RATE_RECORD, ranged('perDisplayUnit', RATE)];
 export const backupText = ({ drinks, settings, rates }, exportedAt) =>
   JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt, drinks, settings, rates });
 
-/** A record's own fields in their usual order, whatever else the file put beside them. */
+/**
+ * A checked record's own fields in their usual order, whatever else the file put beside them. One that
+ * is so already is not copied, which halves the records that a long restore holds.
+ */
 function tidy(record, shape) {
-  const tidied = {};
-  for (const { field } of shape) tidied[field] = record[field];
-  return tidied;
+  const isTidy = Object.keys(record).every((key, index) => key === shape[index]?.field);
+  return isTidy ? record : Object.fromEntries(shape.map(({ field }) => [field, record[field]]));
 }
 
 function parse(text) {
