@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
+import { useHasPainted } from '../ui/useHasPainted';
 
 const HOLD_MS = 450;
 // A finger that drifts across the glass or off it is still holding, and must not log when it lifts.
@@ -20,6 +21,9 @@ function createLatch() {
 
 export function useHold(onHold) {
   const [{ isHeld, hold, release }] = useState(createLatch);
+  // Setting up the first gesture is slow, and launch need not wait for it. An empty race is none.
+  if (!useHasPainted()) return { gesture: Gesture.Race(), isHeld };
+
   const gesture = Gesture.LongPress()
     .minDuration(HOLD_MS)
     .maxDistance(DRIFT)
