@@ -16,10 +16,11 @@ async function touchAt(locator) {
   return send;
 }
 
+/** Holds until a sheet opens. */
 async function hold(locator, { drift = 0 } = {}) {
   const send = await touchAt(locator);
   if (drift) await send('touchMove', drift);
-  await locator.page().waitForTimeout(700);
+  await locator.page().getByRole('dialog').waitFor();
   await send('touchEnd');
 }
 

@@ -171,13 +171,36 @@ test('a currency chosen for totals outlasts a change of region at first Setup', 
   await expect(app.get('setup-display-currency')).toHaveValue('EUR');
 });
 
-test('a hold with a mouse logs nothing either, and the next click does', async ({ app }) => {
+test('a hold with a mouse logs nothing either, and the next click does', async ({ app, page }) => {
   await app.open({});
-  await app.get('log-glass').click({ delay: 700 });
+  await app.get('log-glass').hover();
+  await page.mouse.down();
+  await app.get('sheet-cancel').waitFor();
+  // With the clock stopped, the next click comes before any timer that the hold leaves.
+  await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
+  await page.mouse.up();
   await app.get('sheet-cancel').click();
   await app.shows({ 'today-count': '0' });
   await app.get('log-glass').click();
   await app.shows({ 'today-count': '1' });
+});
+
+test('a hold from the first frame of a slow launch logs nothing', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open({});
+  await app.get('log-glass').hover();
+  const client = await context.newCDPSession(page);
+  await client.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await page.reload({ waitUntil: 'commit' });
+  await page.waitForFunction(() => document.querySelector('[data-testid="log-glass"]'));
+  await page.mouse.down();
+  await app.get('sheet-cancel').waitFor();
+  await page.mouse.up();
+  await app.tap('sheet-cancel');
+  await app.shows({ 'today-count': '0' });
 });
 
 test('a second tab sees the first one’s drinks, and does not overwrite them', async ({

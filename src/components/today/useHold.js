@@ -3,11 +3,11 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
-import { useHasPainted } from '../ui/useHasPainted';
 
 const HOLD_MS = 450;
 // A finger that drifts across the glass or off it is still holding, and must not log when it lifts.
 const DRIFT = 300;
+// A hold ends with the next touch, or after this long: a screen reader presses without touching.
 const RELEASE_MS = 100;
 
 function createLatch() {
@@ -15,25 +15,23 @@ function createLatch() {
   return {
     isHeld: () => isHeld,
     hold: () => (isHeld = true),
-    release: () => setTimeout(() => (isHeld = false), RELEASE_MS),
+    release: () => (isHeld = false),
   };
 }
 
 export function useHold(onHold) {
   const [{ isHeld, hold, release }] = useState(createLatch);
-  // Setting up the first gesture is slow, and launch need not wait for it. An empty race is none.
-  if (!useHasPainted()) return { gesture: Gesture.Race(), isHeld };
-
   const gesture = Gesture.LongPress()
     .minDuration(HOLD_MS)
     .maxDistance(DRIFT)
     .shouldCancelWhenOutside(false)
     .runOnJS(true)
+    .onBegin(() => release())
     .onStart(() => {
       hold();
       tick();
       onHold();
     })
-    .onEnd(() => release());
+    .onEnd(() => setTimeout(release, RELEASE_MS));
   return { gesture, isHeld };
 }

@@ -1,5 +1,5 @@
-// Slides its content to the left under a finger, to reveal `behind`; a press slides it back. That is
-// mounted only while it shows, so a screen reader does not find it behind every row. Gesture Handler's
+// Slides its content to the left under a finger, to reveal `behind`; a press slides it back. `behind`
+// is mounted only while it shows, so a screen reader does not find it in every row. Gesture Handler's
 // own Swipeable measures each row and mounts two detectors for it, which makes a day slow to open.
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
