@@ -2,11 +2,12 @@
 import { StyleSheet, View } from 'react-native';
 import { swallowClick } from '../../lib/swallowClick';
 
-export function Cover({ onPress }) {
+export function Cover({ onPress, testID }) {
   return (
     <View
+      testID={testID}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={() => onPress()}
+      onResponderRelease={() => onPress?.()}
       onTouchEnd={swallowClick}
       style={StyleSheet.absoluteFill}
     />

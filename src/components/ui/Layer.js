@@ -5,11 +5,11 @@ import { useBackAction } from '../../lib/useBackAction';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { Arriving } from './Arriving';
 import { Cover } from './Cover';
-import { SetLayersContext } from './LayerHost';
+import { LayersContext } from './LayerHost';
 
 export function Layer({ onDismiss, children }) {
   const styles = useStyles();
-  const setLayers = use(SetLayersContext);
+  const { show, hide } = use(LayersContext);
   const id = useId();
   useBackAction(onDismiss);
 
@@ -22,14 +22,14 @@ export function Layer({ onDismiss, children }) {
         {children}
       </View>
     );
-    setLayers((layers) => new Map(layers).set(id, content));
-  }, [children, id, onDismiss, setLayers, styles]);
+    show(id, content);
+  }, [children, id, onDismiss, show, styles]);
 
   useLayoutEffect(() => {
     // A keyboard left open for a field beneath would cover this layer.
     Keyboard.dismiss();
-    return () => setLayers((layers) => new Map([...layers].filter(([key]) => key !== id)));
-  }, [id, setLayers]);
+    return () => hide(id);
+  }, [hide, id]);
 
   return null;
 }
