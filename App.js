@@ -6,15 +6,15 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashNotice } from './src/components/ui/CrashNotice';
-import { LayerHost } from './src/components/ui/LayerHost';
+import { ErrorFallback } from './src/components/ui/layout/ErrorFallback';
+import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
 import { storage } from './src/lib/storage';
-import { Launch } from './src/navigation/Launch';
-import { Notices } from './src/screens/Notices';
-import { StoreContext } from './src/store/context';
+import { SplashGate } from './src/navigation/SplashGate';
+import { AppToast } from './src/screens/AppToast';
 import { createJournalStore } from './src/store/createJournalStore';
+import { StoreContext } from './src/store/hooks';
 import { useLifecycle } from './src/store/useLifecycle';
 import { PaletteProvider } from './src/theme/PaletteProvider';
 
@@ -28,12 +28,12 @@ export default function App() {
         <PaletteProvider>
           <StoreContext value={store}>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashNotice} onError={hide}>
-              <LayerHost>
-                <Launch />
-              </LayerHost>
+            <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
+              <OverlayHost>
+                <SplashGate />
+              </OverlayHost>
             </ErrorBoundary>
-            <Notices />
+            <AppToast />
           </StoreContext>
         </PaletteProvider>
       </SafeAreaProvider>

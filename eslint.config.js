@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Imports run only down this list, or within one entry.
@@ -26,7 +26,18 @@ const zones = [
 module.exports = defineConfig([
   { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'bench/out/', 'test-results/', 'coverage/'] },
   expo,
-  { rules: { 'prefer-const': 'error', 'no-empty': 'error', 'no-shadow': 'error' } },
+  {
+    rules: {
+      'prefer-const': 'error',
+      'no-empty': 'error',
+      'no-shadow': 'error',
+      'import/named': 'error',
+      'import/order': [
+        'error',
+        { alphabetize: { order: 'asc', caseInsensitive: true }, named: true },
+      ],
+    },
+  },
   {
     files: ['App.js', 'src/**'],
     ignores: ['**/*.test.js'],

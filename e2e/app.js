@@ -9,7 +9,7 @@ const TODAY = '2027-01-08';
 function driver(page) {
   // Screens beneath the top one stay in the page, hidden from assistive technology.
   const inReach = page.locator(':not([aria-hidden="true"] *)');
-  const get = (handle) => page.getByTestId(handle).and(inReach);
+  const get = (testID) => page.getByTestId(testID).and(inReach);
   const keys = () => page.evaluate(() => ({ ...localStorage }));
 
   return {
@@ -30,21 +30,21 @@ function driver(page) {
       await page.goto('/');
     },
 
-    async tap(...handles) {
-      for (const handle of handles) await get(handle).tap();
+    async tap(...testIDs) {
+      for (const testID of testIDs) await get(testID).tap();
     },
 
     /** Types into text fields and chooses from pickers, in the order given. */
     async enter(values) {
-      for (const [handle, value] of Object.entries(values)) {
-        const isPicker = await get(handle).evaluate((field) => field.tagName === 'SELECT');
-        await (isPicker ? get(handle).selectOption(value) : get(handle).fill(value));
+      for (const [testID, value] of Object.entries(values)) {
+        const isPicker = await get(testID).evaluate((field) => field.tagName === 'SELECT');
+        await (isPicker ? get(testID).selectOption(value) : get(testID).fill(value));
       }
     },
 
     async shows(texts) {
-      for (const [handle, text] of Object.entries(texts))
-        await expect(get(handle)).toHaveText(text);
+      for (const [testID, text] of Object.entries(texts))
+        await expect(get(testID)).toHaveText(text);
     },
 
     async restore(name, buffer) {

@@ -118,8 +118,8 @@ for (const [width, height, top, bottom] of [
     await app.open({ drinks, settings: { weeklyIntention: 9 } }, { time: `${TODAY}T01:00:00Z` });
     const glass = await app.get('log-glass').boundingBox();
     await app.tap('log-glass');
-    for (const handle of ['today-count', 'log-glass', 'week-quiet', 'rate-warning', 'undo']) {
-      await expect(app.get(handle)).toBeInViewport({ ratio: 0.99 });
+    for (const testID of ['today-count', 'log-glass', 'week-quiet', 'rate-warning', 'undo']) {
+      await expect(app.get(testID)).toBeInViewport({ ratio: 0.99 });
     }
     await expect.poll(() => app.get('log-glass').boundingBox()).toEqual(glass);
     await page.screenshot({ path: `test-results/screens/safe-areas/${width}x${height}.png` });

@@ -6,28 +6,28 @@ const { loadSource } = require('./loadSource');
 const { BEER, BUBBLES, OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
 const { DARK, LIGHT } = loadSource('src/theme/palettes.js');
 
-function glass({ foam, beer, softInk }) {
+function glass({ foam, beer, secondaryLabel }) {
   return `
     <clipPath id="beer"><path d="${BEER}"/></clipPath>
     <path d="${OUTLINE}" fill="${foam}"/>
     <path d="${OUTLINE}" fill="${beer}" clip-path="url(#beer)"/>
     <path d="${SHINE}" stroke="${foam}" opacity=".5" stroke-width="7" stroke-linecap="round"/>
     <path d="${BUBBLES}" fill="${foam}" opacity=".65"/>
-    <path d="${OUTLINE}" fill="none" stroke="${softInk}" stroke-width="5" stroke-linejoin="round"/>`;
+    <path d="${OUTLINE}" fill="none" stroke="${secondaryLabel}" stroke-width="5" stroke-linejoin="round"/>`;
 }
 
-const ON_DARK = { ...DARK, softInk: DARK.foam };
+const ON_DARK = { ...DARK, secondaryLabel: DARK.foam };
 
 // Android masks an adaptive icon and the splash to a circle, so their glass is smaller.
 const IMAGES = [
-  { name: 'icon', size: 1024, share: 0.68, colours: ON_DARK, ground: DARK.page },
+  { name: 'icon', size: 1024, share: 0.68, colours: ON_DARK, ground: DARK.background },
   { name: 'favicon', size: 64, share: 0.96, colours: LIGHT },
   { name: 'adaptive-icon', size: 1024, share: 0.48, colours: ON_DARK },
   {
     name: 'monochrome-icon',
     size: 1024,
     share: 0.48,
-    colours: { foam: 'none', beer: '#fff', softInk: '#fff' },
+    colours: { foam: 'none', beer: '#fff', secondaryLabel: '#fff' },
   },
   { name: 'splash', size: 1024, share: 0.48, colours: LIGHT },
 ];

@@ -22,8 +22,8 @@ export async function launch(keys) {
   await wait();
 }
 
-export async function press(...handles) {
-  for (const handle of handles) await perform(() => fireEvent.press(screen.getByTestId(handle)));
+export async function press(...testIDs) {
+  for (const testID of testIDs) await perform(() => fireEvent.press(screen.getByTestId(testID)));
 }
 
 export const pressButton = (name) =>
@@ -32,21 +32,21 @@ export const pressButton = (name) =>
 export const pressBack = () => perform(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 /** VoiceOver's gesture for leaving whatever holds an element. */
-export const escapeFrom = (handle) =>
-  perform(() => fireEvent(screen.getByTestId(handle), 'accessibilityEscape'));
+export const escapeFrom = (testID) =>
+  perform(() => fireEvent(screen.getByTestId(testID), 'accessibilityEscape'));
 
 export async function type(texts) {
-  for (const [handle, text] of Object.entries(texts)) {
-    await perform(() => fireEvent.changeText(screen.getByTestId(handle), text));
+  for (const [testID, text] of Object.entries(texts)) {
+    await perform(() => fireEvent.changeText(screen.getByTestId(testID), text));
   }
 }
 
 /** Sends the event that the native picker sends for the option whose label starts with `text`. */
-export function pick(handle, text) {
-  const picker = screen.getByTestId(handle);
+export function pick(testID, text) {
+  const picker = screen.getByTestId(testID);
   const { items } = picker.props;
   const index = items.findIndex(({ label }) => label.startsWith(text));
-  if (index < 0) throw new Error(`${handle} does not offer ${text}`);
+  if (index < 0) throw new Error(`${testID} does not offer ${text}`);
   const [event, nativeEvent] =
     Platform.OS === 'ios'
       ? ['change', { newIndex: index, newValue: items[index].value }]
@@ -55,13 +55,13 @@ export function pick(handle, text) {
 }
 
 export function expectTexts(texts) {
-  for (const [handle, text] of Object.entries(texts)) {
-    expect(screen.getByTestId(handle)).toHaveTextContent(text);
+  for (const [testID, text] of Object.entries(texts)) {
+    expect(screen.getByTestId(testID)).toHaveTextContent(text);
   }
 }
 
 export function expectTyped(texts) {
-  for (const [handle, text] of Object.entries(texts)) {
-    expect(screen.getByTestId(handle)).toHaveDisplayValue(text);
+  for (const [testID, text] of Object.entries(texts)) {
+    expect(screen.getByTestId(testID)).toHaveDisplayValue(text);
   }
 }

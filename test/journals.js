@@ -74,9 +74,9 @@ function travelDrinks({ count, days, today, seed = 1 }) {
 function storedKeys({ drinks = [], settings = UK_SETTINGS, rates = [] } = {}) {
   const keys = { rates: JSON.stringify(rates) };
   if (settings) keys.settings = JSON.stringify({ ...UK_SETTINGS, ...settings });
-  for (let page = 0; page * 5000 < drinks.length; page += 1) {
-    const key = page === 0 ? 'drinks' : `drinks.${page + 1}`;
-    keys[key] = JSON.stringify(drinks.slice(page * 5000, (page + 1) * 5000));
+  for (let chunk = 0; chunk * 5000 < drinks.length; chunk += 1) {
+    const key = chunk === 0 ? 'drinks' : `drinks.${chunk + 1}`;
+    keys[key] = JSON.stringify(drinks.slice(chunk * 5000, (chunk + 1) * 5000));
   }
   return keys;
 }

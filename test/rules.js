@@ -1,7 +1,7 @@
 // What the tests of the rules share: a journal in memory, a clock and a way to fill in a form.
-import { indexDrinks, NO_DAYS } from '../src/journal/dayIndex';
+import { indexDrinks, NO_DAYS } from '../src/journal/drinks/dayIndex';
 import { createFormat } from '../src/journal/format';
-import { stampOf } from '../src/journal/stamps';
+import { timestampOf } from '../src/journal/time/timestamps';
 import { UK_SETTINGS } from './journals';
 
 export const british = createFormat('en-GB');
@@ -26,7 +26,7 @@ export function aClock(time, zone = 'Europe/London') {
     offsetAt: (instant) => offsetIn(clock.zone)(instant),
     now() {
       const instant = time ? Date.parse(time) : Date.now();
-      return stampOf(instant, clock.offsetAt(instant));
+      return timestampOf(instant, clock.offsetAt(instant));
     },
   };
   return clock;

@@ -1,7 +1,7 @@
 // A real store on stand-ins, under jest's fake timers.
 import { randomUUID } from 'node:crypto';
 import { createJournalStore } from '../src/store/createJournalStore';
-import { recordsOf } from '../src/store/pages';
+import { recordsOf } from '../src/store/storage/chunks';
 import { storedDrinks, storedKeys } from './journals';
 import { createMemoryStorage } from './memoryStorage';
 import { aClock } from './rules';
@@ -30,8 +30,8 @@ export async function openStore(journal, { storage, clock = aClock() } = {}) {
   const store = createJournalStore({ storage: disk, clock, newId: randomUUID, files });
   await store.actions.start();
 
-  const notices = new Set();
-  store.subscribe(({ notice }) => notice && notices.add(notice));
+  const toasts = new Set();
+  store.subscribe(({ toast }) => toast && toasts.add(toast));
   return {
     ...store.actions,
     storage: disk,
@@ -40,6 +40,6 @@ export async function openStore(journal, { storage, clock = aClock() } = {}) {
     state: store.getState,
     inMemory: () => recordsOf(store.getState().journal).drinks,
     onDisk: () => storedDrinks(disk.keys),
-    errors: () => [...notices].filter(({ kind }) => kind === 'error').map(({ text }) => text),
+    errors: () => [...toasts].filter(({ kind }) => kind === 'error').map(({ text }) => text),
   };
 }

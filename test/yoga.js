@@ -59,7 +59,7 @@ function scrollStyles({ type, props }) {
   ];
 }
 
-/** The size of everything that has a handle or a role, as lines such as "log-glass 240×240". */
+/** The size of everything that has a testID or a role, as lines such as "log-glass 240×240". */
 export function sizesIn(tree, { yoga, errata, width, height, fontScale }) {
   const config = yoga.Config.create();
   config.setErrata(errata);

@@ -1,7 +1,7 @@
 // Figures as text. The words are English; the numbers follow the phone's locale.
-import { decimalsOf } from './currencies';
-import { alcoholIn, totalMl, volumeIn } from './measures';
-import { toMajor } from './money';
+import { alcoholIn, totalMl, volumeIn } from './drinks/measures';
+import { decimalsOf } from './money/currencies';
+import { toMajor } from './money/minorUnits';
 
 export const SHARED_LABEL = 'Shared · free';
 
@@ -10,14 +10,14 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F]/;
 /** Fences off a right-to-left amount, which would otherwise reorder the English around it. */
 export const inline = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
 
-export const dotted = (...parts) => parts.filter(Boolean).map(inline).join(' · ');
+export const joinWithDots = (...parts) => parts.filter(Boolean).map(inline).join(' · ');
 
 /** A whole number grouped in English, like the words around it. */
 export const grouped = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
 
-export const counted = (count, noun) => `${grouped(count)} ${nounFor(count, noun)}`;
+export const pluralise = (count, noun) => `${grouped(count)} ${nounFor(count, noun)}`;
 
 export function createFormat(languageTag) {
   // Making an Intl formatter costs far more than using one.
@@ -57,9 +57,9 @@ export function createFormat(languageTag) {
     spend: ({ minor, currency }) => (minor === null ? '—' : money(minor, currency)),
     price: (drink) => (drink.shared ? SHARED_LABEL : money(drink.price, drink.currency)),
     measure: (drinks, settings) =>
-      dotted(volume(totalMl(drinks), settings.volumeUnit), alcohol(drinks, settings)),
+      joinWithDots(volume(totalMl(drinks), settings.volumeUnit), alcohol(drinks, settings)),
     drink: (drink, unit) =>
-      dotted(
+      joinWithDots(
         volume(drink.volumeMl, unit),
         drink.shared ? 'free' : money(drink.price, drink.currency),
       ),

@@ -1,7 +1,7 @@
 // The only reader of local time. Hermes keeps the old zone in `Date` until the app restarts, so the
 // zone is asked of the phone at every reading and applied through Intl.
 import { getCalendars } from 'expo-localization';
-import { MINUTE_MS, stampOf } from '../journal/stamps';
+import { MINUTE_MS, timestampOf } from '../journal/time/timestamps';
 
 const FIELDS = {
   year: 'numeric',
@@ -36,6 +36,6 @@ export const clock = {
   offsetAt,
   now() {
     const instant = Date.now();
-    return stampOf(instant, offsetAt(instant));
+    return timestampOf(instant, offsetAt(instant));
   },
 };

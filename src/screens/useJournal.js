@@ -2,7 +2,7 @@
 // never pays for the calendar or the chart, and catches up when it is shown again.
 import { useIsFocused } from '@react-navigation/native';
 import { use, useSyncExternalStore } from 'react';
-import { StoreContext } from '../store/context';
+import { StoreContext } from '../store/hooks';
 
 const ignoreChanges = () => () => {};
 

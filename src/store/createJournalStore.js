@@ -1,13 +1,13 @@
 // The app's state and every action on it. The phone's storage, clock, ids and files are arguments.
 import { createStore } from 'zustand/vanilla';
-import { Refusal } from '../journal/Refusal';
-import { instantOf, MINUTE_MS, wallDay, wallTime } from '../journal/stamps';
-import { createDisk } from './disk';
-import { createEditing } from './editing';
-import { createLogging } from './logging';
-import { createNotices } from './notices';
-import { createOwnership } from './ownership';
-import { createQueue } from './queue';
+import { instantOf, MINUTE_MS, wallDay, wallTime } from '../journal/time/timestamps';
+import { UserError } from '../journal/UserError';
+import { createBackupActions } from './actions/backupActions';
+import { createEditActions } from './actions/editActions';
+import { createTapActions } from './actions/tapActions';
+import { createPersistence } from './storage/persistence';
+import { createWriteQueue } from './storage/writeQueue';
+import { createToasts } from './toasts';
 
 const NIGHT_ENDS = '05:00';
 
@@ -21,7 +21,7 @@ export function createJournalStore({ storage, clock, newId, files }) {
     ...dayAt(clock.now()),
     isNextFree: false,
     pendingUndo: null,
-    notice: null,
+    toast: null,
   }));
   const { getState: get, setState: set } = store;
 
@@ -34,20 +34,20 @@ export function createJournalStore({ storage, clock, newId, files }) {
     return now;
   }
 
-  const disk = createDisk(storage);
-  const queue = createQueue({ disk, show: (journal) => set({ journal }) });
-  const notices = createNotices({ set });
-  const tools = { get, set, clock, newId, files, disk, queue, notices, keepTime };
-  const logging = createLogging(tools);
-  const { clearCopies, ...ownership } = createOwnership({ ...tools, logging });
+  const persistence = createPersistence(storage);
+  const queue = createWriteQueue({ persistence, show: (journal) => set({ journal }) });
+  const toasts = createToasts({ set });
+  const tools = { get, set, clock, newId, files, persistence, queue, toasts, keepTime };
+  const tapActions = createTapActions(tools);
+  const { clearCopies, ...backupActions } = createBackupActions({ ...tools, tapActions });
 
   async function read() {
     try {
-      await queue.run(disk.open);
+      await queue.run(persistence.open);
       set({ readFailure: null });
     } catch (error) {
       const cause =
-        error instanceof Refusal ? error.message : "The phone's storage did not answer.";
+        error instanceof UserError ? error.message : "The phone's storage did not answer.";
       set({ readFailure: cause });
     }
   }
@@ -69,14 +69,14 @@ export function createJournalStore({ storage, clock, newId, files }) {
     stop: () => clearTimeout(minuteTimer),
     enterForeground() {
       tick();
-      logging.expireUndo();
+      tapActions.expireUndo();
     },
     leaveForeground: queue.hurry,
-    logDrink: logging.logDrink,
-    undo: logging.undo,
-    toggleFree: logging.toggleFree,
-    ...createEditing({ ...tools, logging }),
-    ...ownership,
+    logDrink: tapActions.logDrink,
+    undo: tapActions.undo,
+    toggleFree: tapActions.toggleFree,
+    ...createEditActions({ ...tools, tapActions }),
+    ...backupActions,
   };
 
   return { ...store, actions };

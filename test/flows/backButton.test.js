@@ -7,7 +7,7 @@ import { withFakeTime } from '../stores';
 
 withFakeTime();
 
-const discardQuestion = () => screen.queryByText('Discard your changes?');
+const discardDialog = () => screen.queryByText('Discard your changes?');
 
 describeOn('android', 'the back button', () => {
   beforeEach(() => launch(storedKeys()));
@@ -26,9 +26,9 @@ describeOn('android', 'the back button', () => {
     await press('next-drink');
     await type({ 'drink-price': '7' });
     await pressBack();
-    expect(discardQuestion()).toBeOnTheScreen();
+    expect(discardDialog()).toBeOnTheScreen();
     await pressBack();
-    expect(discardQuestion()).toBeNull();
+    expect(discardDialog()).toBeNull();
     expectTyped({ 'drink-price': '7' });
 
     await pressBack();
@@ -41,7 +41,7 @@ describeOn('android', 'the back button', () => {
     await press('open-settings', 'open-setup');
     await type({ 'setup-price': '7' });
     await pressBack();
-    expect(discardQuestion()).toBeOnTheScreen();
+    expect(discardDialog()).toBeOnTheScreen();
     await press('confirm');
     expect(screen.getByTestId('open-setup')).toBeOnTheScreen();
     expect(phone.storage.keys).toEqual(storedKeys());

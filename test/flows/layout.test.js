@@ -32,10 +32,10 @@ test.each([
   ['Spent', JOURNAL, ['tab-spent']],
   ['a question', JOURNAL, ['open-settings', 'wipe']],
   ['a rate', JOURNAL, ['open-settings', 'open-rates', 'rate-row-VND']],
-])('%s has the same sizes with and without the quirks', async (_, keys, handles) => {
+])('%s has the same sizes with and without the quirks', async (_, keys, testIDs) => {
   const yoga = await loading;
   await launch(keys);
-  await press(...handles);
+  await press(...testIDs);
   for (const window of WINDOWS) {
     act(() => Dimensions.set({ window }));
     const sizesWith = (errata) => sizesIn(screen.toJSON(), { yoga, errata, ...window });

@@ -1,17 +1,17 @@
 // One day of the calendar, with a dot that grows with its drinks.
 import { Pressable, View } from 'react-native';
-import { dayLabel } from '../../journal/dateLabels';
-import { counted } from '../../journal/format';
-import { corner, space, TARGET } from '../../theme/metrics';
+import { pluralise } from '../../journal/format';
+import { dayLabel } from '../../journal/time/dateLabels';
+import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
+import { AppText } from '../ui/text/AppText';
 
 export const SEVENTH = `${100 / 7}%`;
 const LARGEST_DOT = 16;
 
 function dotOf(count) {
   const size = Math.min(LARGEST_DOT, 1 + 5 * Math.sqrt(count));
-  return { width: size, height: size, bottom: space.hair + (LARGEST_DOT - size) / 2 };
+  return { width: size, height: size, bottom: space[4] + (LARGEST_DOT - size) / 2 };
 }
 
 export function DayCell({ dayKey, today, count, onOpen }) {
@@ -24,7 +24,7 @@ export function DayCell({ dayKey, today, count, onOpen }) {
     <Pressable
       testID={`day-${dayKey}`}
       role="button"
-      aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${counted(count, 'drink')}`}
+      aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${pluralise(count, 'drink')}`}
       disabled={isClosed}
       onPress={() => onOpen(dayKey)}
       style={({ pressed }) => [
@@ -34,7 +34,7 @@ export function DayCell({ dayKey, today, count, onOpen }) {
         isClosed && styles.closed,
       ]}
     >
-      <AppText kind={isToday ? 'strong' : 'body'} figure maxFontSizeMultiplier={1.6}>
+      <AppText kind={isToday ? 'strong' : 'body'} tabular maxFontSizeMultiplier={1.6}>
         {Number(dayKey.slice(8))}
       </AppText>
       {count > 0 && <View testID={`dot-${dayKey}`} style={[styles.dot, dotOf(count)]} />}
@@ -45,16 +45,16 @@ export function DayCell({ dayKey, today, count, onOpen }) {
 const useStyles = paletteStyles((palette) => ({
   cell: {
     width: SEVENTH,
-    minHeight: TARGET + space.tight,
+    minHeight: MIN_TOUCH_SIZE + space[8],
     alignItems: 'center',
     justifyContent: 'center',
     paddingBottom: LARGEST_DOT + 2,
-    borderRadius: corner.small,
+    borderRadius: radii.small,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  today: { borderColor: palette.brandLine, backgroundColor: palette.brandWash },
-  pressed: { backgroundColor: palette.well },
+  today: { borderColor: palette.brandOutline, backgroundColor: palette.brandTint },
+  pressed: { backgroundColor: palette.muted },
   closed: { opacity: 0.35 },
-  dot: { position: 'absolute', borderRadius: corner.round, backgroundColor: palette.brand },
+  dot: { position: 'absolute', borderRadius: radii.round, backgroundColor: palette.brand },
 }));

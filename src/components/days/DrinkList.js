@@ -1,9 +1,9 @@
 // A day's drinks on one card, above a `footer`. Only the rows in view are mounted.
 import { FlatList } from 'react-native';
-import { corner, space } from '../../theme/metrics';
+import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
-import { useBottomClearance } from '../ui/useBottomClearance';
+import { useBottomInset } from '../ui/layout/useBottomInset';
+import { AppText } from '../ui/text/AppText';
 import { DrinkRow } from './DrinkRow';
 
 // Most evenings fit. The rest of a long one follows while the screen slides in.
@@ -11,7 +11,7 @@ const FIRST_ROWS = 6;
 
 export function DrinkList({ drinks, footer, ...rowProps }) {
   const styles = useStyles();
-  const paddingBottom = useBottomClearance() + space.snug;
+  const paddingBottom = useBottomInset() + space[12];
 
   const renderDrink = ({ item, index }) => (
     <DrinkRow
@@ -32,7 +32,7 @@ export function DrinkList({ drinks, footer, ...rowProps }) {
       renderItem={renderDrink}
       initialNumToRender={FIRST_ROWS}
       ListEmptyComponent={
-        <AppText ink="softInk" centred style={styles.empty}>
+        <AppText color="secondaryLabel" centred style={styles.empty}>
           No drinks on this day
         </AppText>
       }
@@ -44,18 +44,18 @@ export function DrinkList({ drinks, footer, ...rowProps }) {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  content: { paddingHorizontal: space.base, paddingTop: space.hair },
-  sides: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.line },
+  content: { paddingHorizontal: space[16], paddingTop: space[4] },
+  sides: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.outline },
   first: {
     borderTopWidth: 1,
-    borderTopLeftRadius: corner.medium,
-    borderTopRightRadius: corner.medium,
+    borderTopLeftRadius: radii.medium,
+    borderTopRightRadius: radii.medium,
   },
   last: {
     borderBottomWidth: 1,
-    borderBottomLeftRadius: corner.medium,
-    borderBottomRightRadius: corner.medium,
+    borderBottomLeftRadius: radii.medium,
+    borderBottomRightRadius: radii.medium,
   },
-  empty: { paddingVertical: space.vast },
-  footer: { marginTop: space.base },
+  empty: { paddingVertical: space[32] },
+  footer: { marginTop: space[16] },
 }));

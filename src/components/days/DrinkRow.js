@@ -1,13 +1,13 @@
 // A drink in a day's list. A press edits it, and a swipe to the left reveals Delete.
 import { useState } from 'react';
 import { Pressable } from 'react-native';
-import { dotted } from '../../journal/format';
-import { wallTime } from '../../journal/stamps';
+import { joinWithDots } from '../../journal/format';
+import { wallTime } from '../../journal/time/timestamps';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
-import { SwipeAside } from '../ui/SwipeAside';
+import { ListRow } from '../ui/lists/ListRow';
+import { SwipeAside } from '../ui/lists/SwipeAside';
+import { AppText } from '../ui/text/AppText';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -27,7 +27,7 @@ export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
       onPress={askToDelete}
       style={({ pressed }) => [styles.delete, pressed && styles.pressed]}
     >
-      <AppText kind="small" ink="page" centred>
+      <AppText kind="small" color="background" centred>
         Delete
       </AppText>
     </Pressable>
@@ -39,7 +39,7 @@ export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
         testID="drink-row"
         isFirst={isFirst}
         icon={drink.shared ? 'people-outline' : 'beer-outline'}
-        label={dotted(wallTime(drink.loggedAt), format.volume(drink.volumeMl, unit))}
+        label={joinWithDots(wallTime(drink.loggedAt), format.volume(drink.volumeMl, unit))}
         value={format.price(drink)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={askToDelete}
@@ -50,6 +50,6 @@ export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  delete: { flex: 1, justifyContent: 'center', backgroundColor: palette.ink },
+  delete: { flex: 1, justifyContent: 'center', backgroundColor: palette.label },
   pressed: { opacity: 0.6 },
 }));

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { monthLabel } from '../../journal/dateLabels';
+import { monthLabel } from '../../journal/time/dateLabels';
 import { useAnnouncement } from '../../lib/useAnnouncement';
 import { space } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
-import { GlyphButton } from '../ui/GlyphButton';
-import { Panel } from '../ui/Panel';
+import { IconButton } from '../ui/buttons/IconButton';
+import { Card } from '../ui/layout/Card';
+import { AppText } from '../ui/text/AppText';
 import { MonthGrid } from './MonthGrid';
 
 const SWIPE = 48;
@@ -32,9 +32,9 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
   const openIfStill = (dayKey) => drag.get() === 0 && onOpen(dayKey);
 
   return (
-    <Panel style={styles.card}>
+    <Card style={styles.card}>
       <View style={styles.head}>
-        <GlyphButton
+        <IconButton
           testID="month-prev"
           icon="chevron-back"
           label="Previous month"
@@ -51,7 +51,7 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
         >
           {title}
         </AppText>
-        <GlyphButton
+        <IconButton
           testID="month-next"
           icon="chevron-forward"
           label="Next month"
@@ -64,12 +64,12 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
           <MonthGrid {...gridProps} month={month} onOpen={openIfStill} />
         </Animated.View>
       </GestureDetector>
-    </Panel>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.hair },
+  card: { padding: space[4] },
   head: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
 });

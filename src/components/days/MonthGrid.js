@@ -1,9 +1,9 @@
 // The days of one month, in weeks. Cells are keyed by place, so another month reuses them.
 import { StyleSheet, View } from 'react-native';
-import { monthGrid, weekdayNames } from '../../journal/calendar';
-import { drinksOn } from '../../journal/dayIndex';
+import { drinksOn } from '../../journal/drinks/dayIndex';
+import { monthGrid, weekdayNames } from '../../journal/time/calendar';
 import { space } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
+import { AppText } from '../ui/text/AppText';
 import { DayCell, SEVENTH } from './DayCell';
 
 export function MonthGrid({ month, days, today, weekStart, onOpen }) {
@@ -11,7 +11,7 @@ export function MonthGrid({ month, days, today, weekStart, onOpen }) {
     <>
       <View aria-hidden style={[styles.week, styles.names]}>
         {weekdayNames(weekStart).map((name) => (
-          <AppText key={name} kind="note" ink="faintInk" centred style={styles.seventh}>
+          <AppText key={name} kind="note" color="tertiaryLabel" centred style={styles.seventh}>
             {name[0]}
           </AppText>
         ))}
@@ -39,6 +39,6 @@ export function MonthGrid({ month, days, today, weekStart, onOpen }) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  names: { paddingVertical: space.hair },
+  names: { paddingVertical: space[4] },
   seventh: { width: SEVENTH },
 });

@@ -1,18 +1,18 @@
 // A field with a few options.
 import { useWatch } from 'react-hook-form';
-import { Labelled } from '../ui/Labelled';
-import { OneOf } from '../ui/OneOf';
+import { ChoiceBar } from '../ui/inputs/ChoiceBar';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 
 export function ChoiceField({ form, name, label, options, hint }) {
   const value = useWatch({ control: form.control, name });
   return (
-    <Labelled label={label} hint={hint}>
-      <OneOf
+    <FieldFrame label={label} hint={hint}>
+      <ChoiceBar
         label={label}
         options={options}
         value={value}
         onChange={(chosen) => form.change({ [name]: chosen })}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 // A choice of currency, with the ones that the journal uses at the top.
-import { currencyChoices, currencyLabel } from '../../journal/currencies';
-import { currenciesInUse } from '../../journal/history';
-import { Dropdown } from '../ui/Dropdown';
+import { currenciesInUse } from '../../journal/drinks/history';
+import { currencyChoices, currencyLabel } from '../../journal/money/currencies';
+import { Dropdown } from '../ui/inputs/Dropdown';
 
 const optionOf = (value) => ({ value, label: currencyLabel(value) });
 

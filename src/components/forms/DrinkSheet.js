@@ -16,17 +16,17 @@ export function DrinkSheet({ define, journal, ...props }) {
     form.change(isPriceTyped.current ? { currency } : currencyChange(form, journal, currency));
 
   return (
-    <FormSheet {...props} form={form} saveHandle="drink-save">
+    <FormSheet {...props} form={form} saveTestID="drink-save">
       <OccasionFields form={form} />
       <PriceFields
         form={form}
         journal={journal}
         label="Price"
-        handle="drink"
+        testIDPrefix="drink"
         onCurrency={changeCurrency}
         onType={() => (isPriceTyped.current = true)}
       />
-      <SizeFields form={form} settings={journal.settings} handle="drink" />
+      <SizeFields form={form} settings={journal.settings} testIDPrefix="drink" />
     </FormSheet>
   );
 }

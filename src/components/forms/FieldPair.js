@@ -13,7 +13,7 @@ export function FieldPair({ children: [first, second] }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: space.tight },
+  pair: { gap: space[8] },
   row: { flexDirection: 'row' },
   half: { flex: 1 },
 });

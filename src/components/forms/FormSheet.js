@@ -2,15 +2,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
-import { ActionButton } from '../ui/ActionButton';
-import { BottomSheet } from '../ui/BottomSheet';
-import { DiscardQuestion } from './DiscardQuestion';
+import { ActionButton } from '../ui/buttons/ActionButton';
+import { BottomSheet } from '../ui/overlays/BottomSheet';
+import { DiscardDialog } from './DiscardDialog';
 
 export function FormSheet({
   form,
   title,
   saveLabel = 'Save',
-  saveHandle,
+  saveTestID,
   onSave,
   onClose,
   extra,
@@ -33,13 +33,13 @@ export function FormSheet({
           <ActionButton
             testID="sheet-cancel"
             label="Cancel"
-            weight="quiet"
+            kind="secondary"
             onPress={leave}
             style={styles.cancel}
           />
           <ActionButton
             style={styles.save}
-            testID={saveHandle}
+            testID={saveTestID}
             label={saveLabel}
             disabled={form.isSubmitting}
             onPress={form.submitTo(save)}
@@ -47,13 +47,13 @@ export function FormSheet({
         </View>
         {extra}
       </BottomSheet>
-      {isAsking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+      {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
   cancel: { flexGrow: 1 },
   save: { flexGrow: 3 },
 });

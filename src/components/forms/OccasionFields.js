@@ -1,9 +1,9 @@
 // Whether someone else bought a drink, and when it was had, unless that is now.
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { wallTime } from '../../journal/stamps';
+import { wallTime } from '../../journal/time/timestamps';
 import { space } from '../../theme/metrics';
-import { Labelled } from '../ui/Labelled';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { FieldPair } from './FieldPair';
 import { FreeChip } from './FreeChip';
 import { TypedField } from './TypedField';
@@ -29,9 +29,9 @@ export function OccasionFields({ form }) {
         keyboardType="numbers-and-punctuation"
         describe={wallTime}
       />
-      <Labelled label="Who paid">{chip}</Labelled>
+      <FieldFrame label="Who paid">{chip}</FieldFrame>
     </FieldPair>
   );
 }
 
-const styles = StyleSheet.create({ alone: { alignSelf: 'center', marginBottom: space.hair } });
+const styles = StyleSheet.create({ alone: { alignSelf: 'center', marginBottom: space[4] } });

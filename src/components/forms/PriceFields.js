@@ -1,7 +1,7 @@
 // A currency and a price in it. The currency comes first, because changing it can replace the price.
 import { useWatch } from 'react-hook-form';
 import { format } from '../../lib/locale';
-import { Labelled } from '../ui/Labelled';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { CurrencyDropdown } from './CurrencyDropdown';
 import { FieldPair } from './FieldPair';
 import { TypedField } from './TypedField';
@@ -9,21 +9,21 @@ import { TypedField } from './TypedField';
 const describe = (minor, { currency, shared }) =>
   shared ? 'Shared, so no price is kept' : format.money(minor, currency);
 
-export function PriceFields({ form, journal, label, handle, onCurrency, onType }) {
+export function PriceFields({ form, journal, label, testIDPrefix, onCurrency, onType }) {
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <FieldPair>
-      <Labelled label="Currency">
+      <FieldFrame label="Currency">
         <CurrencyDropdown
-          testID={`${handle}-currency`}
+          testID={`${testIDPrefix}-currency`}
           label="Currency"
           journal={journal}
           value={currency}
           onChange={onCurrency}
         />
-      </Labelled>
+      </FieldFrame>
       <TypedField
-        testID={`${handle}-price`}
+        testID={`${testIDPrefix}-price`}
         form={form}
         name="price"
         label={label}

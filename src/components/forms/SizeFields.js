@@ -2,20 +2,20 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { sizeValues } from '../../journal/forms/commonFields';
-import { REGIONS } from '../../journal/regions';
+import { REGIONS } from '../../journal/settings/regions';
 import { decimalMark, format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
-import { Pill } from '../ui/Pill';
+import { ToggleChip } from '../ui/buttons/ToggleChip';
 import { FieldPair } from './FieldPair';
 import { TypedField } from './TypedField';
 
-export function SizeFields({ form, settings: { region, volumeUnit }, handle }) {
+export function SizeFields({ form, settings: { region, volumeUnit }, testIDPrefix }) {
   const size = useWatch({ control: form.control, name: 'size' });
   return (
     <>
       <FieldPair>
         <TypedField
-          testID={`${handle}-size`}
+          testID={`${testIDPrefix}-size`}
           form={form}
           name="size"
           label="Size"
@@ -23,7 +23,7 @@ export function SizeFields({ form, settings: { region, volumeUnit }, handle }) {
           describe={(ml) => format.volume(ml, 'ml')}
         />
         <TypedField
-          testID={`${handle}-abv`}
+          testID={`${testIDPrefix}-abv`}
           form={form}
           name="abv"
           label="ABV"
@@ -35,7 +35,7 @@ export function SizeFields({ form, settings: { region, volumeUnit }, handle }) {
         {REGIONS[region].commonSizesMl.map((ml) => {
           const values = sizeValues(ml, volumeUnit, decimalMark);
           return (
-            <Pill
+            <ToggleChip
               key={ml}
               role="radio"
               label={format.volume(ml, volumeUnit)}
@@ -51,6 +51,6 @@ export function SizeFields({ form, settings: { region, volumeUnit }, handle }) {
 }
 
 const styles = StyleSheet.create({
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight, marginBottom: space.tight },
-  size: { flexGrow: 1, paddingHorizontal: space.tight },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8], marginBottom: space[8] },
+  size: { flexGrow: 1, paddingHorizontal: space[8] },
 });

@@ -1,7 +1,7 @@
 // A field that is typed in. Beneath it, `describe` says what the text was understood as.
 import { useController, useWatch } from 'react-hook-form';
-import { InputBox } from '../ui/InputBox';
-import { Labelled } from '../ui/Labelled';
+import { AppTextInput } from '../ui/inputs/AppTextInput';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 
 export function TypedField({ form, name, label, describe, ...props }) {
   const { field, fieldState } = useController({ control: form.control, name });
@@ -9,20 +9,20 @@ export function TypedField({ form, name, label, describe, ...props }) {
   const values = useWatch({ control: form.control });
   const reading = form.readers[name](values);
   return (
-    <Labelled
+    <FieldFrame
       label={label}
       hint={reading.error ? null : describe(reading.value, values)}
       error={fieldState.error?.message}
     >
-      <InputBox
+      <AppTextInput
         {...props}
         ref={ref}
         label={label}
         value={value}
-        isRefused={fieldState.invalid}
+        isInvalid={fieldState.invalid}
         onChangeText={onChange}
         onBlur={onBlur}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 // The values that follow a change of currency. A price in one is never carried over to another, and
 // going back to the form's first currency brings its price back.
+import { lastPricePaid } from '../../journal/drinks/history';
 import { priceText } from '../../journal/forms/typedFields';
-import { lastPricePaid } from '../../journal/history';
 import { decimalMark } from '../../lib/locale';
 
 export function currencyChange(form, journal, currency) {

@@ -3,7 +3,7 @@
 import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
-import { UNSEEN_UNTIL_STARTED, useMotion } from '../ui/useMotion';
+import { HIDDEN_UNTIL_STARTED, useMotion } from '../ui/motion/useMotion';
 import { BEER, BUBBLES, FOAM, PINT, SHINE } from './pint';
 import { PintCanvas } from './PintCanvas';
 
@@ -25,7 +25,7 @@ export function Beer({ isPouring }) {
 const styles = css.create({
   block: { width: '100%', aspectRatio: PINT.aspectRatio },
   pour: {
-    ...UNSEEN_UNTIL_STARTED,
+    ...HIDDEN_UNTIL_STARTED,
     animationName: {
       from: { opacity: 1, transform: [{ translateY: '85%' }] },
       to: { opacity: 1, transform: [{ translateY: '0%' }] },

@@ -7,7 +7,7 @@ import { Beer } from './Beer';
 import { CANVAS, OUTLINE, PINT } from './pint';
 import { PintCanvas } from './PintCanvas';
 
-export function PintGlass({ isFull, pourId, height = 96, ground = 'page' }) {
+export function PintGlass({ isFull, pourId, height = 96, ground = 'background' }) {
   const palette = usePalette();
   return (
     <View aria-hidden style={[styles.glass, { height }]}>
@@ -22,7 +22,7 @@ export function PintGlass({ isFull, pourId, height = 96, ground = 'page' }) {
         <Path
           d={OUTLINE}
           fill="none"
-          stroke={palette.softInk}
+          stroke={palette.secondaryLabel}
           strokeWidth={4}
           strokeLinejoin="round"
         />

@@ -14,13 +14,19 @@ function shape({ x, y }, fill) {
 }
 
 export function SmallGlasses({ glasses }) {
-  const { card, beer, softInk } = usePalette();
+  const { card, beer, secondaryLabel } = usePalette();
   const outlines = glasses.map((glass) => shape(glass, 1)).join('');
   return (
     <>
       <Path d={outlines} fill={card} />
       <Path d={glasses.map((glass) => shape(glass, glass.fill)).join('')} fill={beer} />
-      <Path d={outlines} fill="none" stroke={softInk} strokeWidth={1.25} strokeLinejoin="round" />
+      <Path
+        d={outlines}
+        fill="none"
+        stroke={secondaryLabel}
+        strokeWidth={1.25}
+        strokeLinejoin="round"
+      />
     </>
   );
 }

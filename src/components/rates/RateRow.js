@@ -1,13 +1,13 @@
 // One currency in the rates editor.
 import { View } from 'react-native';
-import { dateLabel } from '../../journal/dateLabels';
-import { isStale } from '../../journal/rates';
-import { wallDay } from '../../journal/stamps';
-import { corner, space } from '../../theme/metrics';
+import { isStale } from '../../journal/money/rates';
+import { dateLabel } from '../../journal/time/dateLabels';
+import { wallDay } from '../../journal/time/timestamps';
+import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
-import { equation, preview, recordEquation } from './rateWords';
+import { ListRow } from '../ui/lists/ListRow';
+import { AppText } from '../ui/text/AppText';
+import { equation, preview, recordEquation } from './rateLabels';
 
 export function RateRow({ row, today, onPress }) {
   const styles = useStyles();
@@ -18,20 +18,20 @@ export function RateRow({ row, today, onPress }) {
 
   return (
     <ListRow testID={testID} label={equation(row, rate)} onPress={onPress}>
-      <AppText kind="note" ink="softInk">
+      <AppText kind="note" color="secondaryLabel">
         {preview(row, link)}
       </AppText>
       {isWorkedOut && (
-        <AppText kind="note" ink="faintInk">
+        <AppText kind="note" color="tertiaryLabel">
           {`From ${link.parts.map(recordEquation).join(' and ')}`}
         </AppText>
       )}
       <View style={styles.dated}>
-        <AppText kind="note" ink="faintInk">
+        <AppText kind="note" color="tertiaryLabel">
           {`Updated ${dateLabel(wallDay(link.updatedAt))}`}
         </AppText>
         {isStale(link, today) && (
-          <AppText kind="note" ink="brandInk" style={styles.tag}>
+          <AppText kind="note" color="brandLabel" style={styles.tag}>
             stale
           </AppText>
         )}
@@ -41,11 +41,11 @@ export function RateRow({ row, today, onPress }) {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  dated: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.tight },
+  dated: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space[8] },
   tag: {
-    paddingHorizontal: space.tight,
-    borderRadius: corner.small,
+    paddingHorizontal: space[8],
+    borderRadius: radii.small,
     borderWidth: 1,
-    borderColor: palette.brandLine,
+    borderColor: palette.brandOutline,
   },
 }));

@@ -1,12 +1,12 @@
 // Enters, edits or removes the rate of one row.
 import { rateForm } from '../../journal/forms/rateForm';
-import { findLink, pairOf } from '../../journal/rates';
+import { findLink, pairOf } from '../../journal/money/rates';
 import { decimalMark } from '../../lib/locale';
 import { FormSheet } from '../forms/FormSheet';
 import { TypedField } from '../forms/TypedField';
 import { useDefinedForm } from '../forms/useDefinedForm';
-import { ActionButton } from '../ui/ActionButton';
-import { preview, recordEquation } from './rateWords';
+import { ActionButton } from '../ui/buttons/ActionButton';
+import { preview, recordEquation } from './rateLabels';
 
 export function RateSheet({ row, onSave, onRemove, onClose }) {
   const { currency, displayCurrency, link, isWorkedOut } = row;
@@ -21,7 +21,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
       key={pairOf(record)}
       testID="rate-remove"
       label={isWorkedOut ? `Remove ${recordEquation(record)}` : 'Remove this rate'}
-      weight="quiet"
+      kind="secondary"
       onPress={() => remove(record)}
     />
   ));
@@ -30,7 +30,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
     <FormSheet
       form={form}
       title={`${currency} to ${displayCurrency}`}
-      saveHandle="rate-save"
+      saveTestID="rate-save"
       extra={removeButtons}
       onSave={onSave}
       onClose={onClose}

@@ -1,28 +1,28 @@
 // Names the currencies that a converted figure leaves out, and leads to the rates editor.
 import { StyleSheet } from 'react-native';
-import { space, TARGET } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
-import { Glyph } from '../ui/Glyph';
-import { Touch } from '../ui/Touch';
+import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
+import { PressableScale } from '../ui/buttons/PressableScale';
+import { AppIcon } from '../ui/text/AppIcon';
+import { AppText } from '../ui/text/AppText';
 
 export function RateWarning({ missing, onPress, style, testID = 'rate-warning' }) {
   if (missing.length === 0) return null;
   return (
-    <Touch
+    <PressableScale
       onPress={onPress}
       accessibilityHint="Opens exchange rates"
       style={[styles.warning, style]}
     >
-      <Glyph name="swap-horizontal" size={16} ink="brandInk" />
-      <AppText testID={testID} kind="small" ink="brandInk" style={styles.text}>
+      <AppIcon name="swap-horizontal" size={16} color="brandLabel" />
+      <AppText testID={testID} kind="small" color="brandLabel" style={styles.text}>
         {`Rate missing for ${missing.join(', ')} — excluded`}
       </AppText>
-      <Glyph name="chevron-forward" size={16} ink="brandInk" />
-    </Touch>
+      <AppIcon name="chevron-forward" size={16} color="brandLabel" />
+    </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  warning: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  warning: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space[8] },
   text: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 // The weekly intention: off, or on with a number.
 import { useWatch } from 'react-hook-form';
-import { counted } from '../../journal/format';
+import { pluralise } from '../../journal/format';
 import { ChoiceField } from '../forms/ChoiceField';
 import { TypedField } from '../forms/TypedField';
 import { OPTIONS } from './options';
@@ -23,7 +23,7 @@ export function IntentionFields({ form }) {
           name="intention"
           label="Drinks a week"
           keyboardType="number-pad"
-          describe={(count) => count !== null && `${counted(count, 'drink')} a week`}
+          describe={(count) => count !== null && `${pluralise(count, 'drink')} a week`}
         />
       )}
     </>

@@ -1,15 +1,15 @@
 // The region, with the size that a tap would then log.
 import { useWatch } from 'react-hook-form';
-import { REGIONS } from '../../journal/regions';
+import { REGIONS } from '../../journal/settings/regions';
 import { format } from '../../lib/locale';
-import { Dropdown } from '../ui/Dropdown';
-import { Labelled } from '../ui/Labelled';
+import { Dropdown } from '../ui/inputs/Dropdown';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { OPTIONS } from './options';
 
 export function RegionField({ form, onRegion }) {
   const { region, defaultVolumeMl, volumeUnit } = useWatch({ control: form.control });
   return (
-    <Labelled label="Region" hint={`A tap logs ${format.volume(defaultVolumeMl, volumeUnit)}.`}>
+    <FieldFrame label="Region" hint={`A tap logs ${format.volume(defaultVolumeMl, volumeUnit)}.`}>
       <Dropdown
         testID="setup-region"
         label="Region"
@@ -18,6 +18,6 @@ export function RegionField({ form, onRegion }) {
         value={region}
         onChange={onRegion}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -6,7 +6,7 @@ import { useDefinedForm } from '../forms/useDefinedForm';
 export function SettingSheet({ row, journal, ...props }) {
   const form = useDefinedForm(() => row.define(journal.settings, decimalMark));
   return (
-    <FormSheet {...props} form={form} title={row.label} saveHandle="setting-save">
+    <FormSheet {...props} form={form} title={row.label} saveTestID="setting-save">
       {row.fields(form, journal)}
     </FormSheet>
   );

@@ -2,7 +2,7 @@
 import { useWatch } from 'react-hook-form';
 import { CurrencyDropdown } from '../forms/CurrencyDropdown';
 import { PriceFields } from '../forms/PriceFields';
-import { Labelled } from '../ui/Labelled';
+import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { RegionField } from './RegionField';
 import { UnitFields } from './UnitFields';
 import { useSetupChanges } from './useSetupChanges';
@@ -22,12 +22,12 @@ export function SetupFields({
         form={form}
         journal={journal}
         label="Usual price"
-        handle="setup"
+        testIDPrefix="setup"
         onCurrency={onCurrency}
       />
       {parts.includes('units') && <UnitFields form={form} />}
       {parts.includes('display') && (
-        <Labelled label="Show totals in" hint="Other currencies convert at rates that you enter.">
+        <FieldFrame label="Show totals in" hint="Other currencies convert at rates that you enter.">
           <CurrencyDropdown
             testID="setup-display-currency"
             label="Show totals in"
@@ -35,7 +35,7 @@ export function SetupFields({
             value={displayCurrency}
             onChange={onDisplayCurrency}
           />
-        </Labelled>
+        </FieldFrame>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 // The options of each setting that is a choice.
-import { REGIONS } from '../../journal/regions';
+import { REGIONS } from '../../journal/settings/regions';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 

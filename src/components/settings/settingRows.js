@@ -1,5 +1,5 @@
 // Each row of Settings that opens a sheet: what it shows, its form and its fields.
-import { dotted } from '../../journal/format';
+import { joinWithDots } from '../../journal/format';
 import {
   intentionForm,
   setupForm,
@@ -7,7 +7,7 @@ import {
   usualSizeForm,
   weekStartForm,
 } from '../../journal/forms/settingsForms';
-import { REGIONS } from '../../journal/regions';
+import { REGIONS } from '../../journal/settings/regions';
 import { format } from '../../lib/locale';
 import { ChoiceField } from '../forms/ChoiceField';
 import { SizeFields } from '../forms/SizeFields';
@@ -40,9 +40,11 @@ export const USUAL_ROWS = [
     icon: 'resize-outline',
     label: 'Size and strength',
     value: ({ defaultVolumeMl, volumeUnit, defaultAbvPct }) =>
-      dotted(format.volume(defaultVolumeMl, volumeUnit), format.abv(defaultAbvPct)),
+      joinWithDots(format.volume(defaultVolumeMl, volumeUnit), format.abv(defaultAbvPct)),
     define: usualSizeForm,
-    fields: (form, { settings }) => <SizeFields form={form} settings={settings} handle="usual" />,
+    fields: (form, { settings }) => (
+      <SizeFields form={form} settings={settings} testIDPrefix="usual" />
+    ),
   },
 ];
 
@@ -52,7 +54,7 @@ export const FIGURE_ROWS = [
     icon: 'flask-outline',
     label: 'Units',
     value: ({ volumeUnit, alcoholMeasure }) =>
-      dotted(volumeUnit, MEASURES[alcoholMeasure].toLowerCase()),
+      joinWithDots(volumeUnit, MEASURES[alcoholMeasure].toLowerCase()),
     define: unitsForm,
     fields: (form) => <UnitFields form={form} />,
   },

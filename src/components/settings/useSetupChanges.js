@@ -1,6 +1,6 @@
 // How one choice in Setup moves the others.
 import { useRef } from 'react';
-import { regionDefaults } from '../../journal/regions';
+import { regionDefaults } from '../../journal/settings/regions';
 import { currencyChange } from '../forms/currencyChange';
 
 export function useSetupChanges(form, journal, isFirstSetup = false) {

@@ -1,8 +1,8 @@
 // What was paid in each currency, as logged.
-import { counted } from '../../journal/format';
+import { pluralise } from '../../journal/format';
 import { format } from '../../lib/locale';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { ListGroup } from '../ui/lists/ListGroup';
+import { ListRow } from '../ui/lists/ListRow';
 
 export function CurrencyTable({ totals }) {
   if (totals.length === 0) return null;
@@ -13,7 +13,7 @@ export function CurrencyTable({ totals }) {
           key={currency}
           testID={`spent-row-${currency}`}
           label={currency}
-          detail={counted(count, 'drink')}
+          detail={pluralise(count, 'drink')}
           value={format.money(minor, currency)}
         />
       ))}

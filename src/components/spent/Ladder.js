@@ -1,12 +1,12 @@
 // The last 365 days' spend among other things with a price.
 import { View } from 'react-native';
-import { yearRange } from '../../journal/calendar';
-import { LADDER_CURRENCY, ladderFor } from '../../journal/ladder';
-import { spendIn } from '../../journal/spend';
+import { LADDER_CURRENCY, ladderFor } from '../../journal/figures/ladder';
+import { spendIn } from '../../journal/money/spend';
+import { yearRange } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { RateWarning } from '../rates/RateWarning';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { ListGroup } from '../ui/lists/ListGroup';
+import { ListRow } from '../ui/lists/ListRow';
 import { LadderMarker } from './LadderMarker';
 
 const TITLE = 'A year of beer';

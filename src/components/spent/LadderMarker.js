@@ -5,7 +5,7 @@ import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { SmallGlasses } from '../glass/SmallGlasses';
-import { AppText } from '../ui/AppText';
+import { AppText } from '../ui/text/AppText';
 
 const GLASS = [{ x: 8, y: 11, fill: 0.85 }];
 
@@ -16,10 +16,10 @@ export function LadderMarker({ spend, isBelowAll }) {
       <Svg width={16} height={22}>
         <SmallGlasses glasses={GLASS} />
       </Svg>
-      <AppText kind="strong" ink="brandInk" style={styles.words}>
+      <AppText kind="strong" color="brandLabel" style={styles.words}>
         {isBelowAll ? 'You are here, below a bus ticket' : 'You are here'}
       </AppText>
-      <AppText kind="strong" ink="brandInk" figure>
+      <AppText kind="strong" color="brandLabel" tabular>
         {format.spend(spend)}
       </AppText>
     </View>
@@ -32,11 +32,11 @@ const useStyles = paletteStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.tight,
-    padding: space.snug,
+    gap: space[8],
+    padding: space[12],
     borderTopWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.brandWash,
+    borderColor: palette.outline,
+    backgroundColor: palette.brandTint,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));

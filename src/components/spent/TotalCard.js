@@ -1,21 +1,21 @@
 // A period's converted total, with the choice of currency, above its chart.
 import { StyleSheet, View } from 'react-native';
-import { rangeLabel } from '../../journal/dateLabels';
+import { rangeLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
-import { AppText } from '../ui/AppText';
-import { Panel } from '../ui/Panel';
+import { Card } from '../ui/layout/Card';
+import { AppText } from '../ui/text/AppText';
 
 export function TotalCard({ range, spend, picker, onOpenRates, children }) {
   return (
-    <Panel style={styles.card}>
+    <Card style={styles.card}>
       <View style={styles.head}>
         <View style={styles.figure}>
-          <AppText kind="note" ink="faintInk">
+          <AppText kind="note" color="tertiaryLabel">
             {rangeLabel(range)}
           </AppText>
-          <AppText testID="spent-total" kind="total" figure maxFontSizeMultiplier={1.3}>
+          <AppText testID="spent-total" kind="total" tabular maxFontSizeMultiplier={1.3}>
             {format.spend(spend)}
           </AppText>
         </View>
@@ -23,21 +23,21 @@ export function TotalCard({ range, spend, picker, onOpenRates, children }) {
       </View>
       <RateWarning missing={spend.missing} onPress={onOpenRates} />
       {children}
-      <AppText kind="note" ink="faintInk">
+      <AppText kind="note" color="tertiaryLabel">
         Height is spend. A full glass is the day with the most drinks.
       </AppText>
-    </Panel>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.tight, padding: space.snug },
+  card: { gap: space[8], padding: space[12] },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.tight,
+    gap: space[8],
   },
   figure: { flexShrink: 1 },
 });

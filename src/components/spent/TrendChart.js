@@ -1,13 +1,13 @@
 // Spend over a period. The amounts stay put while the plot scrolls, starting from its latest end.
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { decimalsOf } from '../../journal/currencies';
-import { rangeLabel } from '../../journal/dateLabels';
-import { counted } from '../../journal/format';
-import { axisFor, ticksAhead } from '../../journal/trend';
+import { axisFor, ticksAhead } from '../../journal/figures/trend';
+import { pluralise } from '../../journal/format';
+import { decimalsOf } from '../../journal/money/currencies';
+import { rangeLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
+import { AppText } from '../ui/text/AppText';
 import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
 
 // The least width of a point at normal text size: enough for its glass and its label.
@@ -18,7 +18,7 @@ function inWords(points) {
     .filter((point) => point.count > 0)
     .map((point) => {
       const amount = point.spend.minor === null ? 'rate missing' : format.spend(point.spend);
-      return `${rangeLabel(point)}: ${counted(point.count, 'drink')}, ${amount}`;
+      return `${rangeLabel(point)}: ${pluralise(point.count, 'drink')}, ${amount}`;
     });
   return `Spend and drinks. ${spoken.join('. ') || 'No drinks in this period'}.`;
 }
@@ -43,8 +43,8 @@ export function TrendChart({ points, period, range, currency }) {
           <View key={minor} style={styles.amount}>
             <AppText
               kind="note"
-              ink="faintInk"
-              figure
+              color="tertiaryLabel"
+              tabular
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}
             >
@@ -69,7 +69,7 @@ export function TrendChart({ points, period, range, currency }) {
                   <AppText
                     key={index}
                     kind="note"
-                    ink="faintInk"
+                    color="tertiaryLabel"
                     centred
                     style={[styles.tick, { left: (index - 0.5) * step, width: 2 * step }]}
                   >
@@ -85,7 +85,7 @@ export function TrendChart({ points, period, range, currency }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: space.tight },
+  chart: { flexDirection: 'row', gap: space[8] },
   axis: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-between' },
   // As tall as both insets, which centres the first and last amounts on their grid lines.
   amount: { height: 2 * PLOT_INSET, justifyContent: 'center', alignItems: 'flex-end' },

@@ -8,7 +8,7 @@ export const PLOT_HEIGHT = 156;
 export const PLOT_INSET = SMALL_GLASS.height / 2 + 6;
 
 export function TrendPlot({ points, axis, step, width }) {
-  const { line, brand } = usePalette();
+  const { outline, brand } = usePalette();
   const top = axis.at(-1) || 1;
   const yOf = (minor) => PLOT_HEIGHT - PLOT_INSET - (minor / top) * (PLOT_HEIGHT - 2 * PLOT_INSET);
 
@@ -26,7 +26,7 @@ export function TrendPlot({ points, axis, step, width }) {
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      <Path d={axis.map((minor) => `M0 ${yOf(minor)}h${width}`).join('')} stroke={line} />
+      <Path d={axis.map((minor) => `M0 ${yOf(minor)}h${width}`).join('')} stroke={outline} />
       <Path d={trend.join('')} fill="none" stroke={brand} strokeWidth={2} strokeLinejoin="round" />
       <SmallGlasses glasses={glasses.filter((_, index) => isKnown(index))} />
       <G opacity={0.35}>

@@ -1,19 +1,19 @@
 // One of the week's three figures.
 import { View } from 'react-native';
-import { corner, space } from '../../theme/metrics';
+import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
-import { Glyph } from '../ui/Glyph';
+import { AppIcon } from '../ui/text/AppIcon';
+import { AppText } from '../ui/text/AppText';
 
 export function FigureTile({ icon, figure, label, isCompact, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.tile}>
-      {!isCompact && <Glyph name={icon} size={17} ink="brandInk" />}
-      <AppText testID={testID} kind="heading" figure centred>
+      {!isCompact && <AppIcon name={icon} size={17} color="brandLabel" />}
+      <AppText testID={testID} kind="heading" tabular centred>
         {figure}
       </AppText>
-      <AppText kind="note" ink="faintInk" centred style={!isCompact && styles.roomy}>
+      <AppText kind="note" color="tertiaryLabel" centred style={!isCompact && styles.roomy}>
         {label}
       </AppText>
     </View>
@@ -28,10 +28,10 @@ const useStyles = paletteStyles((palette) => ({
     maxWidth: '100%',
     alignItems: 'center',
     gap: 2,
-    paddingVertical: space.snug,
-    paddingHorizontal: space.tight,
-    borderRadius: corner.medium,
-    backgroundColor: palette.well,
+    paddingVertical: space[12],
+    paddingHorizontal: space[8],
+    borderRadius: radii.medium,
+    backgroundColor: palette.muted,
   },
   // Wider than most amounts, so that the three tiles come out equal.
   roomy: { minWidth: 76 },

@@ -3,17 +3,17 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { swallowClick } from '../../lib/swallowClick';
-import { corner } from '../../theme/metrics';
+import { radii } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { Touch } from '../ui/Touch';
-import { useHold } from './useHold';
+import { PressableScale } from '../ui/buttons/PressableScale';
+import { useLongPress } from './useLongPress';
 
 const SMALLEST = 120;
 const ACTIONS = [{ name: 'longpress', label: 'Change this drink first' }];
 
-export function GlassButton({ largest, next, onLog, onHold, style, children }) {
+export function GlassButton({ largest, next, onLog, onLongPress, style, children }) {
   const styles = useStyles();
-  const { gesture, isHeld } = useHold(onHold);
+  const { gesture, isHeld } = useLongPress(onLongPress);
 
   return (
     <View style={[styles.room, { width: largest }, style]}>
@@ -23,16 +23,16 @@ export function GlassButton({ largest, next, onLog, onHold, style, children }) {
           onTouchEnd={(event) => isHeld() && swallowClick(event)}
           style={[styles.square, { maxWidth: largest, maxHeight: largest }]}
         >
-          <Touch
+          <PressableScale
             testID="log-glass"
             aria-label={`Log a drink: ${next}`}
             accessibilityActions={ACTIONS}
-            onAccessibilityAction={onHold}
+            onAccessibilityAction={onLongPress}
             onPress={() => isHeld() || onLog()}
             style={[StyleSheet.absoluteFill, styles.coaster]}
           >
             {children}
-          </Touch>
+          </PressableScale>
         </View>
       </GestureDetector>
     </View>
@@ -45,9 +45,9 @@ const useStyles = paletteStyles((palette) => ({
   coaster: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: palette.brandLine,
+    borderColor: palette.brandOutline,
     backgroundColor: palette.coaster,
   },
 }));

@@ -3,17 +3,17 @@
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAnnouncement } from '../../lib/useAnnouncement';
-import { corner, space, TARGET } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
-import { AppText } from '../ui/AppText';
-import { Arriving } from '../ui/Arriving';
-import { Touch } from '../ui/Touch';
-import { useBottomClearance } from '../ui/useBottomClearance';
+import { PressableScale } from '../ui/buttons/PressableScale';
+import { useBottomInset } from '../ui/layout/useBottomInset';
+import { Entrance } from '../ui/motion/Entrance';
+import { AppText } from '../ui/text/AppText';
 import { Countdown } from './Countdown';
 
 export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }) {
   const styles = useStyles();
-  const marginBottom = useBottomClearance() + space.tight;
+  const marginBottom = useBottomInset() + space[8];
   // Out of sight, a browser would hold the line back and then start it afresh.
   const isCounting = !useReducedMotion() && isInSight;
   useAnnouncement(text, drinkId);
@@ -21,34 +21,34 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
   return (
     <View aria-live="polite" style={[styles.slot, { marginBottom }]}>
       {drinkId && (
-        <Arriving by="rising" style={styles.toast}>
+        <Entrance by="rising" style={styles.toast}>
           {/* The key makes a second, identical drink news to a screen reader. */}
           <AppText key={drinkId} kind="small" style={styles.text}>
             {text}
           </AppText>
-          <Touch testID="undo" onPress={onUndo} style={styles.undo}>
-            <AppText kind="strong" ink="brandInk">
+          <PressableScale testID="undo" onPress={onUndo} style={styles.undo}>
+            <AppText kind="strong" color="brandLabel">
               Undo
             </AppText>
-          </Touch>
+          </PressableScale>
           {isCounting && <Countdown key={endsAt} endsAt={endsAt} duration={duration} />}
-        </Arriving>
+        </Entrance>
       )}
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  slot: { minHeight: TARGET + 4, marginHorizontal: space.base },
+  slot: { minHeight: MIN_TOUCH_SIZE + 4, marginHorizontal: space[16] },
   toast: {
     flexGrow: 1,
     flexDirection: 'row',
     overflow: 'hidden',
-    borderRadius: corner.medium,
+    borderRadius: radii.medium,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  text: { flex: 1, alignSelf: 'center', paddingLeft: space.base, paddingVertical: space.hair },
-  undo: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.base },
+  text: { flex: 1, alignSelf: 'center', paddingLeft: space[16], paddingVertical: space[4] },
+  undo: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space[16] },
 }));

@@ -4,7 +4,7 @@ import { nounFor } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
-import { AppText } from '../ui/AppText';
+import { AppText } from '../ui/text/AppText';
 import { FigureTile } from './FigureTile';
 
 export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
@@ -16,11 +16,11 @@ export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
   return (
     <View style={styles.week}>
       <View style={styles.head}>
-        <AppText role="heading" aria-level={2} kind="section" ink="faintInk">
+        <AppText role="heading" aria-level={2} kind="section" color="tertiaryLabel">
           This week
         </AppText>
         {intention !== null && (
-          <AppText testID="week-intention" kind="small" ink="softInk" figure>
+          <AppText testID="week-intention" kind="small" color="secondaryLabel" tabular>
             {`${week.count} of ${intention}`}
           </AppText>
         )}
@@ -43,15 +43,15 @@ export function WeekTiles({ week, intention, isCompact, onOpenRates }) {
 }
 
 const styles = StyleSheet.create({
-  week: { gap: space.tight },
+  week: { gap: space[8] },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: space.hair,
+    paddingHorizontal: space[4],
   },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
   // Its target is taller than its words, and takes in the gaps around it.
-  warning: { marginVertical: -space.tight },
+  warning: { marginVertical: -space[8] },
 });

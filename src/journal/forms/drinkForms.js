@@ -1,7 +1,7 @@
 // The drink form in its three uses: a drink now, a drink added to a day, and an edit.
-import { usualDetails } from '../drinks';
-import { lastPricePaid } from '../history';
-import { isFuture, stampInZone, stampLike, wallDay, wallTime } from '../stamps';
+import { usualDetails } from '../drinks/drinks';
+import { lastPricePaid } from '../drinks/history';
+import { isFuture, timestampInZone, timestampLike, wallDay, wallTime } from '../time/timestamps';
 import { priceFields, sizeFields } from './commonFields';
 import { defineForm } from './defineForm';
 import { readTime } from './typedTime';
@@ -9,13 +9,13 @@ import { readTime } from './typedTime';
 const EVENING = '21:00';
 const NO_TIME = { initial: {}, readers: {} };
 
-/** A time field whose value is the stamp that `toStamp` makes of it. `kept` is never re-made. */
-function timeField({ text, kept, toStamp, clock }) {
+/** A time field whose value is the stamp that `toTimestamp` makes of it. `kept` is never re-made. */
+function timeField({ text, kept, toTimestamp, clock }) {
   function read(values) {
     const time = readTime(values.time);
     if (time.error) return time;
     if (kept && time.value === text) return { value: kept };
-    const stamp = toStamp(time.value);
+    const stamp = toTimestamp(time.value);
     return isFuture(stamp, clock.now())
       ? { error: 'That time is in the future.' }
       : { value: stamp };
@@ -52,7 +52,7 @@ export function addDrinkForm({ settings }, { dayKey, clock, decimalMark }) {
   const now = clock.now();
   const time = timeField({
     text: dayKey === wallDay(now) ? wallTime(now) : EVENING,
-    toStamp: (typed) => stampInZone(dayKey, typed, clock.offsetAt),
+    toTimestamp: (typed) => timestampInZone(dayKey, typed, clock.offsetAt),
     clock,
   });
   return drinkForm(usualDetails(settings, false), { settings, decimalMark, dayKey, time });
@@ -63,7 +63,7 @@ export function editDrinkForm({ settings, days }, { drink, clock, decimalMark })
   const time = timeField({
     text: wallTime(loggedAt),
     kept: loggedAt,
-    toStamp: (typed) => stampLike(dayKey, typed, loggedAt),
+    toTimestamp: (typed) => timestampLike(dayKey, typed, loggedAt),
     clock,
   });
   // A shared drink's 0 is no price: were it unshared, it would want a real one.

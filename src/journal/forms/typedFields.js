@@ -1,9 +1,9 @@
 // Each numeric field: the text that it opens with, and the stored value that its text stands for.
-import { decimalsOf } from '../currencies';
+import { toMillilitres, volumeIn } from '../drinks/measures';
 import { grouped } from '../format';
 import { ABV_PCT, INTENTION, isWithin, PRICE_MAJOR, RATE, VOLUME_ML } from '../limits';
-import { toMillilitres, volumeIn } from '../measures';
-import { toMajor, toMinor } from '../money';
+import { decimalsOf } from '../money/currencies';
+import { toMajor, toMinor } from '../money/minorUnits';
 import { numberText, readNumber } from './typedNumber';
 
 // A rate is stored as a JSON number, which keeps this many digits exactly.

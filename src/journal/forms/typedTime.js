@@ -1,5 +1,5 @@
 // Reads a time of day as people type it: 21:30, 21.30, 2130, 9:30 pm or 9pm.
-import { clockText } from '../stamps';
+import { clockText } from '../time/timestamps';
 import { plainText } from './typedNumber';
 
 const TIME = /^(\d{1,2}?)(?:[:.,٫h ]?(\d{2}))?\s?(?:([ap])\.?\s?m?\.?)?$/i;

@@ -3,7 +3,7 @@ import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { addDrinkForm } from '../../journal/forms/drinkForms';
 import { clock } from '../../lib/clock';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 
 export function AddDrink({ journal, dayKey, onClose }) {
   const { addDrink } = useActions();

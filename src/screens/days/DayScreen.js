@@ -1,15 +1,15 @@
 // One day's drinks, to add to, edit and delete.
 import { useState } from 'react';
 import { DrinkList } from '../../components/days/DrinkList';
-import { ActionButton } from '../../components/ui/ActionButton';
-import { AppText } from '../../components/ui/AppText';
-import { Page } from '../../components/ui/Page';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { dayLabel } from '../../journal/dateLabels';
-import { drinksOn } from '../../journal/dayIndex';
-import { inTimeOrder } from '../../journal/drinks';
-import { counted, dotted } from '../../journal/format';
-import { totalsByCurrency } from '../../journal/spend';
+import { ActionButton } from '../../components/ui/buttons/ActionButton';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { AppText } from '../../components/ui/text/AppText';
+import { drinksOn } from '../../journal/drinks/dayIndex';
+import { inTimeOrder } from '../../journal/drinks/drinks';
+import { joinWithDots, pluralise } from '../../journal/format';
+import { totalsByCurrency } from '../../journal/money/spend';
+import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { useJournal } from '../useJournal';
 import { AddDrink } from './AddDrink';
@@ -21,7 +21,11 @@ function summaryOf(drinks, settings) {
   if (drinks.length === 0) return null;
   const paid = totalsByCurrency(drinks).filter((total) => total.minor > 0);
   const amounts = paid.map(({ minor, currency }) => format.money(minor, currency));
-  return dotted(counted(drinks.length, 'drink'), ...amounts, format.alcohol(drinks, settings));
+  return joinWithDots(
+    pluralise(drinks.length, 'drink'),
+    ...amounts,
+    format.alcohol(drinks, settings),
+  );
 }
 
 export function DayScreen({ navigation, route }) {
@@ -42,7 +46,7 @@ export function DayScreen({ navigation, route }) {
   );
   const footer =
     dayKey > today ? (
-      <AppText kind="note" ink="faintInk" centred>
+      <AppText kind="note" color="tertiaryLabel" centred>
         This day is still ahead where you are, so nothing can be added to it yet.
       </AppText>
     ) : (
@@ -55,7 +59,7 @@ export function DayScreen({ navigation, route }) {
     );
 
   return (
-    <Page header={header}>
+    <ScreenFrame header={header}>
       <DrinkList
         drinks={drinks}
         unit={journal.settings.volumeUnit}
@@ -80,6 +84,6 @@ export function DayScreen({ navigation, route }) {
           onClose={() => setDeleting(null)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

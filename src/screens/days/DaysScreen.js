@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MonthCard } from '../../components/days/MonthCard';
 import { RateWarning } from '../../components/rates/RateWarning';
-import { ActionButton } from '../../components/ui/ActionButton';
-import { AppText } from '../../components/ui/AppText';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { monthOf, monthRange } from '../../journal/calendar';
-import { drinksIn } from '../../journal/dayIndex';
-import { counted, dotted } from '../../journal/format';
-import { neighbouringMonths } from '../../journal/monthSteps';
-import { spendOn } from '../../journal/spend';
+import { ActionButton } from '../../components/ui/buttons/ActionButton';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { AppText } from '../../components/ui/text/AppText';
+import { drinksIn } from '../../journal/drinks/dayIndex';
+import { neighbouringMonths } from '../../journal/figures/monthSteps';
+import { joinWithDots, pluralise } from '../../journal/format';
+import { spendOn } from '../../journal/money/spend';
+import { monthOf, monthRange } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { useJournal } from '../useJournal';
@@ -31,7 +31,9 @@ export function DaysScreen({ navigation }) {
   const spend = spendOn(drinks, journal);
 
   return (
-    <Page header={<TitleBar title="Days" onSettings={() => navigation.navigate('Settings')} />}>
+    <ScreenFrame
+      header={<TitleBar title="Days" onSettings={() => navigation.navigate('Settings')} />}
+    >
       <ScrollBody>
         <MonthCard
           month={month}
@@ -43,23 +45,23 @@ export function DaysScreen({ navigation }) {
           onOpen={(dayKey) => navigation.navigate('Day', { dayKey })}
         />
         <View style={styles.summary}>
-          <AppText testID="month-summary" kind="note" ink="faintInk">
+          <AppText testID="month-summary" kind="note" color="tertiaryLabel">
             {drinks.length === 0
               ? 'Tap a day to add a drink to it.'
-              : dotted(counted(drinks.length, 'drink'), format.spend(spend))}
+              : joinWithDots(pluralise(drinks.length, 'drink'), format.spend(spend))}
           </AppText>
           <RateWarning missing={spend.missing} onPress={() => navigation.navigate('Rates')} />
         </View>
         {month !== monthOf(today) && (
           <ActionButton
             label="Back to this month"
-            weight="quiet"
+            kind="secondary"
             onPress={() => setTurnedTo(null)}
           />
         )}
       </ScrollBody>
-    </Page>
+    </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingHorizontal: space.hair } });
+const styles = StyleSheet.create({ summary: { paddingHorizontal: space[4] } });

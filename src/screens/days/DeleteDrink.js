@@ -1,8 +1,8 @@
 // Asks, then deletes a drink.
-import { Question } from '../../components/ui/Question';
-import { wallTime } from '../../journal/stamps';
+import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
+import { wallTime } from '../../journal/time/timestamps';
 import { format } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 
 export function DeleteDrink({ drink, unit, onDeleted, onClose }) {
   const { deleteDrink } = useActions();
@@ -13,7 +13,7 @@ export function DeleteDrink({ drink, unit, onDeleted, onClose }) {
   }
 
   return (
-    <Question
+    <ConfirmDialog
       title="Delete this drink?"
       text={`${wallTime(drink.loggedAt)} · ${format.drink(drink, unit)}`}
       confirmLabel="Delete"

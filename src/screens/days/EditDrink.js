@@ -1,10 +1,10 @@
 // Edits a drink, with a Delete for those who cannot swipe.
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
-import { ActionButton } from '../../components/ui/ActionButton';
+import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { editDrinkForm } from '../../journal/forms/drinkForms';
 import { clock } from '../../lib/clock';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 
 export function EditDrink({ journal, drink, onDelete, onClose }) {
   const { editDrink } = useActions();
@@ -17,7 +17,7 @@ export function EditDrink({ journal, drink, onDelete, onClose }) {
         <ActionButton
           testID="drink-form-delete"
           label="Delete this drink"
-          weight="quiet"
+          kind="secondary"
           onPress={onDelete}
         />
       }

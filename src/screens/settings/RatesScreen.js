@@ -2,13 +2,13 @@
 import { useState } from 'react';
 import { RateRow } from '../../components/rates/RateRow';
 import { RateSheet } from '../../components/rates/RateSheet';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { Statement } from '../../components/ui/Statement';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { rateRows } from '../../journal/rateList';
-import { useActions } from '../../store/context';
+import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { ListGroup } from '../../components/ui/lists/ListGroup';
+import { rateRows } from '../../journal/money/rateRows';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
 
 export function RatesScreen({ navigation }) {
@@ -26,10 +26,10 @@ export function RatesScreen({ navigation }) {
   );
 
   return (
-    <Page header={header}>
+    <ScreenFrame header={header}>
       <ScrollBody>
         {rows.length === 0 ? (
-          <Statement
+          <FullScreenMessage
             title="No rates needed"
             text="A currency appears here once you log a drink in it."
           />
@@ -49,6 +49,6 @@ export function RatesScreen({ navigation }) {
           onClose={() => setOpenRow(null)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

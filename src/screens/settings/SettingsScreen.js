@@ -2,14 +2,14 @@
 import { useState } from 'react';
 import { FIGURE_ROWS, USUAL_ROWS } from '../../components/settings/settingRows';
 import { SettingSheet } from '../../components/settings/SettingSheet';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { useActions } from '../../store/context';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { ListGroup } from '../../components/ui/lists/ListGroup';
+import { ListRow } from '../../components/ui/lists/ListRow';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
-import { JournalRows } from './JournalRows';
+import { BackupRows } from './BackupRows';
 
 export function SettingsScreen({ navigation }) {
   const { journal } = useJournal();
@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }) {
   );
 
   return (
-    <Page header={<TitleBar title="Settings" onBack={navigation.goBack} />}>
+    <ScreenFrame header={<TitleBar title="Settings" onBack={navigation.goBack} />}>
       <ScrollBody>
         <ListGroup
           title="Your usual"
@@ -52,7 +52,7 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('Rates')}
           />
         </ListGroup>
-        <JournalRows />
+        <BackupRows />
       </ScrollBody>
       {openRow && (
         <SettingSheet
@@ -62,6 +62,6 @@ export function SettingsScreen({ navigation }) {
           onClose={() => setOpenRow(null)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -1,12 +1,12 @@
 // Setup, reached again from Settings. Saving leads to Today; leaving with changes asks first.
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { DiscardQuestion } from '../../components/forms/DiscardQuestion';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { useDefinedForm } from '../../components/forms/useDefinedForm';
-import { SetupPage } from '../../components/settings/SetupPage';
+import { SetupForm } from '../../components/settings/SetupForm';
 import { setupForm } from '../../journal/forms/settingsForms';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
 
 export function SetupScreen({ navigation }) {
@@ -28,12 +28,9 @@ export function SetupScreen({ navigation }) {
 
   return (
     <>
-      <SetupPage form={form} journal={journal} onSave={save} onBack={navigation.goBack} />
+      <SetupForm form={form} journal={journal} onSave={save} onBack={navigation.goBack} />
       {isAsking && !outcome && (
-        <DiscardQuestion
-          onDiscard={() => setOutcome('discarded')}
-          onKeep={() => setAsking(false)}
-        />
+        <DiscardDialog onDiscard={() => setOutcome('discarded')} onKeep={() => setAsking(false)} />
       )}
     </>
   );

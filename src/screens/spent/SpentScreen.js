@@ -6,17 +6,17 @@ import { CurrencyTable } from '../../components/spent/CurrencyTable';
 import { Ladder } from '../../components/spent/Ladder';
 import { TotalCard } from '../../components/spent/TotalCard';
 import { TrendChart } from '../../components/spent/TrendChart';
-import { AfterPaint } from '../../components/ui/AfterPaint';
-import { Labelled } from '../../components/ui/Labelled';
-import { OneOf } from '../../components/ui/OneOf';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { Statement } from '../../components/ui/Statement';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { hasPaidDrink } from '../../journal/history';
-import { spendIn } from '../../journal/spend';
-import { periodRange, trendOf } from '../../journal/trend';
-import { useActions } from '../../store/context';
+import { ChoiceBar } from '../../components/ui/inputs/ChoiceBar';
+import { FieldFrame } from '../../components/ui/inputs/FieldFrame';
+import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { AfterPaint } from '../../components/ui/motion/AfterPaint';
+import { hasPaidDrink } from '../../journal/drinks/history';
+import { periodRange, trendOf } from '../../journal/figures/trend';
+import { spendIn } from '../../journal/money/spend';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
 
 const PERIODS = [
@@ -46,25 +46,25 @@ export function SpentScreen({ navigation }) {
 
   if (!hasPaidDrink(journal.days)) {
     return (
-      <Page header={header}>
+      <ScreenFrame header={header}>
         <ScrollBody>
-          <Labelled label="Show totals in">{picker}</Labelled>
-          <Statement
+          <FieldFrame label="Show totals in">{picker}</FieldFrame>
+          <FullScreenMessage
             picture={<PintGlass />}
             title="Nothing spent yet"
             text="What you pay for will add up here."
           />
         </ScrollBody>
-      </Page>
+      </ScreenFrame>
     );
   }
 
   const range = periodRange(period, today, weekStart);
   const spend = spendIn(journal, range);
   return (
-    <Page header={header}>
+    <ScreenFrame header={header}>
       <ScrollBody>
-        <OneOf label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+        <ChoiceBar label="Period" options={PERIODS} value={period} onChange={setPeriod} />
         <TotalCard range={range} spend={spend} picker={picker} onOpenRates={openRates}>
           <TrendChart
             points={trendOf(journal, period, today)}
@@ -78,6 +78,6 @@ export function SpentScreen({ navigation }) {
           <Ladder journal={journal} today={today} onOpenRates={openRates} />
         </AfterPaint>
       </ScrollBody>
-    </Page>
+    </ScreenFrame>
   );
 }

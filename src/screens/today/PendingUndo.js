@@ -2,8 +2,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { UndoToast } from '../../components/today/UndoToast';
 import { format } from '../../lib/locale';
-import { useActions } from '../../store/context';
-import { UNDO_MS } from '../../store/logging';
+import { UNDO_MS } from '../../store/actions/tapActions';
+import { useActions } from '../../store/hooks';
 import { useShownValue } from '../useJournal';
 import { useJustLogged } from './useJustLogged';
 

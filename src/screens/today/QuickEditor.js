@@ -2,7 +2,7 @@
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { quickDrinkForm } from '../../journal/forms/drinkForms';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
 
 export function QuickEditor({ shared, onClose }) {

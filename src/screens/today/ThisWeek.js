@@ -1,6 +1,6 @@
 // The week's figures.
 import { WeekTiles } from '../../components/today/WeekTiles';
-import { weekFigures } from '../../journal/week';
+import { weekFigures } from '../../journal/figures/rangeFigures';
 import { useJournal } from '../useJournal';
 
 export function ThisWeek(props) {

@@ -1,7 +1,7 @@
 // Today's count, and last night's through the small hours.
-import { DayTally } from '../../components/today/DayTally';
-import { addDays } from '../../journal/calendar';
-import { drinksOn } from '../../journal/dayIndex';
+import { DayCount } from '../../components/today/DayCount';
+import { drinksOn } from '../../journal/drinks/dayIndex';
+import { addDays } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { useJournal, useShownValue } from '../useJournal';
 
@@ -10,7 +10,7 @@ export function TodayCount({ style }) {
   const isSmallHours = useShownValue((state) => state.isSmallHours);
   const drinks = drinksOn(journal.days, today);
   return (
-    <DayTally
+    <DayCount
       count={drinks.length}
       measure={format.measure(drinks, journal.settings)}
       yesterday={isSmallHours ? drinksOn(journal.days, addDays(today, -1)).length : 0}

@@ -1,7 +1,7 @@
 // The glass, which is full once today has a drink and pours afresh for each tap.
 import { useDeferredValue } from 'react';
 import { PintGlass } from '../../components/glass/PintGlass';
-import { drinksOn } from '../../journal/dayIndex';
+import { drinksOn } from '../../journal/drinks/dayIndex';
 import { useShownValue } from '../useJournal';
 import { useJustLogged } from './useJustLogged';
 

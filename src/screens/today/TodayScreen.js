@@ -6,12 +6,12 @@ import { FreeChip } from '../../components/forms/FreeChip';
 import { GlassButton } from '../../components/today/GlassButton';
 import { NextDrink } from '../../components/today/NextDrink';
 import { useTodayLayout } from '../../components/today/useTodayLayout';
-import { Page } from '../../components/ui/Page';
-import { TitleBar } from '../../components/ui/TitleBar';
-import { dayLabel } from '../../journal/dateLabels';
-import { usualDetails } from '../../journal/drinks';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { usualDetails } from '../../journal/drinks/drinks';
+import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 import { space } from '../../theme/metrics';
 import { useShownValue } from '../useJournal';
 import { PendingUndo } from './PendingUndo';
@@ -42,7 +42,7 @@ export function TodayScreen({ navigation }) {
       largest={largestGlass}
       next={next}
       onLog={logDrink}
-      onHold={edit}
+      onLongPress={edit}
       style={isCompact ? styles.glassBeside : styles.glassBelow}
     >
       <TodayGlass />
@@ -50,7 +50,7 @@ export function TodayScreen({ navigation }) {
   );
 
   return (
-    <Page header={header}>
+    <ScreenFrame header={header}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {isCompact ? (
           <View style={styles.pair}>
@@ -71,17 +71,17 @@ export function TodayScreen({ navigation }) {
       </ScrollView>
       <PendingUndo />
       {isEditing && <QuickEditor shared={isNextFree} onClose={() => setEditing(false)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 
 // Only a child of `content` may grow: on a phone, one nested deeper takes the whole screen's height.
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.base, paddingBottom: space.tight },
-  pair: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  content: { flexGrow: 1, paddingHorizontal: space[16], paddingBottom: space[8] },
+  pair: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space[8] },
   countBeside: { flex: 1 },
   glassBeside: { alignSelf: 'stretch' },
-  glassBelow: { flexGrow: 1, alignSelf: 'center', marginTop: space.tight },
-  choices: { alignItems: 'center', marginBottom: space.tight },
-  roomy: { marginBottom: space.base },
+  glassBelow: { flexGrow: 1, alignSelf: 'center', marginTop: space[8] },
+  choices: { alignItems: 'center', marginBottom: space[8] },
+  roomy: { marginBottom: space[16] },
 });

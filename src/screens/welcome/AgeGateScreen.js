@@ -1,26 +1,26 @@
 // Asks for legal drinking age. Neither answer is stored here.
 import { useState } from 'react';
 import { PintGlass } from '../../components/glass/PintGlass';
-import { ActionButton } from '../../components/ui/ActionButton';
-import { AppText } from '../../components/ui/AppText';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { Statement } from '../../components/ui/Statement';
+import { ActionButton } from '../../components/ui/buttons/ActionButton';
+import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { AppText } from '../../components/ui/text/AppText';
 
 export function AgeGateScreen({ navigation }) {
   const [hasDeclined, setDeclined] = useState(false);
   return (
-    <Page>
+    <ScreenFrame>
       <ScrollBody>
         {hasDeclined ? (
-          <Statement
+          <FullScreenMessage
             title="This journal is for adults"
             text="It is only for people of legal drinking age. Nothing has been recorded, and you can close the app."
           >
-            <ActionButton label="Go back" weight="quiet" onPress={() => setDeclined(false)} />
-          </Statement>
+            <ActionButton label="Go back" kind="secondary" onPress={() => setDeclined(false)} />
+          </FullScreenMessage>
         ) : (
-          <Statement
+          <FullScreenMessage
             picture={<PintGlass isFull height={170} />}
             title="A private beer journal"
             text="One tap logs a drink and what it cost. There is no account, and nothing leaves this phone."
@@ -36,12 +36,12 @@ export function AgeGateScreen({ navigation }) {
             <ActionButton
               testID="age-decline"
               label="No, I'm not"
-              weight="quiet"
+              kind="secondary"
               onPress={() => setDeclined(true)}
             />
-          </Statement>
+          </FullScreenMessage>
         )}
       </ScrollBody>
-    </Page>
+    </ScreenFrame>
   );
 }

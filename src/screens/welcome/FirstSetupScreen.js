@@ -1,10 +1,10 @@
 // Setup at first launch. Saving it records the age confirmation too, and that opens Today.
 import { useDefinedForm } from '../../components/forms/useDefinedForm';
-import { SetupPage } from '../../components/settings/SetupPage';
+import { SetupForm } from '../../components/settings/SetupForm';
 import { setupForm } from '../../journal/forms/settingsForms';
-import { startingSettings } from '../../journal/settings';
+import { startingSettings } from '../../journal/settings/startingSettings';
 import { decimalMark, home } from '../../lib/locale';
-import { useActions } from '../../store/context';
+import { useActions } from '../../store/hooks';
 import { useJournal } from '../useJournal';
 
 export function FirstSetupScreen({ navigation }) {
@@ -13,7 +13,7 @@ export function FirstSetupScreen({ navigation }) {
   const settings = { ...(journal.settings ?? startingSettings(home)), ageConfirmed: true };
   const form = useDefinedForm(() => setupForm(settings, decimalMark));
   return (
-    <SetupPage
+    <SetupForm
       form={form}
       journal={{ ...journal, settings }}
       isFirstSetup

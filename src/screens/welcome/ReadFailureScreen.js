@@ -1,35 +1,38 @@
 // Stands in for the app while the journal cannot be read.
 import { useState } from 'react';
-import { EraseQuestions } from '../../components/settings/EraseQuestions';
-import { ActionButton } from '../../components/ui/ActionButton';
-import { Page } from '../../components/ui/Page';
-import { ScrollBody } from '../../components/ui/ScrollBody';
-import { Statement } from '../../components/ui/Statement';
-import { useActions } from '../../store/context';
+import { EraseDialogs } from '../../components/backup/EraseDialogs';
+import { ActionButton } from '../../components/ui/buttons/ActionButton';
+import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage';
+import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
+import { ScrollBody } from '../../components/ui/layout/ScrollBody';
+import { useActions } from '../../store/hooks';
 
 export function ReadFailureScreen({ cause }) {
   const { read, exportRawText, eraseAll } = useActions();
   const [isErasing, setErasing] = useState(false);
   return (
-    <Page>
+    <ScreenFrame>
       <ScrollBody>
-        <Statement title="Couldn't read your journal" text={`${cause} Nothing has been changed.`}>
+        <FullScreenMessage
+          title="Couldn't read your journal"
+          text={`${cause} Nothing has been changed.`}
+        >
           <ActionButton testID="retry" label="Retry" onPress={read} />
           <ActionButton
             testID="export"
             label="Export the raw text"
-            weight="quiet"
+            kind="secondary"
             onPress={exportRawText}
           />
           <ActionButton
             testID="wipe"
             label="Delete all data"
-            weight="quiet"
+            kind="secondary"
             onPress={() => setErasing(true)}
           />
-        </Statement>
+        </FullScreenMessage>
       </ScrollBody>
-      {isErasing && <EraseQuestions onErase={eraseAll} onClose={() => setErasing(false)} />}
-    </Page>
+      {isErasing && <EraseDialogs onErase={eraseAll} onClose={() => setErasing(false)} />}
+    </ScreenFrame>
   );
 }

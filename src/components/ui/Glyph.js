@@ -1,7 +1,0 @@
-// An Ionicon. It is decoration: the control around it carries the label.
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { usePalette } from '../../theme/PaletteProvider';
-
-export function Glyph({ name, size = 20, ink = 'softInk' }) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
-}

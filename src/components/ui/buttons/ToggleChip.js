@@ -1,0 +1,34 @@
+// A chip that is on or off.
+import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
+import { paletteStyles } from '../../../theme/PaletteProvider';
+import { AppIcon } from '../text/AppIcon';
+import { AppText } from '../text/AppText';
+import { PressableScale } from './PressableScale';
+
+export function ToggleChip({ label, icon, isOn, style, ...props }) {
+  const styles = useStyles();
+  const color = isOn ? 'onBrand' : 'secondaryLabel';
+  return (
+    <PressableScale {...props} aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]}>
+      {icon && <AppIcon name={isOn ? icon : `${icon}-outline`} size={18} color={color} />}
+      <AppText kind="small" color={color} centred style={styles.label}>
+        {label}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space[8],
+    paddingHorizontal: space[16],
+    borderRadius: radii.round,
+    backgroundColor: palette.muted,
+  },
+  on: { backgroundColor: palette.brand },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,11 @@
+// Passes on the style of an animation, unless the phone is set to reduce motion. Reanimated's CSS
+// animations run with no JavaScript between frames, but do not look at that setting themselves.
+import { useReducedMotion } from 'react-native-reanimated';
+
+export const useMotion = (style) => (useReducedMotion() ? null : style);
+
+/**
+ * A phone starts an animation after its view has mounted, which could flash the view's last state
+ * first. The keyframes that go with this must set the opacity.
+ */
+export const HIDDEN_UNTIL_STARTED = { opacity: 0, animationFillMode: 'both' };

@@ -1,0 +1,56 @@
+// Drinks by month and then by day: Map<month, Map<dayKey, Drink[]>>. A change copies one month and
+// shares the rest, so a tap costs the same however long the journal is.
+import { monthOf } from '../time/calendar';
+
+export const NO_DAYS = new Map();
+const NO_DRINKS = [];
+
+export const drinksOn = (days, dayKey) => days.get(monthOf(dayKey))?.get(dayKey) ?? NO_DRINKS;
+
+/** A copy of the index in which each of the `[dayKey, drinks]` entries replaces that day. */
+function withDays(days, entries) {
+  const copies = new Map();
+  for (const [dayKey, drinks] of entries) {
+    const key = monthOf(dayKey);
+    if (!copies.has(key)) copies.set(key, new Map(days.get(key)));
+    if (drinks.length > 0) copies.get(key).set(dayKey, drinks);
+    else copies.get(key).delete(dayKey);
+  }
+  const next = new Map(days);
+  copies.forEach((month, key) => (month.size > 0 ? next.set(key, month) : next.delete(key)));
+  return next;
+}
+
+export function indexDrinks(days, drinks) {
+  const changed = new Map();
+  for (const drink of drinks) {
+    const day = changed.get(drink.dayKey);
+    if (day) day.push(drink);
+    else changed.set(drink.dayKey, [...drinksOn(days, drink.dayKey), drink]);
+  }
+  return withDays(days, changed);
+}
+
+export function unindexDrink(days, drink) {
+  const others = drinksOn(days, drink.dayKey).filter((each) => each !== drink);
+  return withDays(days, [[drink.dayKey, others]]);
+}
+
+/** The days of a range that have drinks, as `[dayKey, drinks]` in no set order. */
+export function daysIn(days, { from, to }) {
+  const [first, last] = [monthOf(from), monthOf(to)];
+  const found = [];
+  days.forEach((month, key) => {
+    if (key < first || key > last) return;
+    month.forEach((drinks, dayKey) => {
+      if (dayKey >= from && dayKey <= to) found.push([dayKey, drinks]);
+    });
+  });
+  return found;
+}
+
+export const drinksOf = (someDays) => someDays.flatMap(([, drinks]) => drinks);
+
+export const drinksIn = (days, range) => drinksOf(daysIn(days, range));
+
+export const monthsWithDrinks = (days) => [...days.keys()].sort();

@@ -1,0 +1,40 @@
+// Makes and changes Drink records. Their "details" are the five fields that a person chooses.
+import { instantOf, wallDay } from '../time/timestamps';
+
+export const usualDetails = (settings, shared) => ({
+  volumeMl: settings.defaultVolumeMl,
+  abvPct: settings.defaultAbvPct,
+  price: settings.usualPriceMinor,
+  currency: settings.logCurrency,
+  shared,
+});
+
+const storedDetails = ({ volumeMl, abvPct, price, currency, shared }) => ({
+  volumeMl,
+  abvPct,
+  price: shared ? 0 : price,
+  currency,
+  shared,
+});
+
+/** A drink had `now`, unless the details name its `loggedAt` and `dayKey`. */
+export function newDrink(details, { id, now }) {
+  return {
+    id,
+    loggedAt: details.loggedAt ?? now,
+    dayKey: details.dayKey ?? wallDay(now),
+    ...storedDetails(details),
+    createdAt: new Date(instantOf(now)).toISOString(),
+  };
+}
+
+export const editedDrink = (drink, details) => ({
+  ...drink,
+  loggedAt: details.loggedAt,
+  ...storedDetails(details),
+});
+
+export const paidFor = (drink) => (drink.shared ? 0 : drink.price);
+
+export const inTimeOrder = (drinks) =>
+  [...drinks].sort((a, b) => instantOf(a.loggedAt) - instantOf(b.loggedAt));

@@ -1,7 +1,0 @@
-// Moves between a currency's major units, which people type, and the minor units that are stored.
-import { decimalsOf } from './currencies';
-import { timesTenTo } from './exact';
-
-export const toMinor = (major, currency) => timesTenTo(major, decimalsOf(currency)).toNumber();
-
-export const toMajor = (minor, currency) => timesTenTo(minor, -decimalsOf(currency));

@@ -1,0 +1,88 @@
+import * as fc from 'fast-check';
+import { aDrink, aRate, FREE } from '../../../test/journals';
+import { aJournal, british } from '../../../test/rules';
+import { spendOn } from './spend';
+
+const paid = (price, currency) => aDrink('2027-01-08', { price, currency });
+const spend = (drinks, rates, displayCurrency = 'GBP') =>
+  spendOn(drinks, aJournal({ rates, settings: { displayCurrency } }));
+
+test.each([
+  ['£1.08', [paid(5000, 'THB')], { THB: 0.0215 }],
+  ['£27.75', Array(10).fill(paid(12500, 'THB')), { THB: 0.0222 }],
+  ['£6.22', [paid(12500, 'THB'), paid(650, 'JPY')], { THB: 0.0222, JPY: 0.0053 }],
+  ['£3.25', [paid(1250, 'KWD')], { KWD: 2.6 }],
+  ['£4.35', [paid(150000, 'VND')], { VND: 0.000029 }],
+])('conversion rounds once, after the sum: %s', (total, drinks, toPounds) => {
+  const rates = Object.entries(toPounds).map(([code, rate]) => aRate(code, 'GBP', rate));
+  expect(british.spend(spend(drinks, rates))).toBe(total);
+});
+
+describe('with £5.50, ฿120 and a rate from THB to GBP', () => {
+  const drinks = [paid(550, 'GBP'), paid(12000, 'THB')];
+  const rates = [aRate('THB', 'GBP', 0.022)];
+
+  test('pounds use the rate and baht its inverse', () => {
+    expect(spend(drinks, rates).minor).toBe(814);
+    expect(spend(drinks, rates, 'THB').minor).toBe(37000);
+  });
+
+  test('dollars miss both until one rate links them', () => {
+    expect(spend(drinks, rates, 'USD').missing).toEqual(['GBP', 'THB']);
+    expect(british.spend(spend(drinks, rates, 'USD'))).toBe('—');
+    expect(spend(drinks, [...rates, aRate('USD', 'GBP', 0.8)], 'USD').minor).toBe(1018);
+  });
+
+  test('without the rate, baht are left out and named', () => {
+    expect(spend(drinks, [])).toMatchObject({ minor: 550, missing: ['THB'] });
+  });
+});
+
+test('a currency with only free drinks is pluralise, and needs no rate', () => {
+  expect(spend([aDrink('2027-01-08', { ...FREE, currency: 'THB' }), paid(0, 'JPY')], [])).toEqual({
+    totals: [
+      { currency: 'JPY', count: 1, minor: 0 },
+      { currency: 'THB', count: 1, minor: 0 },
+    ],
+    missing: [],
+    currency: 'GBP',
+    minor: 0,
+  });
+});
+
+test('totals equal exact fractions, over currencies of 0, 2 and 3 decimals', () => {
+  const SCALE = { JPY: 1n, VND: 1n, GBP: 100n, THB: 100n, KWD: 1000n };
+  const code = fc.constantFrom(...Object.keys(SCALE));
+  const quote = fc.record({
+    digits: fc.integer({ min: 1, max: 99999 }),
+    places: fc.integer({ min: 2, max: 5 }),
+    isInverted: fc.boolean(),
+  });
+  const quotes = fc.record(Object.fromEntries(Object.keys(SCALE).map((each) => [each, quote])));
+  const prices = fc.array(fc.tuple(fc.integer({ min: 0, max: 20000 }), code), { maxLength: 12 });
+
+  // Every currency is quoted against a hub, so the display currency is zero, one or two steps away.
+  const property = fc.property(prices, quotes, code, code, (items, quoted, hub, display) => {
+    const inHub = (currency) => {
+      const { digits, places, isInverted } = quoted[currency];
+      const fraction = currency === hub ? [1n, 1n] : [BigInt(digits), 10n ** BigInt(places)];
+      return isInverted ? fraction.reverse() : fraction;
+    };
+    const rates = Object.entries(quoted)
+      .filter(([currency]) => currency !== hub)
+      .map(([currency, { digits, places, isInverted }]) =>
+        aRate(...(isInverted ? [hub, currency] : [currency, hub]), Number(`${digits}e-${places}`)),
+      );
+
+    let [top, bottom] = [0n, 1n];
+    for (const [minor, currency] of items) {
+      const [[a, b], [c, d]] = [inHub(currency), inHub(display)];
+      const [times, over] = [BigInt(minor) * a * d * SCALE[display], b * c * SCALE[currency]];
+      [top, bottom] = [top * over + times * bottom, bottom * over];
+    }
+
+    const drinks = items.map(([minor, currency]) => paid(minor, currency));
+    expect(spend(drinks, rates, display).minor).toBe(Number((2n * top + bottom) / (2n * bottom)));
+  });
+  fc.assert(property, { seed: 21, numRuns: 500 });
+});

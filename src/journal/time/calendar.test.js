@@ -1,0 +1,74 @@
+import { aDrink } from '../../../test/journals';
+import { aJournal } from '../../../test/rules';
+import { neighbouringMonths } from '../figures/monthSteps';
+import {
+  eachDay,
+  eachWeek,
+  monthGrid,
+  monthRange,
+  weekdayNames,
+  weekRange,
+  yearRange,
+} from './calendar';
+import { dayLabel, rangeLabel } from './dateLabels';
+
+test.each([
+  ['2027-01-08', 'mon', '2027-01-04', '2027-01-10'],
+  ['2027-01-10', 'mon', '2027-01-04', '2027-01-10'],
+  ['2027-01-10', 'sun', '2027-01-10', '2027-01-16'],
+  ['2027-01-01', 'mon', '2026-12-28', '2027-01-03'],
+])('the week of %s from %s runs %s to %s', (day, weekStart, from, to) => {
+  expect(weekRange(day, weekStart)).toEqual({ from, to });
+});
+
+test('a month is the calendar month, leap day included', () => {
+  expect(monthRange('2028-02')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test('the last 365 days are today and the 364 before it', () => {
+  expect(yearRange('2027-01-08')).toEqual({ from: '2026-01-09', to: '2027-01-08' });
+  expect(eachDay(yearRange('2028-06-01'))).toHaveLength(365);
+});
+
+test('the weeks of a year cover each of its days once', () => {
+  const range = yearRange('2027-01-08');
+  const weeks = eachWeek(range, 'mon');
+  expect(weeks[0]).toEqual({ from: '2026-01-09', to: '2026-01-11' });
+  expect(weeks.flatMap(eachDay)).toEqual(eachDay(range));
+});
+
+test('October 2026, when the clocks go back, has 31 cells and the 25th once', () => {
+  const cells = monthGrid('2026-10', 'mon').flat().filter(Boolean);
+  expect(cells).toHaveLength(31);
+  expect(cells.filter((day) => day === '2026-10-25')).toHaveLength(1);
+});
+
+test('a month is laid out from the first day of the week', () => {
+  expect(monthGrid('2027-01', 'mon')[0].indexOf('2027-01-01')).toBe(4);
+  expect(monthGrid('2027-01', 'sun')[0].indexOf('2027-01-01')).toBe(5);
+  expect(weekdayNames('mon')[6]).toBe('Sunday');
+  expect(weekdayNames('sun')[0]).toBe('Sunday');
+});
+
+test('labels name the year only where it is not obvious', () => {
+  expect(dayLabel('2027-01-08', '2027-01-08')).toBe('Friday 8 January');
+  expect(dayLabel('2026-12-31', '2027-01-08')).toBe('Thursday 31 December 2026');
+  expect(rangeLabel({ from: '2027-01-04', to: '2027-01-10' })).toBe('4–10 Jan');
+  expect(rangeLabel({ from: '2026-09-28', to: '2026-10-04' })).toBe('28 Sep – 4 Oct');
+  expect(rangeLabel(yearRange('2027-01-08'))).toBe('9 Jan 2026 – 8 Jan 2027');
+});
+
+test('a later month can be reached only if it holds drinks', () => {
+  const today = '2027-01-31';
+  const { days } = aJournal({ drinks: [aDrink('2027-02-01'), aDrink('2031-05-05')] });
+  expect(neighbouringMonths(aJournal().days, '2027-01', today).next).toBeNull();
+  expect(neighbouringMonths(days, '2026-11', today)).toEqual({
+    previous: '2026-10',
+    next: '2026-12',
+  });
+  expect(neighbouringMonths(days, '2027-02', today)).toEqual({
+    previous: '2027-01',
+    next: '2031-05',
+  });
+  expect(neighbouringMonths(days, '2031-05', today)).toEqual({ previous: '2027-02', next: null });
+});

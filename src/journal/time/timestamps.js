@@ -1,0 +1,41 @@
+// Stamps: ISO times that carry their UTC offset, so their text is the wall time where they were made.
+// An instant is milliseconds since 1970, and an offset is minutes east of UTC.
+import moment from 'moment';
+
+export const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** 1290 minutes is "21:30". */
+export const clockText = (minutes) =>
+  `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+
+export function timestampOf(instant, offset) {
+  const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, -1);
+  return `${wall}${offset < 0 ? '-' : '+'}${clockText(Math.abs(offset))}`;
+}
+
+export const instantOf = (stamp) => Date.parse(stamp);
+
+export const wallDay = (stamp) => stamp.slice(0, 10);
+
+export const wallTime = (stamp) => stamp.slice(11, 16);
+
+/**
+ * The stamp for a wall time in the zone that `offsetAt(instant)` describes. A time that a clock
+ * change repeats is the first of the two, and one that it skips moves forward.
+ */
+export function timestampInZone(dayKey, time, offsetAt) {
+  const wall = instantOf(`${dayKey}T${time}:00Z`);
+  const offsets = [offsetAt(wall - DAY_MS), offsetAt(wall + DAY_MS)];
+  const offset = offsets.find((each) => offsetAt(wall - each * MINUTE_MS) === each) ?? offsets[0];
+  const instant = wall - offset * MINUTE_MS;
+  return timestampOf(instant, offsetAt(instant));
+}
+
+/** The stamp for a wall time at the same offset as another stamp. */
+export const timestampLike = (dayKey, time, other) =>
+  `${dayKey}T${time}:00.000${other.endsWith('Z') ? 'Z' : other.slice(-6)}`;
+
+export const isFuture = (stamp, now) => moment.utc(instantOf(stamp)).isAfter(instantOf(now));

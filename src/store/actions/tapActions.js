@@ -1,0 +1,63 @@
+// The tap, the free chip and Undo.
+import { newDrink, usualDetails } from '../../journal/drinks/drinks';
+import { instantOf } from '../../journal/time/timestamps';
+import { withDrink, withoutDrink } from '../storage/chunks';
+
+export const UNDO_MS = 5000;
+
+export function createTapActions({ get, set, clock, newId, queue, toasts, keepTime }) {
+  let undoTimer;
+
+  function endUndo() {
+    clearTimeout(undoTimer);
+    set({ pendingUndo: null });
+  }
+
+  function offerUndo(drink, now) {
+    clearTimeout(undoTimer);
+    undoTimer = setTimeout(endUndo, UNDO_MS);
+    set({ pendingUndo: { drinkId: drink.id, drink, expiresAt: instantOf(now) + UNDO_MS } });
+  }
+
+  // The timer alone will not do: it stands still while the app is in the background.
+  function expireUndo() {
+    const { pendingUndo } = get();
+    if (pendingUndo && instantOf(clock.now()) >= pendingUndo.expiresAt) endUndo();
+  }
+
+  /** Logs a drink now: the usual one, or one with the quick editor's details. */
+  async function logDrink(details) {
+    const { journal, isNextFree } = get();
+    const now = keepTime();
+    const drink = newDrink(details ?? usualDetails(journal.settings, isNextFree), {
+      id: newId(),
+      now,
+    });
+
+    const isSaved = await toasts.attempt(() => {
+      const saving = queue.showThenSave((each) => withDrink(each, drink));
+      set({ isNextFree: false });
+      offerUndo(drink, now);
+      return saving;
+    }, "Couldn't save that drink, so it isn't logged. Is the phone out of space?");
+
+    if (!isSaved && get().pendingUndo?.drinkId === drink.id) endUndo();
+    if (!isSaved && drink.shared && drink.dayKey === get().today) set({ isNextFree: true });
+    return isSaved;
+  }
+
+  async function undo() {
+    expireUndo();
+    const { pendingUndo } = get();
+    if (!pendingUndo) return false;
+    endUndo();
+    return toasts.attempt(
+      () => queue.showThenSave((journal) => withoutDrink(journal, pendingUndo.drinkId)),
+      "Couldn't undo, so that drink is still logged. You can delete it in Days.",
+    );
+  }
+
+  const toggleFree = () => set({ isNextFree: !get().isNextFree });
+
+  return { logDrink, undo, toggleFree, expireUndo, endUndo };
+}

@@ -1,0 +1,143 @@
+import { FREE, UK_SETTINGS } from '../../../test/journals';
+import { FAILS } from '../../../test/memoryStorage';
+import { openStore, pass, settle, withFakeTime } from '../../../test/stores';
+import { usualDetails } from '../../journal/drinks/drinks';
+
+withFakeTime();
+
+let app;
+beforeEach(async () => {
+  app = await openStore();
+});
+
+test('a tap shows the usual drink at once, and is written within 100 ms', async () => {
+  app.logDrink();
+  expect(app.inMemory()).toEqual([
+    {
+      id: expect.stringMatching(/^[\da-f-]{36}$/),
+      loggedAt: '2027-01-08T20:00:00.000+00:00',
+      dayKey: '2027-01-08',
+      volumeMl: 568,
+      abvPct: 5,
+      price: 550,
+      currency: 'GBP',
+      shared: false,
+      createdAt: '2027-01-08T20:00:00.000Z',
+    },
+  ]);
+  expect(app.storage.setItem).not.toHaveBeenCalled();
+  await pass(99);
+  expect(app.onDisk()).toEqual(app.inMemory());
+});
+
+test('leaving the app writes a tap without waiting for a timer', async () => {
+  const saving = app.logDrink();
+  app.leaveForeground();
+  await saving;
+  expect(app.onDisk()).toHaveLength(1);
+});
+
+test('two taps and one Undo leave the first drink, however often Undo is pressed', async () => {
+  app.logDrink();
+  const [first] = app.inMemory();
+  app.logDrink();
+  app.undo();
+  app.undo();
+  await settle();
+  expect(app.onDisk()).toEqual([first]);
+});
+
+test.each([
+  [4999, 0],
+  [5000, 1],
+])('Undo after %d ms leaves %d, even if its timer stood still', async (ms, left) => {
+  app.logDrink();
+  jest.setSystemTime(Date.now() + ms);
+  app.undo();
+  await settle();
+  expect(app.onDisk()).toHaveLength(left);
+});
+
+test('each tap gets its own five seconds', async () => {
+  app.logDrink();
+  await pass(3000);
+  app.logDrink();
+  await pass(4999);
+  expect(app.state().pendingUndo).not.toBeNull();
+  await pass(1);
+  expect(app.state().pendingUndo).toBeNull();
+});
+
+test('coming back to the app drops an old Undo and moves the day on', () => {
+  app.logDrink();
+  jest.setSystemTime(new Date('2027-01-09T09:00:00Z'));
+  app.enterForeground();
+  expect(app.state()).toMatchObject({ pendingUndo: null, today: '2027-01-09' });
+});
+
+test('midnight moves the day on and resets the chip; the small hours end at 05:00', async () => {
+  app.toggleFree();
+  await pass(4 * 3600_000 - 1);
+  expect(app.state()).toMatchObject({ today: '2027-01-08', isNextFree: true, isSmallHours: false });
+  await pass(1);
+  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false, isSmallHours: true });
+  await pass(5 * 3600_000);
+  expect(app.state().isSmallHours).toBe(false);
+});
+
+test('the chip makes one drink free, and undoing it leaves the chip off', () => {
+  app.toggleFree();
+  app.logDrink();
+  expect(app.inMemory()).toMatchObject([FREE]);
+  app.undo();
+  expect(app.state().isNextFree).toBe(false);
+});
+
+test("the quick editor's drink has its own Undo, and leaves the settings alone", () => {
+  app.logDrink({ ...usualDetails(UK_SETTINGS, false), price: 0, volumeMl: 330 });
+  expect(app.inMemory()).toMatchObject([{ price: 0, shared: false, volumeMl: 330 }]);
+  expect(app.state().journal.settings).toEqual(UK_SETTINGS);
+  app.undo();
+  expect(app.inMemory()).toEqual([]);
+});
+
+test('if tap A fails and tap B succeeds, B stands alone with its Undo and there is one error', async () => {
+  app.storage.plan('setItem', { fails: true, delay: 30 });
+  app.logDrink();
+  app.logDrink();
+  const [, second] = app.inMemory();
+  await settle();
+  expect([app.inMemory(), app.onDisk()]).toEqual([[second], [second]]);
+  expect(app.errors()).toEqual([expect.stringMatching(/isn't logged/)]);
+  expect(app.state().pendingUndo.drinkId).toBe(second.id);
+});
+
+test('a failed free tap turns the chip back on and offers no Undo', async () => {
+  app.storage.plan('setItem', FAILS);
+  app.toggleFree();
+  app.logDrink();
+  await settle();
+  expect(app.state()).toMatchObject({ isNextFree: true, pendingUndo: null });
+});
+
+test('a failed Undo brings the drink back and says so', async () => {
+  app.logDrink();
+  await settle();
+  app.storage.plan('setItem', FAILS);
+  app.undo();
+  expect(app.inMemory()).toEqual([]);
+  await settle();
+  expect(app.inMemory()).toHaveLength(1);
+  expect(app.errors()).toEqual([expect.stringMatching(/still logged/)]);
+});
+
+test("a free tap that fails after midnight does not turn on the new day's chip", async () => {
+  jest.setSystemTime(new Date('2027-01-08T23:59:59Z'));
+  app.enterForeground();
+  app.storage.plan('setItem', { ...FAILS, delay: 2000 });
+  app.toggleFree();
+  app.logDrink();
+  await pass(2100);
+  expect(app.errors()).toHaveLength(1);
+  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false });
+});

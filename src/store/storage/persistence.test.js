@@ -1,0 +1,122 @@
+import moment from 'moment';
+import { aDrink, storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
+import { createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
+import { openStore, settle, withFakeTime } from '../../../test/stores';
+import { weekFigures } from '../../journal/figures/rangeFigures';
+
+withFakeTime();
+
+const DAY = '2027-01-08';
+const years = (count) => travelDrinks({ count, days: 3650, today: DAY });
+const writtenKeys = (app) => app.storage.setItem.mock.calls.map(([key]) => key);
+
+function open(keys, ...reads) {
+  const storage = createMemoryStorage(keys);
+  storage.plan('getItem', ...reads);
+  return openStore(null, { storage });
+}
+
+describe('reading', () => {
+  test('missing keys are an empty journal, and opening writes nothing', async () => {
+    const app = await open({});
+    expect(app.state().journal).toMatchObject({ settings: null, rates: [] });
+    expect(app.storage.keys).toEqual({});
+  });
+
+  test.each([
+    ['drinks', '[{"id"', /not valid JSON/],
+    ['drinks', '', /not valid JSON/],
+    ['drinks', 'null', /not a list/],
+    ['drinks.20', '[null]', /not a record/],
+    ['drinks', JSON.stringify([aDrink(DAY, { price: '550' })]), /entry 1, price/],
+    ['rates', '{}', /not a list/],
+    ['settings', '[]', /not a record/],
+    ['settings', JSON.stringify({ ...UK_SETTINGS, region: 'toString' }), /region/],
+  ])('%s holding %s is a failure, after which nothing is written', async (key, text, cause) => {
+    const app = await open({ ...storedKeys(), [key]: text });
+    expect(app.state()).toMatchObject({ journal: null, readFailure: expect.stringMatching(cause) });
+    expect(await app.saveSettings(UK_SETTINGS)).toBe(false);
+    expect(writtenKeys(app)).toEqual([]);
+  });
+
+  test('Z times, future dates and any three capitals pass', async () => {
+    const drinks = [aDrink('2099-01-01', { loggedAt: '2099-01-01T21:00:00Z', currency: 'ZZZ' })];
+    expect((await openStore({ drinks })).inMemory()).toEqual(drinks);
+  });
+
+  test('Retry opens the journal once storage answers again', async () => {
+    const app = await open(storedKeys({ drinks: [aDrink(DAY)] }), FAILS, FAILS);
+    await app.read();
+    expect(app.state().readFailure).toMatch(/did not answer/);
+    await app.read();
+    expect(app.state().readFailure).toBeNull();
+    expect(app.inMemory()).toHaveLength(1);
+  });
+
+  test('a key that fails and then goes missing is still a failure', async () => {
+    const app = await open(storedKeys({ drinks: [aDrink(DAY)] }), WORKS, WORKS, FAILS);
+    delete app.storage.keys.drinks;
+    await app.read();
+    expect(app.state()).toMatchObject({
+      journal: null,
+      readFailure: expect.stringMatching(/reopen/),
+    });
+  });
+
+  test('drinks found without settings survive Setup', async () => {
+    const drinks = [aDrink(DAY)];
+    const app = await openStore({ drinks, settings: null });
+    await app.saveSettings(UK_SETTINGS);
+    expect([app.inMemory(), app.onDisk()]).toEqual([drinks, drinks]);
+  });
+});
+
+describe('a long journal', () => {
+  test('of 19,990 drinks opens, and a tap parses no stored date and writes one key', async () => {
+    const drinks = years(19_990).filter((drink) => drink.dayKey < DAY);
+    const app = await openStore({ drinks });
+    expect(app.inMemory()).toHaveLength(drinks.length);
+    app.storage.getItem.mockClear();
+    const parsers = [jest.spyOn(Date, 'parse'), jest.spyOn(moment, 'utc')];
+
+    app.logDrink();
+    weekFigures(app.state().journal, DAY);
+    await settle();
+
+    const parsed = parsers.flatMap((parser) => parser.mock.calls.map(([text]) => text));
+    const stored = new Set(drinks.flatMap((drink) => [drink.loggedAt, drink.createdAt]));
+    expect(parsed.filter((text) => stored.has(text))).toEqual([]);
+    expect(parsed.length).toBeLessThan(20);
+    expect(writtenKeys(app)).toEqual(['drinks.4']);
+    expect(app.storage.getItem).not.toHaveBeenCalled();
+    parsers.forEach((parser) => parser.mockRestore());
+  });
+
+  test('has three keys up to 5,000 drinks, then fills the first key with room', async () => {
+    const drinks = years(4999);
+    const app = await openStore({ drinks });
+    app.logDrink();
+    await settle();
+    expect(Object.keys(app.storage.keys).sort()).toEqual(['drinks', 'rates', 'settings']);
+
+    app.logDrink();
+    app.deleteDrink(drinks[7].id);
+    app.logDrink();
+    app.editDrink(drinks[8].id, { ...drinks[8], price: 1 });
+    await settle();
+    expect(writtenKeys(app)).toEqual(['drinks', 'drinks.2', 'drinks', 'drinks', 'drinks']);
+    expect(app.onDisk()).toEqual(app.inMemory());
+  });
+
+  test('refuses a tap past 100,000 drinks, also one that pluralise on a failed Undo', async () => {
+    const app = await openStore({ drinks: years(99_999) });
+    app.storage.plan('setItem', WORKS, FAILS);
+    app.logDrink();
+    app.undo();
+    app.logDrink();
+    await settle();
+    expect(await app.logDrink()).toBe(false);
+    expect(app.inMemory()).toHaveLength(100_000);
+    expect(app.errors().map((text) => text.includes('100,000'))).toEqual([false, true, true]);
+  });
+});
