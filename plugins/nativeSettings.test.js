@@ -48,6 +48,23 @@ test('Android has no backup, no update service and room for a full journal', () 
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
 });
 
+test.each(['cloud-backup', 'device-transfer'])(
+  'Android leaves the journal out of a %s',
+  (route) => {
+    const [, name] = /android:dataExtractionRules="@xml\/(\w+)"/.exec(manifest('main'));
+    const [, rules] = read(`android/app/src/main/res/xml/${name}.xml`).split(route);
+    for (const domain of ['root', 'file', 'database']) {
+      expect(rules).toContain(`<exclude domain="${domain}" path="." />`);
+    }
+  },
+);
+
+test('iOS adopts the scene life cycle, without which Xcode 27 builds are killed at launch', () => {
+  expect(read('ios/DrinkTracker/Info.plist')).toMatch(
+    /UIApplicationSceneManifest.*UISceneDelegateClassName/s,
+  );
+});
+
 test.each(['debug', 'debugOptimized'])('an Android %s build can reach its bundler', (build) => {
   expect(permissionsIn(manifest(build)).map(nameOf)).toContain('android.permission.INTERNET');
 });
