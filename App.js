@@ -6,10 +6,12 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './src/components/ui/buttons/DoubleTapGuard';
 import { ErrorFallback } from './src/components/ui/layout/ErrorFallback';
 import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
+import { reportError } from './src/lib/reportError';
 import { storage } from './src/lib/storage';
 import { SplashGate } from './src/navigation/SplashGate';
 import { AppToast } from './src/screens/AppToast';
@@ -19,7 +21,9 @@ import { useLifecycle } from './src/store/useLifecycle';
 import { PaletteProvider } from './src/theme/PaletteProvider';
 
 export default function App() {
-  const [store] = useState(() => createJournalStore({ storage, clock, newId: randomUUID, files }));
+  const [store] = useState(() =>
+    createJournalStore({ storage, clock, newId: randomUUID, files, reportError }),
+  );
   useLifecycle(store);
 
   return (
@@ -28,12 +32,14 @@ export default function App() {
         <PaletteProvider>
           <StoreContext value={store}>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
-              <OverlayHost>
-                <SplashGate />
-              </OverlayHost>
-            </ErrorBoundary>
-            <AppToast />
+            <DoubleTapGuard>
+              <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
+                <OverlayHost>
+                  <SplashGate />
+                </OverlayHost>
+              </ErrorBoundary>
+              <AppToast />
+            </DoubleTapGuard>
           </StoreContext>
         </PaletteProvider>
       </SafeAreaProvider>

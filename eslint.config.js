@@ -48,6 +48,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: ['src/components/ui/buttons/Pressable*.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight', 'Button'],
+          message: 'PressableScale and PressableHighlight guard against a double tap.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/journal/**'],
     ignores: ['**/*.test.js'],
     rules: {

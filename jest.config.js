@@ -15,6 +15,11 @@ const phone = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
   },
+  // Metro takes this entry from source; jest would take a build whose gestures are not worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // Yoga ships only as ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((each) =>
     each.replace('(?!(', '(?!(yoga-layout|'),

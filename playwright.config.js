@@ -2,7 +2,7 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/chromium');
 
-const PORT = 8417;
+const PORT = process.env.E2E_PORT ?? 8417;
 
 module.exports = defineConfig({
   testDir: 'e2e',

@@ -26,6 +26,10 @@ export async function press(...testIDs) {
   for (const testID of testIDs) await perform(() => fireEvent.press(screen.getByTestId(testID)));
 }
 
+/** A press by a finger, at a point of the screen. */
+export const tapAt = (testID, pageX, pageY) =>
+  perform(() => fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX, pageY } }));
+
 export const pressButton = (name) =>
   perform(() => fireEvent.press(screen.getByRole('button', { name })));
 

@@ -27,11 +27,13 @@ jest.mock('expo-haptics', () => ({
 }));
 
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: mockPhone.timeZone }],
+  getCalendars: () => [{ timeZone: mockPhone.timeZone, uses24hourClock: true }],
   getLocales: () => [
     { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.' },
   ],
 }));
+
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-sharing', () => ({
   isAvailableAsync: async () => mockPhone.canShare,

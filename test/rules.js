@@ -1,16 +1,21 @@
 // What the tests of the rules share: a journal in memory, a clock and a way to fill in a form.
 import { indexDrinks, NO_DAYS } from '../src/journal/drinks/dayIndex';
+import { rangeFigures } from '../src/journal/figures/rangeFigures';
 import { createFormat } from '../src/journal/format';
+import { weekRange } from '../src/journal/time/calendar';
 import { timestampOf } from '../src/journal/time/timestamps';
 import { UK_SETTINGS } from './journals';
 
-export const british = createFormat('en-GB');
+export const british = createFormat({ languageTag: 'en-GB' });
 
 export const aJournal = ({ drinks = [], settings, rates = [] } = {}) => ({
   days: indexDrinks(NO_DAYS, drinks),
   settings: { ...UK_SETTINGS, ...settings },
   rates,
 });
+
+export const weekFigures = (journal, today) =>
+  rangeFigures(journal, weekRange(today, journal.settings.weekStart), today);
 
 /** A zone's offset by another route than the app's clock takes. */
 export const offsetIn = (timeZone) => (instant) => {

@@ -27,7 +27,8 @@ export async function openStore(journal, { storage, clock = aClock() } = {}) {
     readPicked: async (read) =>
       files.picked && read({ size: files.picked.length, text: async () => files.picked }),
   };
-  const store = createJournalStore({ storage: disk, clock, newId: randomUUID, files });
+  const reportError = jest.fn();
+  const store = createJournalStore({ storage: disk, clock, newId: randomUUID, files, reportError });
   await store.actions.start();
 
   const toasts = new Set();
@@ -37,6 +38,8 @@ export async function openStore(journal, { storage, clock = aClock() } = {}) {
     storage: disk,
     clock,
     files,
+    reportError,
+    store,
     state: store.getState,
     inMemory: () => recordsOf(store.getState().journal).drinks,
     onDisk: () => storedDrinks(disk.keys),

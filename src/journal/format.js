@@ -1,7 +1,9 @@
 // Figures as text. The words are English; the numbers follow the phone's locale.
-import { alcoholIn, totalMl, volumeIn } from './drinks/measures';
+import { alcoholIn, volumeIn } from './drinks/measures';
 import { decimalsOf } from './money/currencies';
 import { toMajor } from './money/minorUnits';
+
+import { wallTime } from './time/timestamps';
 
 export const SHARED_LABEL = 'Shared · free';
 
@@ -19,13 +21,32 @@ export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
 
 export const pluralise = (count, noun) => `${grouped(count)} ${nounFor(count, noun)}`;
 
-export function createFormat(languageTag) {
+function twelveHour(time) {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+const BETWEEN_DIGITS = /(\p{Nd})([.,٫٬'’\s])(?=\p{Nd})/gu;
+
+export function createFormat({ languageTag, decimalMark, groupMark, uses24HourClock = true }) {
   // Making an Intl formatter costs far more than using one.
   const formatters = new Map();
-  function formatWith(options, value) {
+  let languageMark;
+  function formatInLanguage(options, value) {
     const key = JSON.stringify(options);
     if (!formatters.has(key)) formatters.set(key, new Intl.NumberFormat(languageTag, options));
     return formatters.get(key).format(value);
+  }
+
+  // An iPhone's marks come from its region or its Number Format setting, which Intl does not see.
+  function formatWith(options, value) {
+    const text = formatInLanguage(options, value);
+    languageMark ??= formatInLanguage({}, 0.5).replace(/\p{Nd}/gu, '');
+    if (!decimalMark || decimalMark === languageMark) return text;
+    return text.replace(
+      BETWEEN_DIGITS,
+      (_, digit, mark) => digit + (mark === languageMark ? decimalMark : groupMark),
+    );
   }
 
   const number = (value, most, least = 0) =>
@@ -44,20 +65,26 @@ export function createFormat(languageTag) {
 
   const volume = (ml, unit) => `${number(volumeIn(ml, unit), 1)} ${unit}`;
 
-  function alcohol(drinks, settings) {
+  /** "HH:mm" on the phone's 12- or 24-hour clock. */
+  const clockTime = (time) => (uses24HourClock ? time : twelveHour(time));
+
+  function alcohol(figures, settings, over) {
     const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard drinks';
-    return `${number(alcoholIn(drinks, settings), 1, 1)} ${measure}`;
+    return `${number(alcoholIn(figures, settings, { over }), 1, 1)} ${measure}`;
   }
 
   return {
     money,
     volume,
     alcohol,
+    number,
+    clockTime,
+    time: (timestamp) => clockTime(wallTime(timestamp)),
     abv: (pct) => `${number(pct, 2)}%`,
     spend: ({ minor, currency }) => (minor === null ? '—' : money(minor, currency)),
     price: (drink) => (drink.shared ? SHARED_LABEL : money(drink.price, drink.currency)),
-    measure: (drinks, settings) =>
-      joinWithDots(volume(totalMl(drinks), settings.volumeUnit), alcohol(drinks, settings)),
+    measure: (figures, settings) =>
+      joinWithDots(volume(figures.volumeMl, settings.volumeUnit), alcohol(figures, settings)),
     drink: (drink, unit) =>
       joinWithDots(
         volume(drink.volumeMl, unit),

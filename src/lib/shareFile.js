@@ -1,6 +1,6 @@
 // Opens the system's share sheet on a JSON file.
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
-import { UserError } from '../journal/UserError';
+import { UserError } from '../journal/errors';
 
 export async function shareFile(path) {
   if (!(await isAvailableAsync())) {

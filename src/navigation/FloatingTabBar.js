@@ -33,7 +33,12 @@ export function FloatingTabBar({ state, navigation }) {
                 testID={`tab-${name.toLowerCase()}`}
                 role="tab"
                 aria-selected={isCurrent}
-                onPress={() => navigation.navigate(name)}
+                repeatable
+                onPress={() => {
+                  // The screen scrolls to its top if it was already showing.
+                  navigation.emit({ type: 'tabPress', target: key });
+                  navigation.navigate(name);
+                }}
                 style={styles.tab}
               >
                 <AppIcon

@@ -7,7 +7,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/settings/SetupScreen';
 import { AgeGateScreen } from '../screens/welcome/AgeGateScreen';
 import { FirstSetupScreen } from '../screens/welcome/FirstSetupScreen';
-import { useStoreValue } from '../store/hooks';
+import { useJournalStore } from '../store/hooks';
 import { usePalette } from '../theme/PaletteProvider';
 import { BottomTabs } from './BottomTabs';
 
@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator();
 const KEEP_TITLE = { enabled: false };
 
 export function RootStack() {
-  const isSetUp = useStoreValue((state) => Boolean(state.journal?.settings?.ageConfirmed));
+  const isSetUp = useJournalStore((state) => Boolean(state.journal?.settings?.ageConfirmed));
   const { scheme, background } = usePalette();
   const theme = {
     ...DefaultTheme,

@@ -3,14 +3,14 @@ import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ReadFailureScreen } from '../screens/welcome/ReadFailureScreen';
-import { useStoreValue } from '../store/hooks';
+import { useJournalStore } from '../store/hooks';
 import { FONTS } from '../theme/fonts';
 import { RootStack } from './RootStack';
 
 export function SplashGate() {
   const [hasFonts, fontError] = useFonts(FONTS);
-  const hasJournal = useStoreValue((state) => state.journal !== null);
-  const readFailure = useStoreValue((state) => state.readFailure);
+  const hasJournal = useJournalStore((state) => state.journal !== null);
+  const readFailure = useJournalStore((state) => state.readFailure);
 
   // The system's font is no reason to keep anyone from their journal.
   const isReady = Boolean((hasFonts || fontError) && (hasJournal || readFailure));

@@ -1,7 +1,8 @@
-// The store's toast, as a toast above every screen and sheet.
+// The store's toast, above every screen and sheet.
 import { MessageToast } from '../components/ui/overlays/MessageToast';
-import { useStoreValue } from '../store/hooks';
+import { useActions, useJournalStore } from '../store/hooks';
 
 export function AppToast() {
-  return <MessageToast toast={useStoreValue((state) => state.toast)} />;
+  const toast = useJournalStore((state) => state.toast);
+  return <MessageToast toast={toast} onDismiss={useActions().dismissToast} />;
 }

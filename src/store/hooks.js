@@ -1,9 +1,32 @@
 // How screens reach the store.
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 export const StoreContext = createContext(null);
 
 export const useActions = () => use(StoreContext).actions;
 
-export const useStoreValue = (selector) => useStore(use(StoreContext), selector);
+/**
+ * A part of the state, anywhere in the app. A screen that is out of sight waits until it is shown
+ * again, so that a tap on Today never pays for redrawing the calendar or the chart.
+ */
+export function useJournalStore(selector) {
+  const store = use(StoreContext);
+  const screen = use(NavigationContext);
+
+  function subscribe(notify) {
+    if (!screen) return store.subscribe(notify);
+    const subscriptions = [
+      store.subscribe(() => screen.isFocused() && notify()),
+      screen.addListener('focus', notify),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
+export const useJournal = () => ({
+  journal: useJournalStore((state) => state.journal),
+  today: useJournalStore((state) => state.today),
+});

@@ -1,9 +1,8 @@
 // Random evenings against a model that knows nothing of queues, chunks or indexes.
 import * as fc from 'fast-check';
-import { aClock } from '../../test/rules';
+import { aClock, weekFigures } from '../../test/rules';
 import { FRIDAY_EVENING, openStore, pass, withFakeTime } from '../../test/stores';
 import { drinksOn } from '../journal/drinks/dayIndex';
-import { weekFigures } from '../journal/figures/rangeFigures';
 
 withFakeTime();
 
@@ -95,7 +94,7 @@ async function play(evening) {
 
   for (const move of evening) await moves[move.kind](move);
   await finishWrites();
-  // The app toasts a new day or zone within the minute.
+  // The app notices a new day or zone within the minute.
   await pass(60_000);
 
   expect(app.inMemory()).toMatchObject(drinks);

@@ -1,5 +1,6 @@
 // Follows the system's light or dark setting, and makes style sheets from the palette in force.
-import { createContext, use } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK, LIGHT } from './palettes';
 
@@ -7,6 +8,8 @@ const PaletteContext = createContext(LIGHT);
 
 export function PaletteProvider({ children }) {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  // The window shows between screens as they cross-fade, and app.json can give it only one colour.
+  useEffect(() => void setBackgroundColorAsync(palette.background), [palette]);
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

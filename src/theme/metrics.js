@@ -10,4 +10,6 @@ export const MIN_TOUCH_SIZE = 44;
 /** On a tablet or in a desktop browser the app stays a phone-shaped column. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' };
 
+export const DISABLED = { opacity: 0.35 };
+
 export const dropShadow = (palette) => ({ boxShadow: `0 6px 18px ${palette.shadow}` });

@@ -39,7 +39,7 @@ test('an edit outlasts a failed write, and changes only what was edited', async 
   expectTyped({ 'drink-time': '9:30 pm', 'drink-size': '330' });
 
   await press('drink-save');
-  expectTexts({ 'drink-row': /21:30 · 330 ml.*Shared · free/ });
+  expectTexts({ 'drink-row': /21:30.*Shared · free.*330 ml · 5%/ });
   expect(storedDrinks(phone.storage.keys)).toEqual([
     { ...drink, ...FREE, volumeMl: 330, loggedAt: `${THURSDAY}T21:30:00.000+00:00` },
   ]);

@@ -1,7 +1,7 @@
 // What a log feels and sounds like.
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { expectTexts, launch, press } from '../app';
+import { expectTexts, launch, press, type } from '../app';
 import { storedKeys } from '../journals';
 import { withFakeTime } from '../stores';
 
@@ -41,12 +41,20 @@ test('coming back to Today does not speak the last log again', async () => {
   expectTexts({ 'today-count': '0' });
 });
 
-test('iOS speaks every log, a repeat included; Android is left to its live region', async () => {
+const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+test('every log is spoken, a repeat included', async () => {
   await press('log-glass', 'log-glass', 'free-chip', 'log-glass');
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
-    Platform.select({
-      ios: ['Logged · 568 ml · £5.50', 'Logged · 568 ml · £5.50', 'Logged · 568 ml · free'],
-      android: [],
-    }),
-  );
+  expect(spoken()).toEqual([
+    'Logged · 568 ml · £5.50',
+    'Logged · 568 ml · £5.50',
+    'Logged · 568 ml · free',
+  ]);
+});
+
+test("a change of month and a form's error are spoken", async () => {
+  await press('tab-days', 'month-prev', 'day-2026-12-10', 'add-drink');
+  await type({ 'drink-price': '' });
+  await press('drink-save');
+  expect(spoken()).toEqual(['December 2026', 'Price: Enter a price in GBP.']);
 });

@@ -12,8 +12,6 @@ const SECOND = {
   title: 'Delete it for good?',
   text: 'This cannot be undone. Unless you have made an export, there is no other copy of your journal.',
   confirmLabel: 'Delete everything',
-  // The answers swap places, so that a double tap cannot say yes twice.
-  isCancelFirst: true,
 };
 
 export function EraseDialogs({ onErase, onClose }) {

@@ -1,9 +1,10 @@
 // One day of the calendar, with a dot that grows with its drinks.
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { pluralise } from '../../journal/format';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
+import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppText } from '../ui/text/AppText';
 
 export const SEVENTH = `${100 / 7}%`;
@@ -21,24 +22,19 @@ export function DayCell({ dayKey, today, count, onOpen }) {
   const isClosed = dayKey > today && count === 0;
 
   return (
-    <Pressable
+    <PressableHighlight
       testID={`day-${dayKey}`}
-      role="button"
+
       aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${pluralise(count, 'drink')}`}
       disabled={isClosed}
       onPress={() => onOpen(dayKey)}
-      style={({ pressed }) => [
-        styles.cell,
-        isToday && styles.today,
-        pressed && styles.pressed,
-        isClosed && styles.closed,
-      ]}
+      style={[styles.cell, isToday && styles.today, isClosed && styles.closed]}
     >
       <AppText kind={isToday ? 'strong' : 'body'} tabular maxFontSizeMultiplier={1.6}>
         {Number(dayKey.slice(8))}
       </AppText>
       {count > 0 && <View testID={`dot-${dayKey}`} style={[styles.dot, dotOf(count)]} />}
-    </Pressable>
+    </PressableHighlight>
   );
 }
 
@@ -54,7 +50,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: 'transparent',
   },
   today: { borderColor: palette.brandOutline, backgroundColor: palette.brandTint },
-  pressed: { backgroundColor: palette.muted },
+
   closed: { opacity: 0.35 },
   dot: { position: 'absolute', borderRadius: radii.round, backgroundColor: palette.brand },
 }));

@@ -1,55 +1,73 @@
 // A drink in a day's list. A press edits it, and a swipe to the left reveals Delete.
-import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { joinWithDots } from '../../journal/format';
-import { wallTime } from '../../journal/time/timestamps';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
+import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { ListRow } from '../ui/lists/ListRow';
-import { SwipeAside } from '../ui/lists/SwipeAside';
 import { AppText } from '../ui/text/AppText';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
   const styles = useStyles();
+  const swipeable = useRef(null);
   const [isSwiped, setSwiped] = useState(false);
 
   function askToDelete() {
-    setSwiped(false);
+    swipeable.current.close();
     onDelete(drink);
   }
 
-  const deleteButton = (
-    <Pressable
-      testID="drink-delete"
-      role="button"
-      onPress={askToDelete}
-      style={({ pressed }) => [styles.delete, pressed && styles.pressed]}
-    >
-      <AppText kind="small" color="background" centred>
-        Delete
-      </AppText>
-    </Pressable>
+  // Delete is mounted only while it shows, or a screen reader would find it in every row.
+  const renderDelete = () => (
+    <View style={styles.behind}>
+      {isSwiped && (
+        <PressableHighlight
+          testID="drink-delete"
+          onPress={askToDelete}
+          style={styles.delete}
+          pressedStyle={styles.pressed}
+        >
+          <AppText kind="small" color="background" centred>
+            Delete
+          </AppText>
+        </PressableHighlight>
+      )}
+    </View>
   );
 
   return (
-    <SwipeAside isAside={isSwiped} onChange={setSwiped} behind={deleteButton} style={style}>
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderDelete}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+      containerStyle={style}
+    >
       <ListRow
         testID="drink-row"
         isFirst={isFirst}
         icon={drink.shared ? 'people-outline' : 'beer-outline'}
-        label={joinWithDots(wallTime(drink.loggedAt), format.volume(drink.volumeMl, unit))}
+        label={format.time(drink.loggedAt)}
         value={format.price(drink)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={askToDelete}
         onPress={() => isSwiped || onEdit(drink)}
-      />
-    </SwipeAside>
+      >
+        <AppText kind="note" color="tertiaryLabel">
+          {joinWithDots(format.volume(drink.volumeMl, unit), format.abv(drink.abvPct))}
+        </AppText>
+      </ListRow>
+    </Swipeable>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  delete: { flex: 1, justifyContent: 'center', backgroundColor: palette.label },
+  behind: { width: 96, backgroundColor: palette.label },
+  delete: { flex: 1, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 }));

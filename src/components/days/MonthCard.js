@@ -1,21 +1,18 @@
 // A month under its name, turned by its arrows or by a swipe. `onNext` is null at the last month.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { monthLabel } from '../../journal/time/dateLabels';
-import { useAnnouncement } from '../../lib/useAnnouncement';
 import { space } from '../../theme/metrics';
-import { IconButton } from '../ui/buttons/IconButton';
+import { ArrowStepper } from '../ui/buttons/ArrowStepper';
 import { Card } from '../ui/layout/Card';
-import { AppText } from '../ui/text/AppText';
 import { MonthGrid } from './MonthGrid';
 
 const SWIPE = 48;
 
 export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
   const title = monthLabel(month);
-  useAnnouncement(title);
 
   const drag = useSharedValue(0);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: drag.get() }] }));
@@ -33,32 +30,13 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.head}>
-        <IconButton
-          testID="month-prev"
-          icon="chevron-back"
-          label="Previous month"
-          onPress={onPrevious}
-        />
-        <AppText
-          testID="month-title"
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          kind="strong"
-          centred
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <IconButton
-          testID="month-next"
-          icon="chevron-forward"
-          label="Next month"
-          disabled={!onNext}
-          onPress={onNext}
-        />
-      </View>
+      <ArrowStepper
+        testIDPrefix="month"
+        noun="month"
+        title={title}
+        onPrevious={onPrevious}
+        onNext={onNext}
+      />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View testID="month-grid" style={dragged}>
           <MonthGrid {...gridProps} month={month} onOpen={openIfStill} />
@@ -70,6 +48,4 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
 
 const styles = StyleSheet.create({
   card: { padding: space[4] },
-  head: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function FormSheet({
     <>
       <BottomSheet title={title} onDismiss={leave}>
         {children}
-        {/* In one row, Save lies lower than Today's Undo, which a double tap would press. */}
+
         <View style={styles.answers}>
           <ActionButton
             testID="sheet-cancel"
@@ -41,7 +41,7 @@ export function FormSheet({
             style={styles.save}
             testID={saveTestID}
             label={saveLabel}
-            disabled={form.isSubmitting}
+            isBusy={form.isSubmitting}
             onPress={form.submitTo(save)}
           />
         </View>

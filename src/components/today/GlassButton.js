@@ -25,6 +25,7 @@ export function GlassButton({ largest, next, onLog, onLongPress, style, children
         >
           <PressableScale
             testID="log-glass"
+            repeatable
             aria-label={`Log a drink: ${next}`}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={onLongPress}

@@ -1,14 +1,13 @@
 // What was just logged, with Undo and a line that runs down with its time. It has a place of its own
 // below the screen's content, so it covers nothing.
-import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useAnnouncement } from '../../lib/useAnnouncement';
 import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableScale } from '../ui/buttons/PressableScale';
 import { useBottomInset } from '../ui/layout/useBottomInset';
 import { Entrance } from '../ui/motion/Entrance';
 import { AppText } from '../ui/text/AppText';
+import { LiveRegion } from '../ui/text/LiveRegion';
 import { Countdown } from './Countdown';
 
 export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }) {
@@ -16,12 +15,11 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
   const marginBottom = useBottomInset() + space[8];
   // Out of sight, a browser would hold the line back and then start it afresh.
   const isCounting = !useReducedMotion() && isInSight;
-  useAnnouncement(text, drinkId);
 
   return (
-    <View aria-live="polite" style={[styles.slot, { marginBottom }]}>
+    <LiveRegion message={text} messageId={drinkId} style={[styles.slot, { marginBottom }]}>
       {drinkId && (
-        <Entrance by="rising" style={styles.toast}>
+        <Entrance type="rise" style={styles.toast}>
           {/* The key makes a second, identical drink news to a screen reader. */}
           <AppText key={drinkId} kind="small" style={styles.text}>
             {text}
@@ -34,7 +32,7 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
           {isCounting && <Countdown key={endsAt} endsAt={endsAt} duration={duration} />}
         </Entrance>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

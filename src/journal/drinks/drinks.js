@@ -1,5 +1,5 @@
 // Makes and changes Drink records. Their "details" are the five fields that a person chooses.
-import { instantOf, wallDay } from '../time/timestamps';
+import { instantOf } from '../time/timestamps';
 
 export const usualDetails = (settings, shared) => ({
   volumeMl: settings.defaultVolumeMl,
@@ -17,12 +17,12 @@ const storedDetails = ({ volumeMl, abvPct, price, currency, shared }) => ({
   shared,
 });
 
-/** A drink had `now`, unless the details name its `loggedAt` and `dayKey`. */
+/** The details come with the `loggedAt` and `dayKey` of when the drink was had. */
 export function newDrink(details, { id, now }) {
   return {
     id,
-    loggedAt: details.loggedAt ?? now,
-    dayKey: details.dayKey ?? wallDay(now),
+    loggedAt: details.loggedAt,
+    dayKey: details.dayKey,
     ...storedDetails(details),
     createdAt: new Date(instantOf(now)).toISOString(),
   };

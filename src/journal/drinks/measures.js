@@ -5,18 +5,40 @@ import { REGIONS } from '../settings/regions';
 
 const UNITS = { ml: { ml: 1, decimals: 0 }, oz: { ml: 29.5735, decimals: 1 } };
 const ETHANOL_GRAMS_PER_ML = 0.789;
+const ETHANOL_ML_PER_UNIT = 10;
 
 /** A volume as it is shown: whole millilitres, or ounces to one decimal. */
 export const volumeIn = (ml, unit) => divideRounded(ml, UNITS[unit].ml, UNITS[unit].decimals);
 
 export const toMillilitres = (amount, unit) => Big(amount).times(UNITS[unit].ml).toNumber();
 
-export const totalMl = (drinks) => sumOf(drinks, (drink) => drink.volumeMl);
+/** The exact volume of some drinks, and of the pure alcohol in them. */
+export function measuresOf(drinks) {
+  // Decimal arithmetic is slow, and a year holds only a few kinds of drink.
+  const counts = new Map();
+  for (const { volumeMl, abvPct } of drinks) {
+    if (!counts.has(volumeMl)) counts.set(volumeMl, new Map());
+    const byAbv = counts.get(volumeMl);
+    byAbv.set(abvPct, (byAbv.get(abvPct) ?? 0) + 1);
+  }
+  const kinds = [...counts].flatMap(([volumeMl, byAbv]) =>
+    [...byAbv].map(([abvPct, count]) => ({ ml: Big(volumeMl).times(count), abvPct })),
+  );
+  return {
+    volumeMl: sumOf(kinds, ({ ml }) => ml),
+    ethanolMl: sumOf(kinds, ({ ml, abvPct }) => ml.times(abvPct)).times(0.01),
+  };
+}
 
-/** Units or the region's standard drinks, to one decimal. */
-export function alcoholIn(drinks, { alcoholMeasure, region }) {
-  const ethanolMl = sumOf(drinks, (drink) => Big(drink.volumeMl).times(drink.abvPct)).times(0.01);
-  return alcoholMeasure === 'units'
-    ? divideRounded(ethanolMl, 10, 1)
-    : divideRounded(ethanolMl.times(ETHANOL_GRAMS_PER_ML), REGIONS[region].gramsPerStandard, 1);
+/** Pure alcohol as units or the region's standard drinks, divided by `over` and then rounded. */
+export function alcoholIn(
+  { ethanolMl },
+  { alcoholMeasure, region },
+  { over = 1, places = 1 } = {},
+) {
+  const [amount, perMeasure] =
+    alcoholMeasure === 'units'
+      ? [ethanolMl, ETHANOL_ML_PER_UNIT]
+      : [ethanolMl.times(ETHANOL_GRAMS_PER_ML), REGIONS[region].gramsPerStandard];
+  return divideRounded(amount, Big(perMeasure).times(over), places);
 }

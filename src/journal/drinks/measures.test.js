@@ -1,6 +1,6 @@
 import { aDrink, UK_SETTINGS } from '../../../test/journals';
 import { british } from '../../../test/rules';
-import { alcoholIn } from './measures';
+import { alcoholIn, measuresOf } from './measures';
 
 const drinks = (count, volumeMl, abvPct) =>
   Array.from({ length: count }, () => aDrink('2027-01-08', { volumeMl, abvPct }));
@@ -30,13 +30,13 @@ test.each([
 ])(
   '%d × %d ml at %d per cent, as %s in %s, is %d',
   (count, ml, abv, alcoholMeasure, region, amount) => {
-    expect(alcoholIn(drinks(count, ml, abv), { alcoholMeasure, region })).toBe(amount);
+    expect(alcoholIn(measuresOf(drinks(count, ml, abv)), { alcoholMeasure, region })).toBe(amount);
   },
 );
 
 test("a day's measure gives volume and alcohol, to one decimal", () => {
-  expect(british.measure(drinks(2, 568, 5), UK_SETTINGS)).toBe('1,136 ml · 5.7 units');
-  expect(british.measure(drinks(1, 568, 5.2), UK_SETTINGS)).toBe('568 ml · 3.0 units');
+  expect(british.measure(measuresOf(drinks(2, 568, 5)), UK_SETTINGS)).toBe('1,136 ml · 5.7 units');
+  expect(british.measure(measuresOf(drinks(1, 568, 5.2)), UK_SETTINGS)).toBe('568 ml · 3.0 units');
 });
 
 // One decimal of a single drink would hide a slightly wrong constant.
@@ -46,5 +46,7 @@ test.each([
   ['CA', 166.6],
   ...['AU_NZ', 'EU', 'PH', 'TH', 'ASIA_ME'].map((region) => [region, 224.1]),
 ])('the 2,240.76 g in a hundred pints are, in %s, %d standard drinks', (region, amount) => {
-  expect(alcoholIn(drinks(100, 568, 5), { alcoholMeasure: 'standard', region })).toBe(amount);
+  expect(alcoholIn(measuresOf(drinks(100, 568, 5)), { alcoholMeasure: 'standard', region })).toBe(
+    amount,
+  );
 });

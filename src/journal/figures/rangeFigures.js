@@ -1,17 +1,24 @@
-// The three figures for the week so far.
+// What any range of days comes to. Every count, spend, measure and quiet day on screen is from here.
 import { daysIn, drinksOf } from '../drinks/dayIndex';
+import { measuresOf } from '../drinks/measures';
 import { spendOn } from '../money/spend';
-import { daysApart, weekRange } from '../time/calendar';
+import { daysApart } from '../time/calendar';
 
-export function weekFigures(journal, today) {
-  const range = weekRange(today, journal.settings.weekStart);
+/** A day can only be called quiet once it is over. */
+function quietDaysIn(range, days, today) {
+  const finished = Math.min(daysApart(range.from, today), daysApart(range.from, range.to) + 1);
+  return Math.max(0, finished) - days.filter(([dayKey]) => dayKey < today).length;
+}
+
+/** `{ count, volumeMl, ethanolMl, spend, quietDays, mostInADay }` for a `{ from, to }` of day keys. */
+export function rangeFigures(journal, range, today) {
   const days = daysIn(journal.days, range);
   const drinks = drinksOf(days);
-  // Today can only be called quiet once it is over.
-  const pastDaysWithDrinks = days.filter(([dayKey]) => dayKey < today).length;
   return {
     count: drinks.length,
+    ...measuresOf(drinks),
     spend: spendOn(drinks, journal),
-    quietDays: daysApart(range.from, today) - pastDaysWithDrinks,
+    quietDays: quietDaysIn(range, days, today),
+    mostInADay: days.reduce((most, [, ofDay]) => Math.max(most, ofDay.length), 0),
   };
 }

@@ -1,10 +1,20 @@
 import { aDrink, FREE } from '../../../test/journals';
-import { aJournal } from '../../../test/rules';
-import { weekFigures } from './rangeFigures';
+import { aJournal, weekFigures } from '../../../test/rules';
+
+import { rangeFigures } from './rangeFigures';
 
 const THURSDAY = '2027-01-07';
 const figures = (drinks, today = THURSDAY, settings) =>
   weekFigures(aJournal({ drinks, settings }), today);
+
+test('a finished week is quiet on each day with no drink, and one still to come on none', () => {
+  const journal = aJournal({
+    drinks: ['2026-12-28', '2027-01-03', '2027-01-03'].map((day) => aDrink(day)),
+  });
+  const quietDays = (from, to) => rangeFigures(journal, { from, to }, THURSDAY).quietDays;
+  expect(quietDays('2026-12-28', '2027-01-03')).toBe(5);
+  expect(quietDays('2027-01-11', '2027-01-17')).toBe(0);
+});
 
 test('a fresh install on a Thursday has three quiet days', () => {
   expect(figures([])).toMatchObject({ count: 0, quietDays: 3, spend: { minor: 0 } });

@@ -29,11 +29,11 @@ test.each([
 
 test("money follows the phone's locale without formatToParts", () => {
   const toParts = jest.spyOn(Intl.NumberFormat.prototype, 'formatToParts');
-  expect(createFormat('de-DE').money(120050, 'EUR')).toMatch(/^1\.200,50\s€$/);
+  expect(createFormat({ languageTag: 'de-DE' }).money(120050, 'EUR')).toMatch(/^1\.200,50\s€$/);
   expect(toParts).not.toHaveBeenCalled();
 });
 
 test('a right-to-left amount is fenced off inside an English line', () => {
-  const amount = createFormat('ar-EG').money(550, 'AED');
+  const amount = createFormat({ languageTag: 'ar-EG' }).money(550, 'AED');
   expect(joinWithDots('Logged', amount)).toBe(`Logged · \u2068${amount}\u2069`);
 });

@@ -38,7 +38,7 @@ describe('with £5.50, ฿120 and a rate from THB to GBP', () => {
   });
 });
 
-test('a currency with only free drinks is pluralise, and needs no rate', () => {
+test('a currency with only free drinks is counted, and needs no rate', () => {
   expect(spend([aDrink('2027-01-08', { ...FREE, currency: 'THB' }), paid(0, 'JPY')], [])).toEqual({
     totals: [
       { currency: 'JPY', count: 1, minor: 0 },

@@ -1,8 +1,8 @@
 // The export file: writing one, reading one, and working out what restoring it would add.
+import { UserError } from '../errors';
 import { ABV_PCT, INTENTION, isWithin, PRICE_MAJOR, RATE, VOLUME_ML } from '../limits';
 import { decimalsOf } from '../money/currencies';
 import { isNewer, pairOf } from '../money/rates';
-import { UserError } from '../UserError';
 import { DRINK, faultIn, faultInList, isObject, RATE_RECORD, SETTINGS, TIME } from './records';
 
 const FORMAT_VERSION = 1;

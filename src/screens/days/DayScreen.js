@@ -7,11 +7,12 @@ import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { AppText } from '../../components/ui/text/AppText';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { inTimeOrder } from '../../journal/drinks/drinks';
+import { measuresOf } from '../../journal/drinks/measures';
 import { joinWithDots, pluralise } from '../../journal/format';
 import { totalsByCurrency } from '../../journal/money/spend';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
-import { useJournal } from '../useJournal';
+import { useJournal } from '../../store/hooks';
 import { AddDrink } from './AddDrink';
 import { DeleteDrink } from './DeleteDrink';
 import { EditDrink } from './EditDrink';
@@ -24,7 +25,7 @@ function summaryOf(drinks, settings) {
   return joinWithDots(
     pluralise(drinks.length, 'drink'),
     ...amounts,
-    format.alcohol(drinks, settings),
+    format.alcohol(measuresOf(drinks), settings),
   );
 }
 

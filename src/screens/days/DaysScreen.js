@@ -14,8 +14,8 @@ import { joinWithDots, pluralise } from '../../journal/format';
 import { spendOn } from '../../journal/money/spend';
 import { monthOf, monthRange } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
+import { useJournal } from '../../store/hooks';
 import { space } from '../../theme/metrics';
-import { useJournal } from '../useJournal';
 
 export function DaysScreen({ navigation }) {
   const { journal, today } = useJournal();

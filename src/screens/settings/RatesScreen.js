@@ -8,8 +8,7 @@ import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { rateRows } from '../../journal/money/rateRows';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 
 export function RatesScreen({ navigation }) {
   const { journal, today } = useJournal();

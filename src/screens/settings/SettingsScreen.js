@@ -7,8 +7,7 @@ import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { ListRow } from '../../components/ui/lists/ListRow';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 import { BackupRows } from './BackupRows';
 
 export function SettingsScreen({ navigation }) {

@@ -6,8 +6,7 @@ import { useDefinedForm } from '../../components/forms/useDefinedForm';
 import { SetupForm } from '../../components/settings/SetupForm';
 import { setupForm } from '../../journal/forms/settingsForms';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 
 export function SetupScreen({ navigation }) {
   const { journal } = useJournal();

@@ -16,8 +16,7 @@ import { AfterPaint } from '../../components/ui/motion/AfterPaint';
 import { hasPaidDrink } from '../../journal/drinks/history';
 import { periodRange, trendOf } from '../../journal/figures/trend';
 import { spendIn } from '../../journal/money/spend';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 
 const PERIODS = [
   { value: 'week', label: 'Week', testID: 'period-week' },

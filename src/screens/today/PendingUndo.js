@@ -3,13 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { UndoToast } from '../../components/today/UndoToast';
 import { format } from '../../lib/locale';
 import { UNDO_MS } from '../../store/actions/tapActions';
-import { useActions } from '../../store/hooks';
-import { useShownValue } from '../useJournal';
+import { useActions, useJournalStore } from '../../store/hooks';
 import { useJustLogged } from './useJustLogged';
 
 export function PendingUndo() {
   const logged = useJustLogged();
-  const unit = useShownValue((state) => state.journal.settings.volumeUnit);
+  const unit = useJournalStore((state) => state.journal.settings.volumeUnit);
   const { undo } = useActions();
   const isInSight = useIsFocused();
   return (

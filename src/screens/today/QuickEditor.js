@@ -2,15 +2,14 @@
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { quickDrinkForm } from '../../journal/forms/drinkForms';
 import { decimalMark } from '../../lib/locale';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 
 export function QuickEditor({ shared, onClose }) {
   const { journal } = useJournal();
   const { logDrink } = useActions();
   return (
     <DrinkSheet
-      title="Just this one"
+      title="A different one"
       saveLabel="Log drink"
       journal={journal}
       define={() => quickDrinkForm(journal, { shared, decimalMark })}

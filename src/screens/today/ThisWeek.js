@@ -1,14 +1,15 @@
 // The week's figures.
 import { WeekTiles } from '../../components/today/WeekTiles';
-import { weekFigures } from '../../journal/figures/rangeFigures';
-import { useJournal } from '../useJournal';
+import { rangeFigures } from '../../journal/figures/rangeFigures';
+import { weekRange } from '../../journal/time/calendar';
+import { useJournal } from '../../store/hooks';
 
 export function ThisWeek(props) {
   const { journal, today } = useJournal();
   return (
     <WeekTiles
       {...props}
-      week={weekFigures(journal, today)}
+      week={rangeFigures(journal, weekRange(today, journal.settings.weekStart), today)}
       intention={journal.settings.weeklyIntention}
     />
   );

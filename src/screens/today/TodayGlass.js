@@ -2,14 +2,14 @@
 import { useDeferredValue } from 'react';
 import { PintGlass } from '../../components/glass/PintGlass';
 import { drinksOn } from '../../journal/drinks/dayIndex';
-import { useShownValue } from '../useJournal';
+import { useJournalStore } from '../../store/hooks';
 import { useJustLogged } from './useJustLogged';
 
 const hasDrinksToday = ({ journal, today }) => drinksOn(journal.days, today).length > 0;
 
 export function TodayGlass() {
   // Deferred like the pour, or the first drink would show a full glass before it.
-  const isFull = useDeferredValue(useShownValue(hasDrinksToday));
+  const isFull = useDeferredValue(useJournalStore(hasDrinksToday));
   const pourId = useJustLogged()?.drinkId;
   return <PintGlass isFull={isFull} pourId={pourId} height="74%" ground="coaster" />;
 }

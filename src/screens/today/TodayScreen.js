@@ -11,9 +11,8 @@ import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { usualDetails } from '../../journal/drinks/drinks';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
-import { useActions } from '../../store/hooks';
+import { useActions, useJournalStore } from '../../store/hooks';
 import { space } from '../../theme/metrics';
-import { useShownValue } from '../useJournal';
 import { PendingUndo } from './PendingUndo';
 import { QuickEditor } from './QuickEditor';
 import { ThisWeek } from './ThisWeek';
@@ -21,9 +20,9 @@ import { TodayCount } from './TodayCount';
 import { TodayGlass } from './TodayGlass';
 
 export function TodayScreen({ navigation }) {
-  const today = useShownValue((state) => state.today);
-  const settings = useShownValue((state) => state.journal.settings);
-  const isNextFree = useShownValue((state) => state.isNextFree);
+  const today = useJournalStore((state) => state.today);
+  const settings = useJournalStore((state) => state.journal.settings);
+  const isNextFree = useJournalStore((state) => state.isNextFree);
   const { logDrink, toggleFree } = useActions();
   const { isCompact, largestGlass } = useTodayLayout();
   const [isEditing, setEditing] = useState(false);

@@ -4,8 +4,7 @@ import { SetupForm } from '../../components/settings/SetupForm';
 import { setupForm } from '../../journal/forms/settingsForms';
 import { startingSettings } from '../../journal/settings/startingSettings';
 import { decimalMark, home } from '../../lib/locale';
-import { useActions } from '../../store/hooks';
-import { useJournal } from '../useJournal';
+import { useActions, useJournal } from '../../store/hooks';
 
 export function FirstSetupScreen({ navigation }) {
   const { journal } = useJournal();

@@ -8,7 +8,7 @@ export function createEditActions({ get, clock, newId, persistence, queue, toast
   const save = (what, change) =>
     toasts.attempt(
       () => queue.run(() => persistence.save(change)),
-      `Couldn't ${what}, so nothing has changed. Is the phone out of space?`,
+      `Couldn't ${what}, so nothing has changed.`,
     );
 
   const saveRateList = (what, change) =>

@@ -5,7 +5,7 @@ import { withDrink, withoutDrink } from '../storage/chunks';
 
 export const UNDO_MS = 5000;
 
-export function createTapActions({ get, set, clock, newId, queue, toasts, keepTime }) {
+export function createTapActions({ get, set, clock, newId, queue, toasts, dayClock }) {
   let undoTimer;
 
   function endUndo() {
@@ -27,22 +27,21 @@ export function createTapActions({ get, set, clock, newId, queue, toasts, keepTi
 
   /** Logs a drink now: the usual one, or one with the quick editor's details. */
   async function logDrink(details) {
+    // The chip counts as the person saw it, even if this tap is the first to find that the day has ended.
     const { journal, isNextFree } = get();
-    const now = keepTime();
-    const drink = newDrink(details ?? usualDetails(journal.settings, isNextFree), {
-      id: newId(),
-      now,
-    });
+    const now = dayClock.refresh();
+    const chosen = details ?? usualDetails(journal.settings, isNextFree);
+    const drink = newDrink({ ...chosen, loggedAt: now, dayKey: get().today }, { id: newId(), now });
 
     const isSaved = await toasts.attempt(() => {
       const saving = queue.showThenSave((each) => withDrink(each, drink));
       set({ isNextFree: false });
       offerUndo(drink, now);
       return saving;
-    }, "Couldn't save that drink, so it isn't logged. Is the phone out of space?");
+    }, "Couldn't save that drink, so it isn't logged.");
 
     if (!isSaved && get().pendingUndo?.drinkId === drink.id) endUndo();
-    if (!isSaved && drink.shared && drink.dayKey === get().today) set({ isNextFree: true });
+    if (!isSaved && isNextFree && drink.dayKey === get().today) set({ isNextFree: true });
     return isSaved;
   }
 

@@ -120,6 +120,17 @@ test('a failed free tap turns the chip back on and offers no Undo', async () => 
   expect(app.state()).toMatchObject({ isNextFree: true, pendingUndo: null });
 });
 
+test.each([true, false])(
+  'a failed log with Shared %s in the editor leaves the chip as it was',
+  async (shared) => {
+    if (!shared) app.toggleFree();
+    app.storage.plan('setItem', FAILS);
+    app.logDrink(usualDetails(UK_SETTINGS, shared));
+    await settle();
+    expect(app.state().isNextFree).toBe(!shared);
+  },
+);
+
 test('a failed Undo brings the drink back and says so', async () => {
   app.logDrink();
   await settle();

@@ -2,7 +2,7 @@
 // Android cannot read a stored value over about 2 MB, so drinks are kept in chunks, one to a key.
 // `days` indexes the same drinks by date.
 import { indexDrinks, NO_DAYS, unindexDrink } from '../../journal/drinks/dayIndex';
-import { UserError } from '../../journal/UserError';
+import { UserError } from '../../journal/errors';
 
 export const CHUNK_COUNT = 20;
 const CHUNK_SIZE = 5000;

@@ -1,6 +1,6 @@
 // Reads and writes the storage keys, and remembers the last saved journal. That is never read back,
 // because iOS goes on returning a value whose write failed.
-import { UserError } from '../../journal/UserError';
+import { UserError, WriteError } from '../../journal/errors';
 import { faultAt, journalFrom, KEYS, partAt } from './storageKeys';
 
 function parsePart(key, text) {
@@ -35,7 +35,10 @@ export function createPersistence(storage) {
     }
   }
 
-  const write = (journal, key) => storage.setItem(key, JSON.stringify(partAt(journal, key)));
+  const write = (journal, key) =>
+    storage.setItem(key, JSON.stringify(partAt(journal, key))).catch((cause) => {
+      throw new WriteError(`Could not write "${key}"`, { cause });
+    });
 
   /** After a failed erase: the saved journal less the keys that did go. Settings are put back. */
   async function survivors() {

@@ -1,8 +1,8 @@
 import moment from 'moment';
 import { aDrink, storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
 import { createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
+import { weekFigures } from '../../../test/rules';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
-import { weekFigures } from '../../journal/figures/rangeFigures';
 
 withFakeTime();
 
@@ -108,7 +108,7 @@ describe('a long journal', () => {
     expect(app.onDisk()).toEqual(app.inMemory());
   });
 
-  test('refuses a tap past 100,000 drinks, also one that pluralise on a failed Undo', async () => {
+  test('refuses a tap past 100,000 drinks, also one that counted on a failed Undo', async () => {
     const app = await openStore({ drinks: years(99_999) });
     app.storage.plan('setItem', WORKS, FAILS);
     app.logDrink();

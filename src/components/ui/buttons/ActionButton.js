@@ -1,20 +1,31 @@
-// A full-width button: amber for the main action, quiet for the rest, solid ink for one that deletes.
-import { radii, space } from '../../../theme/metrics';
-import { paletteStyles } from '../../../theme/PaletteProvider';
+// A full-width button: amber for the main action, muted for the rest, solid ink for one that deletes.
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { DISABLED, radii, space } from '../../../theme/metrics';
+import { paletteStyles, usePalette } from '../../../theme/PaletteProvider';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
 import { PressableScale } from './PressableScale';
 
 const COLORS = { primary: 'onBrand', secondary: 'label', destructive: 'background' };
 
-export function ActionButton({ label, icon, kind = 'primary', style, ...props }) {
-  const styles = useStyles();
+/** While it `isBusy` a spinner stands in for its label, which keeps the button's size. */
+export function ActionButton({ label, icon, kind = 'primary', isBusy, disabled, style, ...props }) {
+  const [styles, palette] = [useStyles(), usePalette()];
+  const color = COLORS[kind];
   return (
-    <PressableScale {...props} style={[styles.button, styles[kind], style]}>
-      {icon && <AppIcon name={icon} color={COLORS[kind]} />}
-      <AppText kind="strong" color={COLORS[kind]} centred style={styles.label}>
+    <PressableScale
+      {...props}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.button, styles[kind], disabled && DISABLED, style]}
+    >
+      {icon && !isBusy && <AppIcon name={icon} color={color} />}
+      <AppText kind="strong" color={color} centred style={[styles.label, isBusy && styles.hidden]}>
         {label}
       </AppText>
+      {isBusy && (
+        <ActivityIndicator aria-hidden color={palette[color]} style={StyleSheet.absoluteFill} />
+      )}
     </PressableScale>
   );
 }
@@ -34,4 +45,5 @@ const useStyles = paletteStyles((palette) => ({
   secondary: { backgroundColor: palette.muted },
   destructive: { backgroundColor: palette.label },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 }));

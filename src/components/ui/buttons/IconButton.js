@@ -1,6 +1,6 @@
 // A button that is only an icon.
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { DISABLED, MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { AppIcon } from '../text/AppIcon';
 import { PressableScale } from './PressableScale';
 
@@ -10,7 +10,7 @@ export function IconButton({ icon, label, disabled, style, ...props }) {
       {...props}
       aria-label={label}
       disabled={disabled}
-      style={[styles.button, disabled && styles.disabled, style]}
+      style={[styles.button, disabled && DISABLED, style]}
     >
       <AppIcon name={icon} size={24} color="label" />
     </PressableScale>
@@ -24,5 +24,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.3 },
 });

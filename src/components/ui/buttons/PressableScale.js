@@ -1,13 +1,13 @@
-// A press that sinks, springs back and ticks.
+// A press that sinks and springs back.
 import { useState } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { css, cubicBezier } from 'react-native-reanimated';
-import { tick } from '../../../lib/haptics';
 import { useMotion } from '../motion/useMotion';
+import { usePress } from './usePress';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
-export function PressableScale({ onPress, style, role = 'button', ...props }) {
+export function PressableScale({ onPress, repeatable, style, role = 'button', ...props }) {
   const [isPressed, setPressed] = useState(false);
   const spring = useMotion(styles.spring);
 
@@ -18,10 +18,7 @@ export function PressableScale({ onPress, style, role = 'button', ...props }) {
       style={[style, spring, isPressed ? styles.sunk : styles.raised]}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
-      onPress={() => {
-        tick();
-        onPress();
-      }}
+      onPress={usePress(onPress, repeatable)}
     />
   );
 }

@@ -9,7 +9,12 @@ export function ToggleChip({ label, icon, isOn, style, ...props }) {
   const styles = useStyles();
   const color = isOn ? 'onBrand' : 'secondaryLabel';
   return (
-    <PressableScale {...props} aria-checked={isOn} style={[styles.chip, isOn && styles.on, style]}>
+    <PressableScale
+      repeatable
+      {...props}
+      aria-checked={isOn}
+      style={[styles.chip, isOn && styles.on, style]}
+    >
       {icon && <AppIcon name={isOn ? icon : `${icon}-outline`} size={18} color={color} />}
       <AppText kind="small" color={color} centred style={styles.label}>
         {label}

@@ -1,53 +1,58 @@
-// A choice among a few `{ value, label, testID }` options, side by side on one track.
-import { View } from 'react-native';
+// A choice among a few `{ value, label, testID }` options on one track, whose thumb slides to it.
+import { StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { PressableScale } from '../buttons/PressableScale';
+import { EASE_OUT, useMotion } from '../motion/useMotion';
 import { AppText } from '../text/AppText';
 
 export function ChoiceBar({ label, options, value, onChange }) {
   const styles = useStyles();
-  // Options are equal in width until large text needs more, and then they wrap.
-  const share = { minWidth: `${Math.floor(99 / options.length)}%` };
+  const slide = useMotion(motions.slide);
+  const place = options.findIndex((option) => option.value === value);
+  const thumb = {
+    width: `${100 / options.length}%`,
+    transform: [{ translateX: `${100 * place}%` }],
+  };
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <PressableScale
-            key={option.value}
-            testID={option.testID}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.option, share, isChosen && styles.chosen]}
-          >
-            <AppText kind="small" color={isChosen ? 'label' : 'tertiaryLabel'} centred>
-              {option.label}
-            </AppText>
-          </PressableScale>
-        );
-      })}
+      <Animated.View style={[StyleSheet.absoluteFill, styles.thumb, thumb, slide]} />
+      {options.map((option, index) => (
+        <PressableScale
+          key={option.value}
+          testID={option.testID}
+          role="radio"
+          aria-checked={index === place}
+          repeatable
+          onPress={() => onChange(option.value)}
+          style={styles.option}
+        >
+          <AppText kind="small" color={index === place ? 'label' : 'tertiaryLabel'} centred>
+            {option.label}
+          </AppText>
+        </PressableScale>
+      ))}
     </View>
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: 2,
-    borderRadius: MIN_TOUCH_SIZE / 2 + 2,
-    backgroundColor: palette.muted,
+const motions = css.create({
+  slide: {
+    transitionProperty: 'transform',
+    transitionDuration: 200,
+    transitionTimingFunction: EASE_OUT,
   },
-  option: {
-    flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: space[8],
+});
+
+const useStyles = paletteStyles((palette) => ({
+  track: { flexDirection: 'row', borderRadius: radii.round, backgroundColor: palette.muted },
+  thumb: {
     borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: palette.brand,
+    backgroundColor: palette.card,
   },
-  chosen: { backgroundColor: palette.card, borderColor: palette.brand },
+  option: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: space[4] },
 }));

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../../theme/metrics';
 import { useBottomInset } from './useBottomInset';
 
-export function ScrollBody({ contentStyle, children }) {
+export function ScrollBody({ contentStyle, children, ...props }) {
   const paddingBottom = useBottomInset() + space[12];
   return (
     <ScrollView
+      {...props}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >

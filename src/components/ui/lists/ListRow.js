@@ -1,27 +1,28 @@
 // A row of a list: a label, a value that drops beneath it when both do not fit, and maybe a press.
-import { Pressable, View } from 'react-native';
-import { tick } from '../../../lib/haptics';
-import { radii, space } from '../../../theme/metrics';
-import { paletteStyles } from '../../../theme/PaletteProvider';
+import { ActivityIndicator, View } from 'react-native';
+import { DISABLED, radii, space } from '../../../theme/metrics';
+import { paletteStyles, usePalette } from '../../../theme/PaletteProvider';
+import { PressableHighlight } from '../buttons/PressableHighlight';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
+import { FittedText } from '../text/FittedText';
 
-export function ListRow({ icon, label, detail, value, isFirst, onPress, children, ...props }) {
-  const styles = useStyles();
+/** `detail` follows the label in small type, and `children` are further lines beneath both. */
+export function ListRow({
+  icon,
+  label,
+  labelKind,
+  detail,
+  value,
+  isFirst,
+  isBusy,
+  disabled,
+  onPress,
+  children,
+  ...props
+}) {
+  const [styles, palette] = [useStyles(), usePalette()];
   const frame = [styles.row, isFirst && styles.first];
-  const line = (
-    <View style={[styles.line, !children && styles.words]}>
-      <AppText style={styles.shrinks}>
-        {label}
-        {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
-      </AppText>
-      {value && (
-        <AppText color="secondaryLabel" tabular style={styles.shrinks}>
-          {value}
-        </AppText>
-      )}
-    </View>
-  );
   const content = (
     <>
       {icon && (
@@ -29,14 +30,20 @@ export function ListRow({ icon, label, detail, value, isFirst, onPress, children
           <AppIcon name={icon} size={17} />
         </View>
       )}
-      {children ? (
-        <View style={styles.words}>
-          {line}
-          {children}
+      <View style={[styles.words, disabled && !isBusy && DISABLED]}>
+        <View style={styles.line}>
+          <AppText kind={labelKind} style={styles.shrinks}>
+            {label}
+            {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
+          </AppText>
+          {value && (
+            <FittedText color="secondaryLabel" tabular style={styles.shrinks}>
+              {value}
+            </FittedText>
+          )}
         </View>
-      ) : (
-        line
-      )}
+        {children}
+      </View>
     </>
   );
 
@@ -48,18 +55,20 @@ export function ListRow({ icon, label, detail, value, isFirst, onPress, children
     );
   }
   return (
-    <Pressable
+    <PressableHighlight
       {...props}
-      role="button"
-      onPress={() => {
-        tick();
-        onPress();
-      }}
-      style={({ pressed }) => [frame, pressed && styles.pressed]}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={onPress}
+      style={frame}
     >
       {content}
-      <AppIcon name="chevron-forward" size={17} color="tertiaryLabel" />
-    </Pressable>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={palette.tertiaryLabel} />
+      ) : (
+        <AppIcon name="chevron-forward" size={17} color="tertiaryLabel" />
+      )}
+    </PressableHighlight>
   );
 }
 
@@ -76,7 +85,6 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.card,
   },
   first: { borderTopWidth: 0 },
-  pressed: { backgroundColor: palette.muted },
   icon: {
     width: 30,
     height: 30,

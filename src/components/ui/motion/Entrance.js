@@ -1,25 +1,36 @@
-// Brings its content in by one of the ways below.
-import Animated, { css, cubicBezier } from 'react-native-reanimated';
-import { HIDDEN_UNTIL_STARTED, useMotion } from './useMotion';
+// Brings its content in by one of the types below, and takes it out the same way once it `isLeaving`.
+import Animated, { css } from 'react-native-reanimated';
+import { EASE_OUT, HIDDEN_UNTIL_STARTED, useMotion } from './useMotion';
 
-export function Entrance({ by, style, ...props }) {
-  const arrival = useMotion(arrivals[by]);
-  return <Animated.View {...props} style={[style, arrival]} />;
+export const ENTRANCE_MS = 220;
+export const EXIT_MS = 180;
+
+export function Entrance({ type, isLeaving, style, ...props }) {
+  const motion = useMotion(isLeaving ? TYPES[type].exit : TYPES[type].enter);
+  return <Animated.View {...props} style={[style, motion]} />;
 }
 
-const fromBelow = (points) => ({
-  ...HIDDEN_UNTIL_STARTED,
-  animationName: {
-    from: { opacity: 0, transform: [{ translateY: points }] },
-    to: { opacity: 1, transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 220,
-  animationTimingFunction: cubicBezier(0.2, 0.9, 0.3, 1),
-});
+const between = (away, here) =>
+  css.create({
+    enter: {
+      ...HIDDEN_UNTIL_STARTED,
+      animationName: { from: away, to: here },
+      animationDuration: ENTRANCE_MS,
+      animationTimingFunction: EASE_OUT,
+    },
+    exit: {
+      animationName: { from: here, to: away },
+      animationDuration: EXIT_MS,
+      animationTimingFunction: 'ease-in',
+      animationFillMode: 'forwards',
+    },
+  });
 
-const arrivals = css.create({
-  fading: fromBelow(0),
-  rising: fromBelow(12),
-  dropping: fromBelow(-16),
-  sliding: fromBelow(240),
-});
+const frame = (opacity, translateY) => ({ opacity, transform: [{ translateY }] });
+
+const TYPES = {
+  fade: between({ opacity: 0 }, { opacity: 1 }),
+  rise: between(frame(0, 12), frame(1, 0)),
+  drop: between(frame(0, -16), frame(1, 0)),
+  slide: between(frame(1, '100%'), frame(1, '0%')),
+};

@@ -1,6 +1,8 @@
 // Passes on the style of an animation, unless the phone is set to reduce motion. Reanimated's CSS
 // animations run with no JavaScript between frames, but do not look at that setting themselves.
-import { useReducedMotion } from 'react-native-reanimated';
+import { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+
+export const EASE_OUT = cubicBezier(0.2, 0.9, 0.3, 1);
 
 export const useMotion = (style) => (useReducedMotion() ? null : style);
 

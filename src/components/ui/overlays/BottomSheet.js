@@ -1,18 +1,24 @@
-// A sheet that rises from the bottom, stays above the keyboard, and can be dragged away by its title.
+// A sheet that rises from the bottom, stays above the keyboard, and is dragged or flicked away by its title.
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
-import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { ScrollBody } from '../layout/ScrollBody';
-import { Entrance } from '../motion/Entrance';
-import { AppText } from '../text/AppText';
+import { EXIT_MS } from '../motion/Entrance';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
-const DRAG_TO_DISMISS = 80;
+const DRAG_TO_DISMISS = 100;
+// A flick counts as the drag that it would become in this many seconds.
+const FLICK_SECONDS = 0.15;
 
 export function BottomSheet({ title, onDismiss, children }) {
   const styles = useStyles();
@@ -21,40 +27,39 @@ export function BottomSheet({ title, onDismiss, children }) {
   const drag = useSharedValue(0);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateY: drag.get() }] }));
   const pan = Gesture.Pan()
-    .onUpdate((event) => drag.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DRAG_TO_DISMISS) scheduleOnRN(onDismiss);
-      drag.set(withTiming(0));
+    .withTestId('sheet-drag')
+    .onUpdate(({ translationY }) => drag.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      const isDismissed = translationY + velocityY * FLICK_SECONDS > DRAG_TO_DISMISS;
+      if (isDismissed) scheduleOnRN(onDismiss);
+      // A dismissed sheet slides on from where it was let go, unless its form asks to stay.
+      drag.set(withDelay(isDismissed ? EXIT_MS : 0, withTiming(0)));
     });
 
   return (
-    <Overlay onDismiss={onDismiss}>
-      <KeyboardAvoider style={[styles.room, { paddingTop }]}>
-        <Entrance by="sliding" style={styles.column}>
-          <Animated.View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[styles.sheet, dragged]}
-          >
-            <GestureDetector gesture={pan}>
-              <View collapsable={false} style={styles.head}>
-                <View style={styles.grip} />
-                <AppText role="heading" kind="heading" centred maxFontSizeMultiplier={1.5}>
-                  {title}
-                </AppText>
-              </View>
-            </GestureDetector>
-            <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
-          </Animated.View>
-        </Entrance>
-      </KeyboardAvoider>
+    <Overlay
+      entrance="slide"
+      style={styles.column}
+      containerStyle={[styles.container, { paddingTop }]}
+      onDismiss={onDismiss}
+    >
+      <Animated.View role="dialog" aria-modal aria-label={title} style={[styles.sheet, dragged]}>
+        <GestureDetector gesture={pan}>
+          <View collapsable={false} style={styles.head}>
+            <View style={styles.grip} />
+            <OverlayTitle centred maxFontSizeMultiplier={1.5}>
+              {title}
+            </OverlayTitle>
+          </View>
+        </GestureDetector>
+        <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
+      </Animated.View>
     </Overlay>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  room: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { justifyContent: 'flex-end' },
   column: { ...COLUMN, flexShrink: 1 },
   sheet: {
     flexShrink: 1,

@@ -1,85 +1,73 @@
-// A dialog that asks before something is done. It stays up, and deaf, until `onConfirm` has finished.
+// A dialog that asks before something is done. It stays up, and busy, until `onConfirm` has finished.
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../../lib/useAnnouncement';
 import { radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { ActionButton } from '../buttons/ActionButton';
-import { Entrance } from '../motion/Entrance';
 import { AppText } from '../text/AppText';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
+/** `children` stand between the text and the answers. */
 export function ConfirmDialog({
   title,
   text,
   confirmLabel,
   cancelLabel = 'Cancel',
   kind = 'destructive',
-  isCancelFirst = false,
   onConfirm,
   onCancel,
+  children,
 }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [isBusy, setBusy] = useState(false);
-  useAnnouncement(title);
 
   async function confirm() {
     setBusy(true);
     await onConfirm();
     setBusy(false);
   }
-  const cancel = () => isBusy || onCancel();
 
   return (
-    <Overlay onDismiss={cancel}>
-      <View style={[styles.room, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <Entrance
-          by="rising"
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          style={styles.dialog}
-        >
-          <ScrollView contentContainerStyle={styles.content}>
-            <AppText role="heading" kind="heading" aria-live="polite">
-              {title}
-            </AppText>
-            <AppText color="secondaryLabel">{text}</AppText>
-            <View style={[styles.answers, isCancelFirst && styles.reversed]}>
-              <ActionButton
-                testID="confirm"
-                label={confirmLabel}
-                kind={kind}
-                disabled={isBusy}
-                onPress={confirm}
-              />
-              <ActionButton testID="cancel" label={cancelLabel} kind="secondary" onPress={cancel} />
-            </View>
-          </ScrollView>
-        </Entrance>
+    <Overlay
+      entrance="rise"
+      style={[styles.frame, { marginTop: top + space[16], marginBottom: bottom + space[16] }]}
+      containerStyle={styles.container}
+      onDismiss={() => isBusy || onCancel()}
+    >
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <OverlayTitle>{title}</OverlayTitle>
+          <AppText color="secondaryLabel">{text}</AppText>
+          {children}
+          <View style={styles.answers}>
+            <ActionButton
+              testID="confirm"
+              label={confirmLabel}
+              kind={kind}
+              isBusy={isBusy}
+              onPress={confirm}
+            />
+            <ActionButton
+              testID="cancel"
+              label={cancelLabel}
+              kind="secondary"
+              disabled={isBusy}
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
       </View>
     </Overlay>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  room: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space[16],
-    pointerEvents: 'box-none',
-  },
-  dialog: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: 360,
-    borderRadius: radii.large,
-    backgroundColor: palette.card,
-  },
+  container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space[16] },
+  frame: { flexShrink: 1, width: '100%', maxWidth: 360 },
+  dialog: { flexShrink: 1, borderRadius: radii.large, backgroundColor: palette.card },
   content: { gap: space[8], padding: space[24] },
   answers: { gap: space[8], marginTop: space[12] },
-  reversed: { flexDirection: 'column-reverse' },
 }));

@@ -1,43 +1,59 @@
-// Shows a `{ id, kind, text }` toast at the top of the screen, without taking any press.
-import { View } from 'react-native';
+// Shows a `{ id, kind, text }` toast over a screen's title, clear of the buttons on either side of
+// that. A press dismisses it.
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../../lib/useAnnouncement';
-import { COLUMN, dropShadow, radii, space } from '../../../theme/metrics';
+import { COLUMN, dropShadow, MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
+import { PressableScale } from '../buttons/PressableScale';
 import { Entrance } from '../motion/Entrance';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
+import { LiveRegion } from '../text/LiveRegion';
 
-const ICONS = { error: 'alert-circle-outline', info: 'information-circle-outline' };
-
-export function MessageToast({ toast }) {
+export function MessageToast({ toast, onDismiss }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  useAnnouncement(toast?.text, toast?.id);
 
   return (
-    <View aria-live="assertive" style={[styles.slot, { top }]}>
+    <LiveRegion message={toast?.text} messageId={toast?.id} style={[styles.slot, { top }]}>
       {toast && (
-        <Entrance key={toast.id} by="dropping" testID={`${toast.kind}-toast`} style={styles.toast}>
-          <AppIcon name={ICONS[toast.kind]} color="background" />
-          <AppText kind="small" color="background" style={styles.text}>
-            {toast.text}
-          </AppText>
+        <Entrance key={toast.id} type="drop">
+          <PressableScale
+            accessibilityHint="Dismisses this message"
+            onPress={onDismiss}
+            style={styles.toast}
+          >
+            <AppText
+              testID={`${toast.kind}-toast`}
+              kind="small"
+              color="background"
+              style={styles.text}
+            >
+              {toast.text}
+            </AppText>
+            <AppIcon name="close" size={18} color="background" />
+          </PressableScale>
         </Entrance>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  slot: { position: 'absolute', left: 0, right: 0, padding: space[8], pointerEvents: 'none' },
-  toast: {
+  slot: {
     ...COLUMN,
+    position: 'absolute',
+    paddingTop: space[4],
+    paddingHorizontal: MIN_TOUCH_SIZE + space[8],
+    pointerEvents: 'box-none',
+  },
+  toast: {
     ...dropShadow(palette),
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space[8],
-    padding: space[12],
+    gap: space[4],
+    padding: space[8],
+    paddingLeft: space[12],
     borderRadius: radii.medium,
     backgroundColor: palette.label,
   },

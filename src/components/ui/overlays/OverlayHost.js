@@ -1,53 +1,60 @@
 // Draws sheets and dialogs over the app, newest on top, with all beneath the top one out of reach.
 // A native Modal would hide the error toast, and iOS cannot close two of them at once.
 import { createContext, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
-import { TouchBlocker } from './TouchBlocker';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EXIT_MS } from '../motion/Entrance';
 
 export const OverlayContext = createContext(null);
 
-// On the web an exit animation leaves a dead copy of the content in the page.
-const EXIT = Platform.OS === 'web' ? undefined : FadeOut.duration(140);
-
-const DOUBLE_TAP_MS = 350;
-
 const coveredIf = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered });
 
-export function OverlayHost({ children }) {
-  const [layers, setLayers] = useState(() => new Map());
-  const [isGuarded, setGuarded] = useState(false);
+const isOpen = (overlay) => !overlay.isLeaving;
 
-  const [host] = useState(() => ({
-    show: (id, content) => setLayers((shown) => new Map(shown).set(id, content)),
+/** An overlay is `{ id, render(isLeaving) }`. One that opens cuts short any that are still leaving. */
+function createHost(setOverlays, isAnimated) {
+  const update = (overlays, id, changes) =>
+    overlays.map((each) => (each.id === id ? { ...each, ...changes } : each));
+  const removeLeaving = () => setOverlays((overlays) => overlays.filter(isOpen));
+
+  return {
+    show: (id, render) =>
+      setOverlays((overlays) =>
+        overlays.some((each) => each.id === id)
+          ? update(overlays, id, { render, isLeaving: false })
+          : [...overlays.filter(isOpen), { id, render }],
+      ),
     hide(id) {
-      setLayers((shown) => new Map([...shown].filter(([key]) => key !== id)));
-      // A keyboard lifts a sheet's buttons over the glass, where a double tap would log a drink.
-      if (!Keyboard.isVisible()) return;
-      setGuarded(true);
-      setTimeout(() => setGuarded(false), DOUBLE_TAP_MS);
+      setOverlays((overlays) => update(overlays, id, { isLeaving: true }));
+      if (isAnimated) setTimeout(removeLeaving, EXIT_MS);
+      else removeLeaving();
     },
-  }));
+  };
+}
+
+export function OverlayHost({ children }) {
+  const [overlays, setOverlays] = useState([]);
+  const isAnimated = !useReducedMotion();
+  const [host] = useState(() => createHost(setOverlays, isAnimated));
+  const top = overlays.findLast(isOpen);
 
   return (
     <OverlayContext value={host}>
-      <View collapsable={false} style={styles.app} {...coveredIf(layers.size > 0)}>
+      <View collapsable={false} style={styles.app} {...coveredIf(Boolean(top))}>
         {children}
       </View>
-      {isGuarded && <TouchBlocker testID="double-tap-guard" />}
-      {[...layers].map(([id, content], index) => (
-        <Animated.View
-          key={id}
-          exiting={EXIT}
+      {overlays.map((overlay) => (
+        <View
+          key={overlay.id}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
-          {...coveredIf(index < layers.size - 1)}
+          style={[StyleSheet.absoluteFill, overlay.isLeaving && styles.leaving]}
+          {...coveredIf(overlay !== top)}
         >
-          {content}
-        </Animated.View>
+          {overlay.render(overlay.isLeaving)}
+        </View>
       ))}
     </OverlayContext>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1 } });
+const styles = StyleSheet.create({ app: { flex: 1 }, leaving: { pointerEvents: 'none' } });

@@ -1,0 +1,37 @@
+// A title between arrows that step to the previous and next `noun`. An arrow with no handler is off.
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../text/AppText';
+import { LiveRegion } from '../text/LiveRegion';
+import { IconButton } from './IconButton';
+
+/** `children` take the place of the plain title, which is still what a screen reader is told. */
+export function ArrowStepper({ testIDPrefix, noun, title, onPrevious, onNext, children }) {
+  const renderArrow = (id, icon, direction, onPress) => (
+    <IconButton
+      testID={`${testIDPrefix}-${id}`}
+      icon={icon}
+      label={`${direction} ${noun}`}
+      repeatable
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
+  return (
+    <View style={styles.stepper}>
+      {renderArrow('prev', 'chevron-back', 'Previous', onPrevious)}
+      <LiveRegion message={title} style={styles.title}>
+        {children ?? (
+          <AppText testID={`${testIDPrefix}-title`} kind="strong" centred>
+            {title}
+          </AppText>
+        )}
+      </LiveRegion>
+      {renderArrow('next', 'chevron-forward', 'Next', onNext)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+// A browser has no `adjustsFontSizeToFit`, so the words are measured whenever they or their room change.
+import { useLayoutEffect, useRef } from 'react';
+import { AppText } from './AppText';
+
+const WORDS = { display: 'inline-block' };
+
+function fit(words) {
+  const scale = parseFloat(words.style.fontSize || 1);
+  const room = words.parentElement.clientWidth;
+  if (scale === 1 && words.offsetWidth <= room) return;
+  words.style.fontSize = '';
+  // Glyphs do not narrow in exact proportion, so the first guess can be a little wide.
+  for (let size = 1, tries = 0; tries < 4; tries += 1) {
+    const share = words.parentElement.clientWidth / words.offsetWidth;
+    if (!(share < 1)) return;
+    size *= share * 0.99;
+    words.style.fontSize = `${size}em`;
+  }
+}
+
+export function FittedText({ children, ...props }) {
+  const words = useRef(null);
+  useLayoutEffect(() => {
+    // It also reports once on being attached, after layout and before paint.
+    const observer = new ResizeObserver(() => words.current && fit(words.current));
+    observer.observe(words.current.parentElement.parentElement);
+    return () => observer.disconnect();
+  }, [children]);
+
+  return (
+    <AppText {...props} numberOfLines={1}>
+      <span ref={words} style={WORDS}>
+        {children}
+      </span>
+    </AppText>
+  );
+}
