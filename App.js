@@ -12,6 +12,7 @@ import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
 import { reportError } from './src/lib/reportError';
+import { spareFile } from './src/lib/spareFile';
 import { storage } from './src/lib/storage';
 import { SplashGate } from './src/navigation/SplashGate';
 import { AppToast } from './src/screens/AppToast';
@@ -22,7 +23,7 @@ import { PaletteProvider } from './src/theme/PaletteProvider';
 
 export default function App() {
   const [store] = useState(() =>
-    createJournalStore({ storage, clock, newId: randomUUID, files, reportError }),
+    createJournalStore({ storage, spareFile, files, clock, newId: randomUUID, reportError }),
   );
   useLifecycle(store);
 

@@ -1,6 +1,6 @@
 // Drives the whole app through its screens, under jest's fake timers.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import App from '../App';
 import { resetPhone } from './phone';
 import { pass } from './stores';
@@ -16,10 +16,25 @@ async function perform(action) {
   await wait();
 }
 
-export async function launch(keys) {
-  resetPhone(keys);
+async function start() {
   render(<App />);
   await wait();
+}
+
+export function launch(keys) {
+  resetPhone(keys);
+  return start();
+}
+
+/** Sends the app to the background and closes it; runs `meanwhile`; and opens it on the same phone. */
+export async function relaunch(meanwhile) {
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  await perform(() => onChange('background'));
+  screen.unmount();
+  meanwhile?.();
+  await start();
 }
 
 export async function press(...testIDs) {

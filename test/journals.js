@@ -1,6 +1,7 @@
 // Records and whole journals for the tests and the benchmark. CommonJS, so plain Node can load it.
 
 const UK_SETTINGS = {
+  formatVersion: 2,
   ageConfirmed: true,
   region: 'UK_IE',
   volumeUnit: 'ml',
@@ -12,6 +13,7 @@ const UK_SETTINGS = {
   defaultAbvPct: 5,
   weeklyIntention: null,
   weekStart: 'mon',
+  dayEndsAt: 0,
 };
 
 let drinksMade = 0;
@@ -47,6 +49,13 @@ const TRAVEL_RATES = [
   aRate('JPY', 'GBP', 0.0053, '2026-04-02'),
   aRate('USD', 'GBP', 0.8),
 ];
+
+/** Rates between different pairs of the codes: first all those of the first code, then the second's. */
+const ratesAmong = (codes, count) =>
+  codes
+    .flatMap((to, index) => codes.slice(index + 1).map((from) => [from, to]))
+    .slice(0, count)
+    .map((pair, index) => aRate(...pair, (101 + (index % 887)) / 1000));
 
 const TRIPS = [
   { currency: 'THB', price: 12000, volumeMl: 620 },
@@ -89,7 +98,7 @@ const storedDrinks = (keys) =>
     .flatMap((key) => JSON.parse(keys[key]));
 
 const exportOf = ({ drinks = [], settings = UK_SETTINGS, rates = [] } = {}) => ({
-  formatVersion: 1,
+  formatVersion: 2,
   exportedAt: '2027-01-08T20:00:00.000+00:00',
   drinks,
   settings,
@@ -101,6 +110,7 @@ module.exports = {
   aRate,
   exportOf,
   FREE,
+  ratesAmong,
   storedDrinks,
   storedKeys,
   TRAVEL_RATES,

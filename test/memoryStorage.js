@@ -27,5 +27,16 @@ export function createMemoryStorage(initial = {}) {
   };
 }
 
+/** A stand-in for the spare copy's file. */
+export function createMemorySpare() {
+  let copy = null;
+  return {
+    keys: () => copy?.keys ?? [],
+    read: async () => copy?.text ?? null,
+    replace: jest.fn(async (makeText, keys) => void (copy = { text: makeText(), keys })),
+    remove: jest.fn(() => void (copy = null)),
+  };
+}
+
 export const FAILS = { fails: true };
 export const WORKS = {};

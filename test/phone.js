@@ -11,6 +11,10 @@ export function resetPhone(keys = {}) {
     files: new Map(),
     /** The folders that were created, by URI. */
     folders: new Set(),
+    /** How many more changes to files go through before the app is cut off. */
+    fileChangesLeft: Infinity,
+    /** The URI of the folder that the person will pick, or `null` to cancel. */
+    pickedFolder: null,
     canShare: true,
     shared: [],
     /** The text of the file that the person will pick, or `null` to cancel. */

@@ -40,58 +40,19 @@ jest.mock('expo-sharing', () => ({
   shareAsync: async (path) => void mockPhone.shared.push(path),
 }));
 
+// Android gives the file where it lies, or a copy outside Expo Go's folders. iOS always copies it.
 jest.mock('expo-document-picker', () => ({
   async getDocumentAsync({ copyToCacheDirectory }) {
     if (mockPhone.picked === null) return { canceled: true, assets: null };
-    const copies = [
-      require('react-native').Platform.OS === 'ios' && 'file:///tmp/app-Inbox/journal.json',
-      copyToCacheDirectory && 'file:///cache/DocumentPicker/copy.json',
-    ].filter(Boolean);
-    copies.forEach((uri) => mockPhone.files.set(uri, mockPhone.picked));
-    return { canceled: false, assets: [{ uri: copies.at(-1) ?? 'content://journal.json' }] };
+    const uris = require('react-native')
+      .Platform.select({
+        ios: ['file:///tmp/app-Inbox/journal.json', 'file:///cache/DocumentPicker/copy.json'],
+        android: ['content://downloads/journal.json', 'file:///unscoped/DocumentPicker/copy.json'],
+      })
+      .slice(0, copyToCacheDirectory ? 2 : 1);
+    uris.forEach((uri) => mockPhone.files.set(uri, mockPhone.picked));
+    return { canceled: false, assets: [{ uri: uris.at(-1) }] };
   },
 }));
 
-jest.mock('expo-file-system', () => {
-  function File(...parts) {
-    const { files } = mockPhone;
-    return {
-      uri: parts.join('/'),
-      get size() {
-        return files.get(this.uri)?.length ?? null;
-      },
-      create() {
-        files.set(this.uri, '');
-      },
-      write(text) {
-        files.set(this.uri, text);
-      },
-      async text() {
-        return files.get(this.uri);
-      },
-      moveSync(directory) {
-        if (!directory.exists) throw new Error('No such folder');
-        const from = this.uri;
-        this.uri = `${directory.uri}/${from.split('/').pop()}`;
-        files.set(this.uri, files.get(from)).delete(from);
-      },
-    };
-  }
-  function Directory(...parts) {
-    const { files, folders } = mockPhone;
-    const uri = parts.join('/');
-    const inside = () => [...files.keys()].filter((file) => file.startsWith(`${uri}/`));
-    return {
-      uri,
-      get exists() {
-        return folders.has(uri) || inside().length > 0;
-      },
-      create: () => folders.add(uri),
-      delete() {
-        inside().forEach((file) => files.delete(file));
-        folders.delete(uri);
-      },
-    };
-  }
-  return { File, Directory, Paths: { cache: 'file:///cache' } };
-});
+jest.mock('expo-file-system', () => require('./fileSystem'));

@@ -6,7 +6,7 @@ import { weekRange } from '../src/journal/time/calendar';
 import { timestampOf } from '../src/journal/time/timestamps';
 import { UK_SETTINGS } from './journals';
 
-export const british = createFormat({ languageTag: 'en-GB' });
+export const british = createFormat({ languageTag: 'en-GB', decimalMark: '.' });
 
 export const aJournal = ({ drinks = [], settings, rates = [] } = {}) => ({
   days: indexDrinks(NO_DAYS, drinks),
@@ -37,11 +37,18 @@ export function aClock(time, zone = 'Europe/London') {
   return clock;
 }
 
-/** A form's `{ result }` for some typed values, or its `{ errors }` by field. */
-export function submit(form, typed = {}) {
-  const values = { ...form.initial, ...typed };
+/** A form's values after each of some changes in turn. */
+export const fillIn = ({ defaultValues, followChange }, ...steps) =>
+  steps.reduce(
+    (values, changes) => ({ ...values, ...(followChange?.(values, changes) ?? changes) }),
+    defaultValues,
+  );
+
+/** A form's `{ result }` after some changes, or its `{ errors }` by field. */
+export function submit(form, ...steps) {
+  const values = fillIn(form, ...steps);
   try {
-    return { result: form.resultOf(form.schema.validateSync(values, { abortEarly: false })) };
+    return { result: form.toResult(form.schema.validateSync(values, { abortEarly: false })) };
   } catch (error) {
     if (!error.inner) throw error;
     return { errors: Object.fromEntries(error.inner.map(({ path, message }) => [path, message])) };

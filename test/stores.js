@@ -1,9 +1,9 @@
 // A real store on stand-ins, under jest's fake timers.
 import { randomUUID } from 'node:crypto';
+import { recordsOf } from '../src/journal/records/storageKeys';
 import { createJournalStore } from '../src/store/createJournalStore';
-import { recordsOf } from '../src/store/storage/chunks';
 import { storedDrinks, storedKeys } from './journals';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemorySpare, createMemoryStorage } from './memoryStorage';
 import { aClock } from './rules';
 
 export const FRIDAY_EVENING = '2027-01-08T20:00:00Z';
@@ -18,31 +18,40 @@ export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 /** Lets every write that is not scripted to be slow finish. */
 export const settle = () => pass(100);
 
-export async function openStore(journal, { storage, clock = aClock() } = {}) {
-  const disk = storage ?? createMemoryStorage(storedKeys(journal));
-  const files = {
-    picked: null,
-    shareText: jest.fn(async () => {}),
-    clearCopies: jest.fn(async () => {}),
-    readPicked: async (read) =>
-      files.picked && read({ size: files.picked.length, text: async () => files.picked }),
-  };
-  const reportError = jest.fn();
-  const store = createJournalStore({ storage: disk, clock, newId: randomUUID, files, reportError });
+export async function openStore(
+  journal,
+  {
+    storage = createMemoryStorage(storedKeys(journal)),
+    spareFile = createMemorySpare(),
+    clock = aClock(),
+  } = {},
+) {
+  const files = { share: jest.fn(), pickText: jest.fn(), clearCopies: jest.fn() };
+  const phone = { storage, spareFile, clock, files, reportError: jest.fn() };
+  const store = createJournalStore({ ...phone, newId: randomUUID });
   await store.actions.start();
 
   const toasts = new Set();
   store.subscribe(({ toast }) => toast && toasts.add(toast));
+  const records = () => recordsOf(store.getState().journal);
   return {
     ...store.actions,
-    storage: disk,
-    clock,
-    files,
-    reportError,
+    ...phone,
     store,
     state: store.getState,
-    inMemory: () => recordsOf(store.getState().journal).drinks,
-    onDisk: () => storedDrinks(disk.keys),
+    records,
+    inMemory: () => records().drinks,
+    onDisk: () => storedDrinks(storage.keys),
     errors: () => [...toasts].filter(({ kind }) => kind === 'error').map(({ text }) => text),
+    shared: () => files.share.mock.lastCall[0],
+    /** Picks a file with this text or content, and resolves to the offer. */
+    pick(file) {
+      files.pickText.mockResolvedValueOnce(typeof file === 'string' ? file : JSON.stringify(file));
+      return store.actions.offerRestore();
+    },
+    relaunch() {
+      store.actions.stop();
+      return openStore(null, phone);
+    },
   };
 }

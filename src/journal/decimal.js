@@ -14,5 +14,11 @@ export function divideRounded(dividend, divisor, places = 0) {
   return timesTenTo(whole, -places).toNumber();
 }
 
+/** The quotient to a number of significant digits, however small it is. */
+export function divideToDigits(dividend, divisor, digits) {
+  const shift = Big(divisor).e - Big(dividend).e;
+  return timesTenTo(timesTenTo(dividend, shift).div(divisor).prec(digits), -shift).toNumber();
+}
+
 export const sumOf = (items, valueOf) =>
   items.reduce((sum, item) => sum.plus(valueOf(item)), Big(0));

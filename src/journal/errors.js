@@ -3,5 +3,20 @@
 /** Its message is written for the person using the app. */
 export class UserError extends Error {}
 
+export class NewerVersionError extends UserError {
+  constructor() {
+    super('This journal is from a newer version of the app. Update the app to open it.');
+  }
+}
+
 /** The phone would not store something, most often for lack of space. */
 export class WriteError extends Error {}
+
+/** Runs a call that stores something, and turns its failure into a WriteError. */
+export async function writing(write) {
+  try {
+    return await write();
+  } catch (cause) {
+    throw new WriteError('The phone refused a write', { cause });
+  }
+}

@@ -17,9 +17,9 @@ export const joinWithDots = (...parts) => parts.filter(Boolean).map(inline).join
 /** A whole number grouped in English, like the words around it. */
 export const grouped = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
-export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
+export const nounFor = (count, one, many = `${one}s`) => (count === 1 ? one : many);
 
-export const pluralise = (count, noun) => `${grouped(count)} ${nounFor(count, noun)}`;
+export const pluralise = (count, one, many) => `${grouped(count)} ${nounFor(count, one, many)}`;
 
 function twelveHour(time) {
   const hour = Number(time.slice(0, 2));
@@ -74,6 +74,10 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
   }
 
   return {
+    decimalMark,
+    uses24HourClock,
+    /** What this phone prints beside an amount of the currency. */
+    currencySign: (currency) => money(0, currency, 0).replace(/\p{Nd}/u, ''),
     money,
     volume,
     alcohol,

@@ -2,6 +2,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { writing } from '../journal/errors';
+import { FILE_TYPES } from './fileTypes';
 import { shareFile } from './shareFile';
 
 const EXPORTS = 'Exports';
@@ -12,34 +14,46 @@ function clear(folder) {
   if (directory.exists) directory.delete();
 }
 
-// iOS hands over a copy of its own, in the app's tmp folder, and asking for one in the cache would
-// leave that one behind.
-const SYSTEM_COPIES = Platform.OS === 'ios';
-
 function moveToCache(file) {
   const directory = new Directory(Paths.cache, PICKED);
   directory.create({ idempotent: true });
   file.moveSync(directory, { overwrite: true });
 }
 
+const pickFolder = () =>
+  Directory.pickDirectoryAsync().catch((error) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+
 export const files = {
   // The file outlives the share sheet, because Android's receiving app may read it much later.
-  async shareText(name, text) {
+  async share({ name, text }) {
     const file = new File(Paths.cache, EXPORTS, name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    await writing(() => {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(text);
+    });
     await shareFile(file.uri);
   },
 
-  /** Lets the person pick a file, and resolves to `read({ size, text() })`, or `null` for none. */
-  async readPicked(read) {
+  /** Resolves to whether the person chose a folder. */
+  async saveToFolder({ name, type, text }) {
+    const folder = await pickFolder();
+    if (folder) await writing(() => folder.createFile(name, FILE_TYPES[type].mimeType).write(text));
+    return Boolean(folder);
+  },
+
+  /** The text of a file that the person picks, or `null` for none. `checkSize` can refuse it unread. */
+  async pickText(checkSize) {
     try {
-      // Any type is offered: mail and cloud apps often relabel JSON.
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: !SYSTEM_COPIES });
+      // Any type is offered: mail and cloud apps often relabel JSON. Android's file is read where it
+      // lies, since Expo Go may not open the picker's copy. iOS always makes one, in the tmp folder.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
       if (!assets) return null;
       const file = new File(assets[0].uri);
-      if (SYSTEM_COPIES) moveToCache(file);
-      return await read({ size: file.size, text: () => file.text() });
+      if (Platform.OS === 'ios') moveToCache(file);
+      checkSize(file.size);
+      return await file.text();
     } finally {
       clear(PICKED);
     }

@@ -1,21 +1,23 @@
 // Files in a browser: an export is a download, and a picked file is read where it lies.
 import { getDocumentAsync } from 'expo-document-picker';
+import { FILE_TYPES } from './fileTypes';
 
 export const files = {
-  async shareText(name, text) {
+  async share({ name, type, text }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    link.href = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);
   },
 
-  async readPicked(read) {
+  async pickText(checkSize) {
     const { assets } = await getDocumentAsync({ base64: false });
     if (!assets?.length) return null;
     const [{ file, uri }] = assets;
     URL.revokeObjectURL(uri);
-    return read({ size: file.size, text: () => file.text() });
+    checkSize(file.size);
+    return file.text();
   },
 
   async clearCopies() {},

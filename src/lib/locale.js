@@ -11,11 +11,9 @@ const isLanguage24Hour = () =>
 
 export const home = { country: locale.regionCode, currency: locale.currencyCode };
 
-export const decimalMark = locale.decimalSeparator ?? '.';
-
 export const format = createFormat({
   languageTag: locale.languageTag,
-  decimalMark,
+  decimalMark: locale.decimalSeparator ?? '.',
   groupMark: locale.digitGroupingSeparator ?? '',
   uses24HourClock: calendar.uses24hourClock ?? isLanguage24Hour(),
 });

@@ -8,6 +8,7 @@ import { SetupScreen } from '../screens/settings/SetupScreen';
 import { AgeGateScreen } from '../screens/welcome/AgeGateScreen';
 import { FirstSetupScreen } from '../screens/welcome/FirstSetupScreen';
 import { useJournalStore } from '../store/hooks';
+import { isSetUp } from '../store/journalChanges';
 import { usePalette } from '../theme/PaletteProvider';
 import { BottomTabs } from './BottomTabs';
 
@@ -17,7 +18,7 @@ const Stack = createNativeStackNavigator();
 const KEEP_TITLE = { enabled: false };
 
 export function RootStack() {
-  const isSetUp = useJournalStore((state) => Boolean(state.journal?.settings?.ageConfirmed));
+  const hasSetup = useJournalStore((state) => isSetUp(state.journal));
   const { scheme, background } = usePalette();
   const theme = {
     ...DefaultTheme,
@@ -28,7 +29,7 @@ export function RootStack() {
   return (
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isSetUp ? (
+        {hasSetup ? (
           <>
             <Stack.Screen name="Tabs" component={BottomTabs} />
             <Stack.Screen name="Day" getComponent={() => DayScreen} />

@@ -19,5 +19,5 @@ export function SplashGate() {
   }, [isReady]);
 
   if (!isReady) return null;
-  return hasJournal ? <RootStack /> : <ReadFailureScreen cause={readFailure} />;
+  return hasJournal ? <RootStack /> : <ReadFailureScreen {...readFailure} />;
 }

@@ -1,15 +1,18 @@
 // The app's state and every action on it. All that it needs of the phone is an argument.
 import { createStore } from 'zustand/vanilla';
-import { UserError } from '../journal/errors';
-import { createBackupActions } from './actions/backupActions';
 import { createEditActions } from './actions/editActions';
+import { createEraseActions } from './actions/eraseActions';
+import { createExportActions } from './actions/exportActions';
+import { createOpenActions } from './actions/openActions';
+import { createRestoreActions } from './actions/restoreActions';
 import { createTapActions } from './actions/tapActions';
 import { createDayClock } from './dayClock';
 import { createPersistence } from './storage/persistence';
+import { createSpareCopy } from './storage/spareCopy';
 import { createWriteQueue } from './storage/writeQueue';
 import { createToasts } from './toasts';
 
-export function createJournalStore({ storage, clock, newId, files, reportError }) {
+export function createJournalStore({ storage, spareFile, files, clock, newId, reportError }) {
   const store = createStore(() => ({
     // Both are null while the first read is under way.
     journal: null,
@@ -23,44 +26,41 @@ export function createJournalStore({ storage, clock, newId, files, reportError }
   const { getState: get, setState: set } = store;
 
   const dayClock = createDayClock({ get, set, clock });
-  const persistence = createPersistence(storage);
+  const persistence = createPersistence({ storage, spareFile });
+  const spareCopy = createSpareCopy({ spareFile, persistence, clock });
   const queue = createWriteQueue({ persistence, show: dayClock.showJournal });
   const toasts = createToasts({ get, set, reportError });
-  const tools = { get, set, clock, newId, files, persistence, queue, toasts, dayClock };
-  const tapActions = createTapActions(tools);
-  const { clearCopies, ...backupActions } = createBackupActions({ ...tools, tapActions });
+  const services = { get, set, clock, newId, files, persistence, queue, toasts };
 
-  async function read() {
-    try {
-      await queue.run(persistence.open);
-      set({ readFailure: null });
-    } catch (error) {
-      const cause =
-        error instanceof UserError ? error.message : "The phone's storage did not answer.";
-      set({ readFailure: cause });
-    }
-  }
+  const { endUndo, expireUndo, ...tapActions } = createTapActions({ ...services, dayClock });
+  const { clearCopies, eraseAll } = createEraseActions({ ...services, spareFile, endUndo });
+  const openActions = createOpenActions({ ...services, spareCopy });
 
   const actions = {
-    read,
     async start() {
-      const reading = read();
+      await openActions.read();
       dayClock.start();
-      await reading;
       await clearCopies();
     },
     stop: dayClock.stop,
     enterForeground() {
       dayClock.start();
-      tapActions.expireUndo();
+      expireUndo();
     },
-    leaveForeground: queue.hurry,
-    logDrink: tapActions.logDrink,
-    undo: tapActions.undo,
-    toggleFree: tapActions.toggleFree,
+    leaveForeground() {
+      queue.hurry();
+      return toasts.attempt(
+        () => queue.run(spareCopy.update),
+        "Couldn't update the spare copy of your journal.",
+      );
+    },
     dismissToast: toasts.dismiss,
-    ...createEditActions({ ...tools, tapActions }),
-    ...backupActions,
+    eraseAll,
+    ...openActions,
+    ...tapActions,
+    ...createEditActions({ ...services, endUndo }),
+    ...createExportActions(services),
+    ...createRestoreActions({ ...services, endUndo }),
   };
 
   return { ...store, actions };

@@ -16,6 +16,7 @@ export function createToasts({ get, set, reportError }) {
     set({ toast: { ...toast, id: count } });
   }
 
+  /** An error in the person's words. `failure` says what did not happen. */
   function explain(error, failure) {
     if (error instanceof UserError) return error.message;
     if (error instanceof WriteError) return `${failure} Is the phone out of space?`;
@@ -23,26 +24,27 @@ export function createToasts({ get, set, reportError }) {
     return failure;
   }
 
-  return {
-    dismiss,
+  /** Resolves to whether the work succeeded. Its toast goes once work with the same `failure` does. */
+  async function attempt(work, failure) {
+    // Only a toast that was up beforehand: a tap that was already under way is no retry.
+    const earlier = get().toast;
+    try {
+      await work();
+    } catch (error) {
+      show({ kind: 'error', text: explain(error, failure), failure });
+      return false;
+    }
+    if (earlier?.failure === failure && get().toast === earlier) dismiss();
+    return true;
+  }
 
-    inform: (text) => show({ kind: 'info', text }),
+  /** Works out what a dialog will offer, with no older toast left over it. A failure gives `null`. */
+  async function prepare(work, failure) {
+    let offer = null;
+    dismiss();
+    await attempt(async () => (offer = await work()), failure);
+    return offer;
+  }
 
-    /**
-     * Resolves to whether the work succeeded. `failure` says what did not happen if it fails, and also
-     * names the action: its toast goes as soon as the same action succeeds.
-     */
-    async attempt(work, failure) {
-      // Only a toast that was up beforehand: a tap that was already under way is no retry.
-      const earlier = get().toast;
-      try {
-        await work();
-      } catch (error) {
-        show({ kind: 'error', text: explain(error, failure), failure });
-        return false;
-      }
-      if (earlier?.failure === failure && get().toast === earlier) dismiss();
-      return true;
-    },
-  };
+  return { attempt, prepare, explain, dismiss, inform: (text) => show({ kind: 'info', text }) };
 }

@@ -75,6 +75,7 @@ describeOn('android', 'the dialog', () => {
     await pick('setup-currency', 'GBP');
     expectTyped({ 'setup-price': '6.20' });
     await pick('setup-region', 'Thailand');
+    await pick('setup-region', 'Canada');
     expectTyped({ 'setup-price': '' });
   });
 });

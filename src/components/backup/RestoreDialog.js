@@ -1,20 +1,34 @@
-// Says what a restore will add, and asks first.
-import { pluralise } from '../../journal/format';
+// Says what a restore will do, and asks first.
+import { useState } from 'react';
+import { conflictsIn, restoreText } from '../../journal/backup/summaries';
+import { SwitchRow } from '../ui/inputs/SwitchRow';
 import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 
-export function RestoreDialog({ adds, ...props }) {
-  const rates =
-    adds.rates > 0 ? `, and adds or updates ${pluralise(adds.rates, 'exchange rate')}` : '';
-  const settings = adds.settings
-    ? "Its settings replace this phone's."
-    : 'Your settings stay as they are.';
+export function RestoreDialog({ offer: { records, summary }, onRestore, onClose }) {
+  const [prefersExport, setPrefersExport] = useState(summary.isEmpty);
+
+  async function restore() {
+    await onRestore(records, prefersExport);
+    onClose();
+  }
+
   return (
     <ConfirmDialog
-      {...props}
       title="Restore this export?"
-      text={`It adds ${pluralise(adds.drinks, 'drink')}${rates}. ${settings} No drink is removed.`}
+      text={restoreText(summary)}
       confirmLabel="Restore"
       kind="primary"
-    />
+      onConfirm={restore}
+      onCancel={onClose}
+    >
+      {conflictsIn(summary) !== '' && (
+        <SwitchRow
+          testID="restore-prefer-export"
+          label="Use the export's versions"
+          value={prefersExport}
+          onChange={setPrefersExport}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -11,7 +11,7 @@ import { AppText } from '../ui/text/AppText';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
+export function DrinkRow({ drink, unit, onEdit, onDelete }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   const [isSwiped, setSwiped] = useState(false);
@@ -46,11 +46,10 @@ export function DrinkRow({ drink, unit, onEdit, onDelete, isFirst, style }) {
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
-      containerStyle={style}
     >
       <ListRow
         testID="drink-row"
-        isFirst={isFirst}
+
         icon={drink.shared ? 'people-outline' : 'beer-outline'}
         label={format.time(drink.loggedAt)}
         value={format.price(drink)}

@@ -6,6 +6,6 @@ import { Dropdown } from '../ui/inputs/Dropdown';
 const optionOf = (value) => ({ value, label: currencyLabel(value) });
 
 export function CurrencyDropdown({ journal, ...props }) {
-  const listOptions = () => currencyChoices(currenciesInUse(journal)).map(optionOf);
-  return <Dropdown {...props} text={props.value} listOptions={listOptions} />;
+  const options = currencyChoices(currenciesInUse(journal)).map(optionOf);
+  return <Dropdown {...props} text={props.value} options={options} />;
 }

@@ -1,32 +1,28 @@
-// The drink form, for the quick editor, for adding to a day and for editing. `define` says which.
-import { useRef } from 'react';
-import { currencyChange } from './currencyChange';
+// The drink form, for the quick editor, for adding to a day and for editing. Each puts its own
+// `children` above the fields that they share.
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/metrics';
 import { FormSheet } from './FormSheet';
-import { OccasionFields } from './OccasionFields';
+import { FreeChip } from './FreeChip';
 import { PriceFields } from './PriceFields';
 import { SizeFields } from './SizeFields';
-import { useDefinedForm } from './useDefinedForm';
 
-export function DrinkSheet({ define, journal, ...props }) {
-  const form = useDefinedForm(define);
-
-  // A price typed just now was meant for the currency that is chosen next.
-  const isPriceTyped = useRef(false);
-  const changeCurrency = (currency) =>
-    form.change(isPriceTyped.current ? { currency } : currencyChange(form, journal, currency));
-
+export function DrinkSheet({ form, journal, children, ...props }) {
+  const shared = useWatch({ control: form.control, name: 'shared' });
   return (
     <FormSheet {...props} form={form} saveTestID="drink-save">
-      <OccasionFields form={form} />
-      <PriceFields
-        form={form}
-        journal={journal}
-        label="Price"
-        testIDPrefix="drink"
-        onCurrency={changeCurrency}
-        onType={() => (isPriceTyped.current = true)}
-      />
+      {children}
+      <PriceFields form={form} journal={journal} label="Price" testIDPrefix="drink" />
       <SizeFields form={form} settings={journal.settings} testIDPrefix="drink" />
+      <FreeChip
+        testID="drink-shared"
+        isOn={shared}
+        onPress={() => form.change({ shared: !shared })}
+        style={styles.chip}
+      />
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ chip: { alignSelf: 'center', marginVertical: space[4] } });

@@ -1,9 +1,10 @@
 // Two fields side by side, or one above the other when the phone's text is large.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
+import { useLargeText } from '../ui/text/useLargeText';
 
 export function FieldPair({ children: [first, second] }) {
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const isStacked = useLargeText();
   return (
     <View style={[styles.pair, !isStacked && styles.row]}>
       <View style={!isStacked && styles.half}>{first}</View>

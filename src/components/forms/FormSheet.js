@@ -13,7 +13,7 @@ export function FormSheet({
   saveTestID,
   onSave,
   onClose,
-  extra,
+  footer,
   children,
 }) {
   const [isAsking, setAsking] = useState(false);
@@ -45,7 +45,7 @@ export function FormSheet({
             onPress={form.submitTo(save)}
           />
         </View>
-        {extra}
+        {footer}
       </BottomSheet>
       {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </>

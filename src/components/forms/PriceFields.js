@@ -1,15 +1,21 @@
 // A currency and a price in it. The currency comes first, because changing it can replace the price.
 import { useWatch } from 'react-hook-form';
+import { priceText } from '../../journal/forms/fields';
+import { toMajor } from '../../journal/money/minorUnits';
 import { format } from '../../lib/locale';
 import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { CurrencyDropdown } from './CurrencyDropdown';
 import { FieldPair } from './FieldPair';
-import { TypedField } from './TypedField';
+import { InputField } from './InputField';
 
-const describe = (minor, { currency, shared }) =>
-  shared ? 'Shared, so no price is kept' : format.money(minor, currency);
+function describe(minor, { price, currency, shared }) {
+  if (shared) return 'Shared, so not kept';
+  // Thousands are easier to check once they are grouped.
+  const isPlain = price === priceText(minor, currency, format) && toMajor(minor, currency).lt(1000);
+  return !isPlain && format.money(minor, currency);
+}
 
-export function PriceFields({ form, journal, label, testIDPrefix, onCurrency, onType }) {
+export function PriceFields({ form, journal, label, testIDPrefix }) {
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <FieldPair>
@@ -19,16 +25,15 @@ export function PriceFields({ form, journal, label, testIDPrefix, onCurrency, on
           label="Currency"
           journal={journal}
           value={currency}
-          onChange={onCurrency}
+          onChange={(chosen) => form.change({ currency: chosen })}
         />
       </FieldFrame>
-      <TypedField
+      <InputField
         testID={`${testIDPrefix}-price`}
         form={form}
         name="price"
         label={label}
         describe={describe}
-        onChange={onType}
       />
     </FieldPair>
   );

@@ -1,39 +1,39 @@
 // A size and a strength, with the region's common sizes a tap away.
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { sizeValues } from '../../journal/forms/commonFields';
+import { abvText, sizeValues } from '../../journal/forms/fields';
 import { REGIONS } from '../../journal/settings/regions';
-import { decimalMark, format } from '../../lib/locale';
+import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { ToggleChip } from '../ui/buttons/ToggleChip';
 import { FieldPair } from './FieldPair';
-import { TypedField } from './TypedField';
+import { InputField } from './InputField';
 
 export function SizeFields({ form, settings: { region, volumeUnit }, testIDPrefix }) {
   const size = useWatch({ control: form.control, name: 'size' });
   return (
     <>
       <FieldPair>
-        <TypedField
+        <InputField
           testID={`${testIDPrefix}-size`}
           form={form}
           name="size"
           label="Size"
           unit={volumeUnit}
-          describe={(ml) => format.volume(ml, 'ml')}
+          describe={(ml) => (volumeUnit === 'oz' || size !== String(ml)) && format.volume(ml, 'ml')}
         />
-        <TypedField
+        <InputField
           testID={`${testIDPrefix}-abv`}
           form={form}
           name="abv"
           label="ABV"
           unit="%"
-          describe={format.abv}
+          describe={(pct, { abv }) => abv !== abvText(pct, format) && format.abv(pct)}
         />
       </FieldPair>
       <View role="radiogroup" aria-label="Common sizes" style={styles.sizes}>
         {REGIONS[region].commonSizesMl.map((ml) => {
-          const values = sizeValues(ml, volumeUnit, decimalMark);
+          const values = sizeValues(ml, volumeUnit, format);
           return (
             <ToggleChip
               key={ml}
@@ -51,6 +51,6 @@ export function SizeFields({ form, settings: { region, volumeUnit }, testIDPrefi
 }
 
 const styles = StyleSheet.create({
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8], marginBottom: space[8] },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
   size: { flexGrow: 1, paddingHorizontal: space[8] },
 });

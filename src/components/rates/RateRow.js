@@ -1,5 +1,6 @@
 // One currency in the rates editor.
 import { View } from 'react-native';
+import { quoteOf } from '../../journal/money/rateRows';
 import { isStale } from '../../journal/money/rates';
 import { dateLabel } from '../../journal/time/dateLabels';
 import { wallDay } from '../../journal/time/timestamps';
@@ -7,23 +8,23 @@ import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { ListRow } from '../ui/lists/ListRow';
 import { AppText } from '../ui/text/AppText';
-import { equation, preview, recordEquation } from './rateLabels';
+import { equation, preview } from './rateLabels';
 
 export function RateRow({ row, today, onPress }) {
   const styles = useStyles();
-  const { currency, link, rate, isWorkedOut } = row;
+  const { currency, link, isSwapped, isWorkedOut } = row;
   const testID = `rate-row-${currency}`;
   if (!link)
     return <ListRow testID={testID} label={currency} value="Add a rate" onPress={onPress} />;
 
   return (
-    <ListRow testID={testID} label={equation(row, rate)} onPress={onPress}>
+    <ListRow testID={testID} label={equation(quoteOf(row, isSwapped))} onPress={onPress}>
       <AppText kind="note" color="secondaryLabel">
         {preview(row, link)}
       </AppText>
       {isWorkedOut && (
         <AppText kind="note" color="tertiaryLabel">
-          {`From ${link.parts.map(recordEquation).join(' and ')}`}
+          {`From ${link.parts.map(equation).join(' and ')}`}
         </AppText>
       )}
       <View style={styles.dated}>

@@ -1,14 +1,12 @@
 // A rate in words.
 import { inline } from '../../journal/format';
-import { numberText } from '../../journal/forms/typedNumber';
+import { numberText } from '../../journal/forms/parseNumber';
 import { convert } from '../../journal/money/rates';
-import { decimalMark, format } from '../../lib/locale';
+import { format } from '../../lib/locale';
 
 /** "1 THB = 0.022 GBP" */
-export const equation = ({ currency, displayCurrency }, rate) =>
-  `1 ${currency} = ${numberText(rate, decimalMark)} ${displayCurrency}`;
-
-export const recordEquation = (record) => equation(record, record.perDisplayUnit);
+export const equation = ({ currency, displayCurrency, perDisplayUnit }) =>
+  `1 ${currency} = ${numberText(perDisplayUnit, format.decimalMark)} ${displayCurrency}`;
 
 /** "So THB 120.00 is £2.64": a rate typed the wrong way round makes it absurd. */
 export function preview({ sampleMinor, currency, displayCurrency }, link) {

@@ -1,29 +1,29 @@
 // The weekly intention: off, or on with a number.
 import { useWatch } from 'react-hook-form';
-import { pluralise } from '../../journal/format';
-import { ChoiceField } from '../forms/ChoiceField';
-import { TypedField } from '../forms/TypedField';
-import { OPTIONS } from './options';
+import { InputField } from '../forms/InputField';
+import { SwitchRow } from '../ui/inputs/SwitchRow';
+import { AppText } from '../ui/text/AppText';
 
 export function IntentionFields({ form }) {
   const isOn = useWatch({ control: form.control, name: 'isOn' });
   return (
     <>
-      <ChoiceField
-        form={form}
-        name="isOn"
+      <AppText kind="note" color="tertiaryLabel" centred>
+        {"It sits beside the week's count, and does nothing else."}
+      </AppText>
+      <SwitchRow
+        testID="intention-on"
         label="Show on Today"
-        options={OPTIONS.isOn}
-        hint="It sits beside the week's count, and does nothing else."
+        value={isOn}
+        onChange={(value) => form.change({ isOn: value })}
       />
       {isOn && (
-        <TypedField
+        <InputField
           testID="intention-value"
           form={form}
           name="intention"
           label="Drinks a week"
           keyboardType="number-pad"
-          describe={(count) => count !== null && `${pluralise(count, 'drink')} a week`}
         />
       )}
     </>

@@ -1,13 +1,13 @@
 // The sheet that a row of Settings opens.
-import { decimalMark } from '../../lib/locale';
+import { format } from '../../lib/locale';
 import { FormSheet } from '../forms/FormSheet';
-import { useDefinedForm } from '../forms/useDefinedForm';
+import { useJournalForm } from '../forms/useJournalForm';
 
 export function SettingSheet({ row, journal, ...props }) {
-  const form = useDefinedForm(() => row.define(journal.settings, decimalMark));
+  const form = useJournalForm(() => row.createForm(journal, { format }));
   return (
     <FormSheet {...props} form={form} title={row.label} saveTestID="setting-save">
-      {row.fields(form, journal)}
+      {row.renderFields(form, journal)}
     </FormSheet>
   );
 }

@@ -1,30 +1,28 @@
 // The fields of Setup. Settings shows the same ones, a few `parts` at a time.
 import { useWatch } from 'react-hook-form';
+import { format } from '../../lib/locale';
 import { CurrencyDropdown } from '../forms/CurrencyDropdown';
+import { DropdownField } from '../forms/DropdownField';
 import { PriceFields } from '../forms/PriceFields';
 import { FieldFrame } from '../ui/inputs/FieldFrame';
-import { RegionField } from './RegionField';
+import { OPTIONS } from './options';
 import { UnitFields } from './UnitFields';
-import { useSetupChanges } from './useSetupChanges';
 
-export function SetupFields({
-  form,
-  journal,
-  isFirstSetup,
-  parts = ['region', 'units', 'display'],
-}) {
-  const { onRegion, onCurrency, onDisplayCurrency } = useSetupChanges(form, journal, isFirstSetup);
-  const displayCurrency = useWatch({ control: form.control, name: 'displayCurrency' });
+export function SetupFields({ form, journal, parts = ['region', 'units', 'display'] }) {
+  const { defaultVolumeMl, volumeUnit, displayCurrency } = useWatch({ control: form.control });
   return (
     <>
-      {parts.includes('region') && <RegionField form={form} onRegion={onRegion} />}
-      <PriceFields
-        form={form}
-        journal={journal}
-        label="Usual price"
-        testIDPrefix="setup"
-        onCurrency={onCurrency}
-      />
+      {parts.includes('region') && (
+        <DropdownField
+          testID="setup-region"
+          form={form}
+          name="region"
+          label="Region"
+          options={OPTIONS.region}
+          hint={`A tap logs ${format.volume(defaultVolumeMl, volumeUnit)}.`}
+        />
+      )}
+      <PriceFields form={form} journal={journal} label="Usual price" testIDPrefix="setup" />
       {parts.includes('units') && <UnitFields form={form} />}
       {parts.includes('display') && (
         <FieldFrame label="Show totals in" hint="Other currencies convert at rates that you enter.">
@@ -33,7 +31,7 @@ export function SetupFields({
             label="Show totals in"
             journal={journal}
             value={displayCurrency}
-            onChange={onDisplayCurrency}
+            onChange={(chosen) => form.change({ displayCurrency: chosen })}
           />
         </FieldFrame>
       )}

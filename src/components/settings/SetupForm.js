@@ -8,7 +8,7 @@ import { ScrollBody } from '../ui/layout/ScrollBody';
 import { TitleBar } from '../ui/layout/TitleBar';
 import { SetupFields } from './SetupFields';
 
-export function SetupForm({ form, journal, isFirstSetup, onSave, onBack }) {
+export function SetupForm({ form, journal, isFirstSetup, onSave, onBack, children }) {
   return (
     <KeyboardAvoider>
       <ScreenFrame
@@ -17,13 +17,14 @@ export function SetupForm({ form, journal, isFirstSetup, onSave, onBack }) {
         }
       >
         <ScrollBody contentStyle={styles.fields}>
-          <SetupFields form={form} journal={journal} isFirstSetup={isFirstSetup} />
+          <SetupFields form={form} journal={journal} />
           <ActionButton
             testID="setup-save"
             label={isFirstSetup ? 'Start my journal' : 'Save'}
-            disabled={form.isSubmitting}
+            isBusy={form.isSubmitting}
             onPress={form.submitTo(onSave)}
           />
+          {children}
         </ScrollBody>
       </ScreenFrame>
     </KeyboardAvoider>

@@ -1,5 +1,8 @@
 // The options of each setting that is a choice.
+import { DAY_END_HOUR } from '../../journal/limits';
 import { REGIONS } from '../../journal/settings/regions';
+import { clockText } from '../../journal/time/timestamps';
+import { format } from '../../lib/locale';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
@@ -12,8 +15,8 @@ export const OPTIONS = {
   volumeUnit: optionsOf(VOLUME_UNITS),
   alcoholMeasure: optionsOf(MEASURES),
   weekStart: optionsOf(WEEK_STARTS),
-  isOn: [
-    { value: false, label: 'Off', testID: 'intention-off' },
-    { value: true, label: 'On', testID: 'intention-on' },
-  ],
+  dayEndsAt: Array.from({ length: DAY_END_HOUR.max + 1 }, (_, hour) => ({
+    value: hour,
+    label: hour === 0 ? 'Midnight' : format.clockTime(clockText(hour * 60)),
+  })),
 };

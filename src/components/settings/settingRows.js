@@ -1,15 +1,15 @@
 // Each row of Settings that opens a sheet: what it shows, its form and its fields.
 import { joinWithDots } from '../../journal/format';
 import {
+  choicesForm,
   intentionForm,
   setupForm,
-  unitsForm,
   usualSizeForm,
-  weekStartForm,
 } from '../../journal/forms/settingsForms';
 import { REGIONS } from '../../journal/settings/regions';
 import { format } from '../../lib/locale';
 import { ChoiceField } from '../forms/ChoiceField';
+import { DropdownField } from '../forms/DropdownField';
 import { SizeFields } from '../forms/SizeFields';
 import { IntentionFields } from './IntentionFields';
 import { MEASURES, OPTIONS, WEEK_STARTS } from './options';
@@ -22,8 +22,8 @@ export const USUAL_ROWS = [
     icon: 'globe-outline',
     label: 'Region',
     value: ({ region }) => REGIONS[region].label,
-    define: setupForm,
-    fields: (form, journal) => (
+    createForm: setupForm,
+    renderFields: (form, journal) => (
       <SetupFields form={form} journal={journal} parts={['region', 'units']} />
     ),
   },
@@ -32,8 +32,8 @@ export const USUAL_ROWS = [
     icon: 'cash-outline',
     label: 'Usual price',
     value: ({ usualPriceMinor, logCurrency }) => format.money(usualPriceMinor, logCurrency),
-    define: setupForm,
-    fields: (form, journal) => <SetupFields form={form} journal={journal} parts={[]} />,
+    createForm: setupForm,
+    renderFields: (form, journal) => <SetupFields form={form} journal={journal} parts={[]} />,
   },
   {
     id: 'size',
@@ -41,8 +41,8 @@ export const USUAL_ROWS = [
     label: 'Size and strength',
     value: ({ defaultVolumeMl, volumeUnit, defaultAbvPct }) =>
       joinWithDots(format.volume(defaultVolumeMl, volumeUnit), format.abv(defaultAbvPct)),
-    define: usualSizeForm,
-    fields: (form, { settings }) => (
+    createForm: usualSizeForm,
+    renderFields: (form, { settings }) => (
       <SizeFields form={form} settings={settings} testIDPrefix="usual" />
     ),
   },
@@ -55,25 +55,42 @@ export const FIGURE_ROWS = [
     label: 'Units',
     value: ({ volumeUnit, alcoholMeasure }) =>
       joinWithDots(volumeUnit, MEASURES[alcoholMeasure].toLowerCase()),
-    define: unitsForm,
-    fields: (form) => <UnitFields form={form} />,
+    createForm: choicesForm('volumeUnit', 'alcoholMeasure'),
+    renderFields: (form) => <UnitFields form={form} />,
   },
   {
     id: 'intention',
     icon: 'flag-outline',
     label: 'Weekly intention',
     value: ({ weeklyIntention }) => String(weeklyIntention ?? 'Off'),
-    define: intentionForm,
-    fields: (form) => <IntentionFields form={form} />,
+    createForm: intentionForm,
+    renderFields: (form) => <IntentionFields form={form} />,
   },
   {
     id: 'week',
     icon: 'calendar-outline',
     label: 'Week starts',
     value: ({ weekStart }) => WEEK_STARTS[weekStart],
-    define: weekStartForm,
-    fields: (form) => (
+    createForm: choicesForm('weekStart'),
+    renderFields: (form) => (
       <ChoiceField form={form} name="weekStart" label="First day" options={OPTIONS.weekStart} />
+    ),
+  },
+  {
+    id: 'day-end',
+    icon: 'moon-outline',
+    label: 'Day ends at',
+    value: ({ dayEndsAt }) => OPTIONS.dayEndsAt[dayEndsAt].label,
+    createForm: choicesForm('dayEndsAt'),
+    renderFields: (form) => (
+      <DropdownField
+        testID="day-end"
+        form={form}
+        name="dayEndsAt"
+        label="Hour"
+        options={OPTIONS.dayEndsAt}
+        hint="A drink before this hour counts towards the evening before. Drinks already logged stay where they are."
+      />
     ),
   },
 ];

@@ -31,9 +31,18 @@ export function indexDrinks(days, drinks) {
   return withDays(days, changed);
 }
 
-export function unindexDrink(days, drink) {
-  const others = drinksOn(days, drink.dayKey).filter((each) => each !== drink);
-  return withDays(days, [[drink.dayKey, others]]);
+/** Applies a Map<drink, its replacement or `null`>. A drink that stays on its day keeps its place. */
+export function reindexDrinks(days, replacements) {
+  const moved = [];
+  function replace(drink) {
+    const next = replacements.has(drink) ? replacements.get(drink) : drink;
+    if (next?.dayKey === drink.dayKey) return [next];
+    if (next) moved.push(next);
+    return [];
+  }
+  const dayKeys = new Set([...replacements.keys()].map((drink) => drink.dayKey));
+  const changed = [...dayKeys].map((dayKey) => [dayKey, drinksOn(days, dayKey).flatMap(replace)]);
+  return indexDrinks(withDays(days, changed), moved);
 }
 
 /** The days of a range that have drinks, as `[dayKey, drinks]` in no set order. */

@@ -1,46 +1,83 @@
-// Questions about the whole journal: which currencies it holds, and what was last paid in each.
-import { monthsWithDrinks } from './dayIndex';
-import { inTimeOrder, paidFor } from './drinks';
+// Questions about past drinks: the currencies that they are in, and what they usually were and cost.
+import { addDays } from '../time/calendar';
+import { daysIn, monthsWithDrinks } from './dayIndex';
+import { inTimeOrder, kindOf, paidFor, usualDetails } from './drinks';
+
+const PRICES_COMPARED = 20;
+const RECENT_DAYS = 90;
+const RECENT_DRINKS = 3;
 
 // The index replaces a month whenever it changes, so what was found in one stays true of it.
 const summaries = new WeakMap();
 
-/** Map<currency, the month's last day with a paid drink in it, or '' for none>. */
-function summaryOf(month) {
+/** Map<currency, whether anything was paid in it that month>. */
+function currenciesOf(month) {
   if (!summaries.has(month)) {
-    const lastPaidDays = new Map();
-    month.forEach((drinks, dayKey) => {
+    const isPaid = new Map();
+    for (const drinks of month.values()) {
       for (const drink of drinks) {
-        const last = lastPaidDays.get(drink.currency) ?? '';
-        lastPaidDays.set(drink.currency, paidFor(drink) > 0 && dayKey > last ? dayKey : last);
+        if (!isPaid.get(drink.currency)) isPaid.set(drink.currency, paidFor(drink) > 0);
       }
-    });
-    summaries.set(month, lastPaidDays);
+    }
+    summaries.set(month, isPaid);
   }
   return summaries.get(month);
 }
 
 export function currenciesUsed(days) {
-  const codes = [...days.values()].flatMap((month) => [...summaryOf(month).keys()]);
+  const codes = [...days.values()].flatMap((month) => [...currenciesOf(month).keys()]);
   return [...new Set(codes)].sort();
 }
 
 export const currenciesInUse = ({ days, settings }) => [
-  ...new Set([settings.logCurrency, settings.displayCurrency, ...currenciesUsed(days)]),
+  ...new Set([settings.logCurrency, ...currenciesUsed(days), settings.displayCurrency]),
 ];
 
 export const hasPaidDrink = (days) =>
-  [...days.values()].some((month) => [...summaryOf(month).values()].some(Boolean));
+  [...days.values()].some((month) => [...currenciesOf(month).values()].includes(true));
 
-/** In minor units, or `null` if nothing was ever paid in the currency. */
-export function lastPricePaid(days, currency) {
+/** The day of the first drink, or `null` for none. */
+export function firstDay(days) {
+  const [month] = monthsWithDrinks(days);
+  return month ? [...days.get(month).keys()].sort()[0] : null;
+}
+
+/** The drinks of some `[dayKey, drinks]`. A day is sorted only if the caller gets as far as it. */
+function* newestFirst(someDays) {
+  for (const [, drinks] of [...someDays].sort(([a], [b]) => (a < b ? 1 : -1))) {
+    yield* inTimeOrder(drinks).reverse();
+  }
+}
+
+function lastPrices(days, currency) {
+  const prices = [];
   for (const key of monthsWithDrinks(days).reverse()) {
-    const month = days.get(key);
-    const dayKey = summaryOf(month).get(currency);
-    if (dayKey) {
-      const paid = month.get(dayKey).filter((each) => each.currency === currency && paidFor(each));
-      return inTimeOrder(paid).pop().price;
+    if (!currenciesOf(days.get(key)).get(currency)) continue;
+    for (const drink of newestFirst(days.get(key))) {
+      if (drink.currency === currency && paidFor(drink) > 0) prices.push(drink.price);
+      if (prices.length === PRICES_COMPARED) return prices;
     }
   }
-  return null;
+  return prices;
+}
+
+/** The commonest of the last prices paid in a currency, the latest of a tie, or `null` for none. */
+export function commonestPrice(days, currency) {
+  const prices = lastPrices(days, currency);
+  const timesPaid = (price) => prices.filter((each) => each === price).length;
+  return prices.reduce((best, price) => (timesPaid(price) > timesPaid(best) ? price : best), null);
+}
+
+/** The last few different drinks that were neither shared nor the usual one, newest first. */
+export function recentDrinks({ days, settings }, today) {
+  const seen = new Set([kindOf(usualDetails(settings, false))]);
+  const recent = [];
+  for (const drink of newestFirst(
+    daysIn(days, { from: addDays(today, 1 - RECENT_DAYS), to: today }),
+  )) {
+    if (drink.shared || seen.has(kindOf(drink))) continue;
+    seen.add(kindOf(drink));
+    if (recent.push(drink) === RECENT_DRINKS) break;
+  }
+  return recent;
 }

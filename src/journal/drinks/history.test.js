@@ -1,10 +1,10 @@
 import { aDrink, FREE } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
-import { currenciesUsed, hasPaidDrink, lastPricePaid } from './history';
+import { commonestPrice, currenciesUsed, hasPaidDrink, recentDrinks } from './history';
 
 const baht = (dayKey, price, changes) => aDrink(dayKey, { currency: 'THB', price, ...changes });
 
-test('the last price paid is the latest by time, whenever it was entered', () => {
+test('of prices paid equally often, the latest by time wins, whenever it was entered', () => {
   const late = baht('2026-12-20', 14000, { loggedAt: '2026-12-20T23:00:00.000+00:00' });
   const drinks = [
     late,
@@ -15,8 +15,8 @@ test('the last price paid is the latest by time, whenever it was entered', () =>
   const { days } = aJournal({
     drinks: [...drinks, baht('2027-01-02', 0, FREE), aDrink('2027-01-03')],
   });
-  expect(lastPricePaid(days, 'THB')).toBe(14000);
-  expect(lastPricePaid(days, 'EUR')).toBeNull();
+  expect(commonestPrice(days, 'THB')).toBe(14000);
+  expect(commonestPrice(days, 'EUR')).toBeNull();
 });
 
 test('free drinks use a currency without paying in it', () => {
@@ -28,8 +28,41 @@ test('free drinks use a currency without paying in it', () => {
   expect(hasPaidDrink(aJournal({ drinks: [aDrink('2016-01-01')] }).days)).toBe(true);
 });
 
-test('on a day in two zones, the last price is the latest in time and not on the clock', () => {
-  const bangkok = baht('2026-12-20', 12000, { loggedAt: '2026-12-20T22:00:00.000+07:00' });
-  const dubai = baht('2026-12-20', 30000, { loggedAt: '2026-12-20T21:00:00.000+04:00' });
-  expect(lastPricePaid(aJournal({ drinks: [dubai, bangkok] }).days, 'THB')).toBe(30000);
+test('only the last twenty prices count', () => {
+  const paid = (count, dayKey, price) => Array.from({ length: count }, () => baht(dayKey, price));
+  const commonestAfter = (count) =>
+    commonestPrice(
+      aJournal({ drinks: [...paid(50, '2026-01-01', 90), ...paid(count, '2026-02-01', 120)] }).days,
+      'THB',
+    );
+  expect([commonestAfter(9), commonestAfter(10)]).toEqual([90, 120]);
+});
+
+describe('recent drinks', () => {
+  const recent = (...drinks) => recentDrinks(aJournal({ drinks }), '2027-01-08');
+
+  test('are up to three, newest first, each different in some way', () => {
+    const others = [
+      { price: 620 },
+      { volumeMl: 284 },
+      { abvPct: 4 },
+      { currency: 'EUR' },
+      { abvPct: 4 },
+    ];
+    const drinks = others.map((changes, index) => aDrink(`2027-01-0${index + 1}`, changes));
+    expect(recent(...drinks)).toEqual([drinks[4], drinks[3], drinks[1]]);
+  });
+
+  test('leave out the usual drink and shared ones', () => {
+    expect(recent(aDrink('2027-01-08'), aDrink('2027-01-08', { ...FREE, volumeMl: 330 }))).toEqual(
+      [],
+    );
+  });
+
+  test('are from today and the 89 days before', () => {
+    const drinks = ['2026-10-10', '2026-10-11', '2027-01-08', '2027-01-09'].map((day, price) =>
+      baht(day, price),
+    );
+    expect(recent(...drinks)).toEqual([drinks[2], drinks[1]]);
+  });
 });

@@ -1,74 +1,109 @@
-// The drink form in its three uses: a drink now, a drink added to a day, and an edit.
+// The drink form in its three uses: a drink now, drinks added to a day, and an edit.
+import { number, object } from 'yup';
 import { usualDetails } from '../drinks/drinks';
-import { lastPricePaid } from '../drinks/history';
+import { commonestPrice } from '../drinks/history';
+import { DAY_END_HOUR, DRINKS_AT_ONCE } from '../limits';
+import { dateOfTime, dayOf, isBeforeHour } from '../time/dayEnd';
 import { isFuture, timestampInZone, timestampLike, wallDay, wallTime } from '../time/timestamps';
-import { priceFields, sizeFields } from './commonFields';
-import { defineForm } from './defineForm';
-import { readTime } from './typedTime';
+import {
+  abvField,
+  abvText,
+  countField,
+  ignoredAs,
+  priceField,
+  priceText,
+  sizeField,
+  sizeValues,
+  timeField,
+} from './fields';
+import { createPriceRule } from './priceRule';
 
 const EVENING = '21:00';
-const NO_TIME = { initial: {}, readers: {} };
 
-/** A time field whose value is the stamp that `toTimestamp` makes of it. `kept` is never re-made. */
-function timeField({ text, kept, toTimestamp, clock }) {
-  function read(values) {
-    const time = readTime(values.time);
-    if (time.error) return time;
-    if (kept && time.value === text) return { value: kept };
-    const stamp = toTimestamp(time.value);
-    return isFuture(stamp, clock.now())
-      ? { error: 'That time is in the future.' }
-      : { value: stamp };
-  }
-  return { initial: { time: text }, readers: { time: read } };
-}
-
-function drinkForm(details, { settings, decimalMark, dayKey, time = NO_TIME }) {
-  const price = priceFields(details, decimalMark);
-  const size = sizeFields(details, settings.volumeUnit, decimalMark);
-  return defineForm({
-    initial: { ...price.initial, ...size.initial, ...time.initial, shared: details.shared },
-    readers: {
-      price: (values) => (values.shared ? { value: 0 } : price.readers.price(values)),
-      ...size.readers,
-      ...time.readers,
-    },
+/** `occasion` is the part of the form that says when, for a drink that is not being had now. */
+function drinkForm(journal, details, format, occasion = { toResult: () => null }) {
+  const { volumeUnit } = journal.settings;
+  const defaultValues = {
+    price: priceText(details.price, details.currency, format),
+    currency: details.currency,
+    ...sizeValues(details.volumeMl, volumeUnit, format),
+    abv: abvText(details.abvPct, format),
+    shared: details.shared,
+    ...occasion.defaultValues,
+  };
+  return {
+    defaultValues,
+    schema: object({
+      price: number().when(['shared', 'currency'], ([shared, currency]) =>
+        shared ? ignoredAs(0) : priceField(currency, format),
+      ),
+      size: sizeField(volumeUnit, format),
+      abv: abvField(details.abvPct, format),
+      ...occasion.fields,
+    }),
+    followChange: createPriceRule(defaultValues, journal, format),
     toResult: (values) => ({
-      dayKey,
-      loggedAt: values.time,
       volumeMl: values.size,
       abvPct: values.abv,
       price: values.price,
       currency: values.currency,
       shared: values.shared,
+      ...occasion.toResult(values),
     }),
-  });
+  };
 }
 
-export const quickDrinkForm = ({ settings }, { shared, decimalMark }) =>
-  drinkForm(usualDetails(settings, shared), { settings, decimalMark });
+/** `loggedAtOf` makes the timestamp of a day and a time. The `kept` one is never refused. */
+const pastTimeField = (loggedAtOf, clock, kept) =>
+  timeField().test('past', 'That time is in the future.', (time, { parent: { dayKey } }) => {
+    const loggedAt = loggedAtOf(dayKey, time);
+    return loggedAt === kept || !isFuture(loggedAt, clock.now());
+  });
 
-export function addDrinkForm({ settings }, { dayKey, clock, decimalMark }) {
+export const quickDrinkForm = (journal, { shared, format }) =>
+  drinkForm(journal, usualDetails(journal.settings, shared), format);
+
+export function addDrinkForm(journal, { dayKey, clock, format }) {
+  const { dayEndsAt } = journal.settings;
   const now = clock.now();
-  const time = timeField({
-    text: dayKey === wallDay(now) ? wallTime(now) : EVENING,
-    toTimestamp: (typed) => timestampInZone(dayKey, typed, clock.offsetAt),
-    clock,
+  const opensAt = dayKey === dayOf(now, dayEndsAt) ? wallTime(now) : EVENING;
+  const loggedAtOf = (day, time) =>
+    timestampInZone(dateOfTime(day, time, dayEndsAt), time, clock.offsetAt);
+
+  return drinkForm(journal, usualDetails(journal.settings, false), format, {
+    defaultValues: { dayKey, time: format.clockTime(opensAt), count: '1' },
+    fields: { time: pastTimeField(loggedAtOf, clock), count: countField(DRINKS_AT_ONCE, format) },
+    toResult: ({ time, count }) => ({ dayKey, loggedAt: loggedAtOf(dayKey, time), count }),
   });
-  return drinkForm(usualDetails(settings, false), { settings, decimalMark, dayKey, time });
 }
 
-export function editDrinkForm({ settings, days }, { drink, clock, decimalMark }) {
-  const { dayKey, loggedAt, currency } = drink;
-  const time = timeField({
-    text: wallTime(loggedAt),
-    kept: loggedAt,
-    toTimestamp: (typed) => timestampLike(dayKey, typed, loggedAt),
-    clock,
+/** A shared drink's 0 is no price: were it unshared, it would want a real one. */
+function priceToOpenWith({ shared, price, currency }, { days, settings }) {
+  if (!shared) return price;
+  return currency === settings.logCurrency
+    ? settings.usualPriceMinor
+    : commonestPrice(days, currency);
+}
+
+export function editDrinkForm(journal, { drink, clock, format }) {
+  const { loggedAt } = drink;
+  const opensAt = wallTime(loggedAt);
+
+  function loggedAtOf(dayKey, time) {
+    const isSameDay = dayKey === drink.dayKey;
+    if (isSameDay && time === opensAt) return loggedAt;
+    // The day may have ended at another hour when the drink was logged.
+    const isSameNight =
+      isSameDay && [time, opensAt].every((each) => isBeforeHour(each, DAY_END_HOUR.max));
+    const date = isSameNight
+      ? wallDay(loggedAt)
+      : dateOfTime(dayKey, time, journal.settings.dayEndsAt);
+    return timestampLike(date, time, loggedAt);
+  }
+
+  return drinkForm(journal, { ...drink, price: priceToOpenWith(drink, journal) }, format, {
+    defaultValues: { dayKey: drink.dayKey, time: format.clockTime(opensAt) },
+    fields: { time: pastTimeField(loggedAtOf, clock, loggedAt) },
+    toResult: ({ dayKey, time }) => ({ dayKey, loggedAt: loggedAtOf(dayKey, time) }),
   });
-  // A shared drink's 0 is no price: were it unshared, it would want a real one.
-  const likelyPrice = () =>
-    currency === settings.logCurrency ? settings.usualPriceMinor : lastPricePaid(days, currency);
-  const price = drink.shared ? likelyPrice() : drink.price;
-  return drinkForm({ ...drink, price }, { settings, decimalMark, dayKey, time });
 }

@@ -10,6 +10,8 @@ export const isSpendable = (code) => isCurrencyCode(code) && code in TABLE;
 /** A journal may hold a code that the table lacks. It reads as two decimals, like most money. */
 export const decimalsOf = (code) => TABLE[code]?.decimals ?? 2;
 
+export const signsOf = (code) => TABLE[code]?.signs ?? [];
+
 export const currencyLabel = (code) => (code in TABLE ? `${code} · ${TABLE[code].name}` : code);
 
 /** Every code to offer: those in use, then the regions' own, then the rest by code. */

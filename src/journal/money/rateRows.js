@@ -1,34 +1,50 @@
 // The rows of the rates editor.
-import { Big } from 'big.js';
-import { currenciesUsed, lastPricePaid } from '../drinks/history';
+import { divideToDigits } from '../decimal';
+import { commonestPrice, currenciesUsed } from '../drinks/history';
 import { LADDER_CURRENCY } from '../figures/ladder';
 import { toMinor } from './minorUnits';
-import { findLink } from './rates';
+import { currenciesWithRates, findLink, ratesOf } from './rates';
 
 const WORKED_OUT_DIGITS = 6;
 const SAMPLE_MAJOR = 100;
 
-/** A rate that was typed this way round is shown as typed; one that is worked out is rounded. */
-function shownRate(link, isWorkedOut) {
-  return isWorkedOut ? Big(link.times).div(link.over).prec(WORKED_OUT_DIGITS) : link.times;
+/**
+ * A row's rate as the fields of a record, either way round. It is as typed if it was typed that way,
+ * and rounded if not.
+ */
+export function quoteOf({ currency: own, displayCurrency: display, link }, isSwapped) {
+  const [currency, displayCurrency] = isSwapped ? [display, own] : [own, display];
+  if (!link) return { currency, displayCurrency };
+  const [record, secondRecord] = link.parts;
+  const [times, over] = isSwapped ? [link.over, link.times] : [link.times, link.over];
+  const isAsTyped = !secondRecord && record.currency === currency;
+  const perDisplayUnit = isAsTyped
+    ? record.perDisplayUnit
+    : divideToDigits(times, over, WORKED_OUT_DIGITS);
+  return { currency, displayCurrency, perDisplayUnit };
 }
 
 /** `sampleMinor` is an amount to preview the rate with: one the person has paid, if there is any. */
 export function rateRows({ days, rates, settings: { logCurrency, displayCurrency } }) {
-  const codes = new Set([...currenciesUsed(days), logCurrency, LADDER_CURRENCY]);
+  const codes = new Set([
+    ...currenciesUsed(days),
+    logCurrency,
+    LADDER_CURRENCY,
+    ...currenciesWithRates(rates),
+  ]);
   codes.delete(displayCurrency);
   return [...codes].sort().map((currency) => {
     const link = findLink(rates, currency, displayCurrency);
-    const isWorkedOut = Boolean(
-      link && (link.parts.length > 1 || link.parts[0].currency !== currency),
-    );
+    const isWorkedOut = link?.parts.length > 1;
     return {
       currency,
       displayCurrency,
       link,
       isWorkedOut,
-      rate: link && shownRate(link, isWorkedOut),
-      sampleMinor: lastPricePaid(days, currency) ?? toMinor(SAMPLE_MAJOR, currency),
+      isSwapped: !isWorkedOut && link?.parts[0].currency === displayCurrency,
+      // With no way to the display currency, its rates against others must still be removable.
+      records: link?.parts ?? ratesOf(rates, currency),
+      sampleMinor: commonestPrice(days, currency) ?? toMinor(SAMPLE_MAJOR, currency),
     };
   });
 }

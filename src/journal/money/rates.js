@@ -19,52 +19,79 @@ export const isNewer = (a, b) => instantOf(a.updatedAt) > instantOf(b.updatedAt)
 
 export const isStale = (rate, today) => daysApart(wallDay(rate.updatedAt), today) > FRESH_DAYS;
 
-// A link is a rate as an undivided fraction, `times / over`, with the records that it comes from.
-const SAME_CURRENCY = { times: Big(1), over: Big(1), parts: [] };
+// A list of rates is replaced whenever it changes, so what was worked out from one stays true of it.
+const indexes = new WeakMap();
 
-/** Map<other currency, link> for each record that names `from`. */
-function linksFrom(rates, from) {
-  const links = new Map();
-  const add = (to, times, over, rate) =>
-    links.set(to, { times: Big(times), over: Big(over), parts: [rate], updatedAt: rate.updatedAt });
-  for (const rate of rates) {
-    if (rate.currency === from) add(rate.displayCurrency, rate.perDisplayUnit, 1, rate);
-    else if (rate.displayCurrency === from && !links.has(rate.currency)) {
-      add(rate.currency, 1, rate.perDisplayUnit, rate);
+/** `records` is Map<currency, Map<other currency, the pair's record>>, and `links` are those found so far. */
+function indexOf(rates) {
+  if (!indexes.has(rates)) {
+    const records = new Map();
+    const add = (from, to, rate) =>
+      (records.get(from) ?? records.set(from, new Map()).get(from)).set(to, rate);
+    for (const rate of rates) {
+      add(rate.currency, rate.displayCurrency, rate);
+      add(rate.displayCurrency, rate.currency, rate);
     }
+    indexes.set(rates, { records, links: new Map() });
   }
-  return links;
+  return indexes.get(rates);
 }
 
-const chain = (first, second) => ({
-  times: first.times.times(second.times),
-  over: first.over.times(second.over),
-  parts: [...first.parts, ...second.parts],
-  updatedAt: (isNewer(first, second) ? second : first).updatedAt,
-});
+export const currenciesWithRates = (rates) => [...indexOf(rates).records.keys()];
 
-/** The pair's own rate or its inverse, else the freshest two through one shared currency. */
-export function findLink(rates, from, to) {
-  if (from === to) return SAME_CURRENCY;
-  const firstSteps = linksFrom(rates, from);
-  if (firstSteps.has(to)) return firstSteps.get(to);
+export const ratesOf = (rates, currency) => [
+  ...(indexOf(rates).records.get(currency)?.values() ?? []),
+];
 
-  let best = null;
-  for (const via of [...firstSteps.keys()].sort()) {
-    const secondStep = linksFrom(rates, via).get(to);
-    const path = secondStep && chain(firstSteps.get(via), secondStep);
-    if (path && (!best || isNewer(path, best))) best = path;
+const olderOf = ([first, second = first]) => (isNewer(first, second) ? second : first);
+
+/** The pair's own record, else the freshest two through one shared currency, else `null`. */
+function findPath(records, from, to) {
+  const [firstSteps, lastSteps] = [records.get(from), records.get(to)];
+  if (!firstSteps || !lastSteps) return null;
+  if (firstSteps.has(to)) return [firstSteps.get(to)];
+
+  let [best, bestInstant] = [null, -Infinity];
+  for (const via of [...firstSteps.keys()].filter((code) => lastSteps.has(code)).sort()) {
+    const path = [firstSteps.get(via), lastSteps.get(via)];
+    const instant = Math.min(...path.map((rate) => instantOf(rate.updatedAt)));
+    if (instant > bestInstant) [best, bestInstant] = [path, instant];
   }
   return best;
 }
 
-/** Adds `{ minor, currency, link }` amounts as one fraction, and rounds to minor units of `to`. */
-export function convert(amounts, to) {
+// A link is a rate as an undivided fraction, `times / over`, with the records that it comes from.
+const SAME_CURRENCY = { times: Big(1), over: Big(1), parts: [] };
+
+function linkAlong(parts, from) {
+  let [{ times, over }, at] = [SAME_CURRENCY, from];
+  for (const { currency, displayCurrency, perDisplayUnit } of parts) {
+    if (at === currency) [times, at] = [times.times(perDisplayUnit), displayCurrency];
+    else [over, at] = [over.times(perDisplayUnit), currency];
+  }
+  return { times, over, parts, updatedAt: olderOf(parts).updatedAt };
+}
+
+export function findLink(rates, from, to) {
+  if (from === to) return SAME_CURRENCY;
+  const { records, links } = indexOf(rates);
+  if (!links.has(from + to)) {
+    const path = findPath(records, from, to);
+    links.set(from + to, path && linkAlong(path, from));
+  }
+  return links.get(from + to);
+}
+
+/**
+ * Adds `{ minor, currency, link }` amounts as one fraction, divides that by `divisor`, and rounds to
+ * minor units of `to`.
+ */
+export function convert(amounts, to, divisor = 1) {
   let [sum, over] = [Big(0), Big(1)];
   for (const { minor, currency, link } of amounts) {
     const amount = toMajor(minor, currency).times(link.times);
     sum = sum.times(link.over).plus(amount.times(over));
     over = over.times(link.over);
   }
-  return divideRounded(timesTenTo(sum, decimalsOf(to)), over);
+  return divideRounded(timesTenTo(sum, decimalsOf(to)), over.times(divisor));
 }

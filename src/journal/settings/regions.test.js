@@ -13,6 +13,8 @@ test.each([
   [null, 'EU', 500, 'EUR', 'ml', 'standard', 'mon'],
 ])('a phone in %s starts in %s', (country, region, ml, currency, unit, measure, weekStart) => {
   expect(startingSettings({ country, currency: null })).toEqual({
+    formatVersion: 2,
+    dayEndsAt: 0,
     ageConfirmed: true,
     region,
     defaultVolumeMl: ml,

@@ -1,5 +1,6 @@
 // The settings that the first Setup opens with.
 import { isSpendable } from '../money/currencies';
+import { FORMAT_VERSION } from '../records/formatVersion';
 import { regionDefaults, regionOfCountry } from './regions';
 
 const DEFAULT_ABV_PCT = 5;
@@ -9,6 +10,7 @@ export function startingSettings({ country, currency }) {
   const defaults = regionDefaults(regionOfCountry(country), { isFirstSetup: true });
   const logCurrency = isSpendable(currency) ? currency : defaults.logCurrency;
   return {
+    formatVersion: FORMAT_VERSION,
     ageConfirmed: true,
     ...defaults,
     logCurrency,
@@ -16,5 +18,6 @@ export function startingSettings({ country, currency }) {
     usualPriceMinor: null,
     defaultAbvPct: DEFAULT_ABV_PCT,
     weeklyIntention: null,
+    dayEndsAt: 0,
   };
 }

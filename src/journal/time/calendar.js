@@ -12,6 +12,8 @@ export const addDays = (dayKey, days) => keyOf(dateOf(dayKey).add(days, 'days'))
 
 export const daysApart = (from, to) => dateOf(to).diff(dateOf(from), 'days');
 
+export const laterOf = (a, b) => (a > b ? a : b);
+
 export function eachDay({ from, to }) {
   return Array.from({ length: daysApart(from, to) + 1 }, (_, index) => addDays(from, index));
 }
@@ -28,6 +30,8 @@ export function weekRange(dayKey, weekStart) {
   const from = addDays(dayKey, -placeInWeek(dayKey, weekStart));
   return { from, to: addDays(from, 6) };
 }
+
+export const dayRange = (dayKey) => ({ from: dayKey, to: dayKey });
 
 export const monthRange = (month) => ({
   from: `${month}-01`,

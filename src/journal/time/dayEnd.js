@@ -13,6 +13,10 @@ export function dayOf(timestamp, dayEndsAt) {
   return isBeforeHour(wallTime(timestamp), dayEndsAt) ? addDays(date, -1) : date;
 }
 
+/** The calendar date of a time on a day: one before the day's end is the next morning. */
+export const dateOfTime = (dayKey, time, dayEndsAt) =>
+  isBeforeHour(time, dayEndsAt) ? addDays(dayKey, 1) : dayKey;
+
 /** Whether the day has ended while the night has not. */
 export const isSmallHours = (now, dayEndsAt) =>
   isBeforeHour(wallTime(now), NIGHT_ENDS_AT) && !isBeforeHour(wallTime(now), dayEndsAt);

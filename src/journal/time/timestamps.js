@@ -1,4 +1,4 @@
-// Stamps: ISO times that carry their UTC offset, so their text is the wall time where they were made.
+// Timestamps: ISO times that carry their UTC offset, so their text is the wall time where they were made.
 // An instant is milliseconds since 1970, and an offset is minutes east of UTC.
 import moment from 'moment';
 
@@ -19,6 +19,8 @@ export function timestampOf(instant, offset) {
 export const instantOf = (stamp) => Date.parse(stamp);
 
 export const wallDay = (stamp) => stamp.slice(0, 10);
+
+export const wallMinute = (stamp) => stamp.slice(0, 16);
 
 export const wallTime = (stamp) => stamp.slice(11, 16);
 

@@ -1,38 +1,43 @@
 // One day's drinks, to add to, edit and delete.
 import { useState } from 'react';
-import { DrinkList } from '../../components/days/DrinkList';
+import { StyleSheet, View } from 'react-native';
+import { DrinkRow } from '../../components/days/DrinkRow';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { useBottomInset } from '../../components/ui/layout/useBottomInset';
+import { CardList } from '../../components/ui/lists/CardList';
 import { AppText } from '../../components/ui/text/AppText';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { inTimeOrder } from '../../journal/drinks/drinks';
-import { measuresOf } from '../../journal/drinks/measures';
+import { rangeFigures } from '../../journal/figures/rangeFigures';
 import { joinWithDots, pluralise } from '../../journal/format';
-import { totalsByCurrency } from '../../journal/money/spend';
+import { dayRange } from '../../journal/time/calendar';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { useJournal } from '../../store/hooks';
+import { space } from '../../theme/metrics';
 import { AddDrink } from './AddDrink';
 import { DeleteDrink } from './DeleteDrink';
 import { EditDrink } from './EditDrink';
 
 /** Amounts are as logged, so a day needs no exchange rate. */
-function summaryOf(drinks, settings) {
-  if (drinks.length === 0) return null;
-  const paid = totalsByCurrency(drinks).filter((total) => total.minor > 0);
+function summaryOf(figures, settings) {
+  if (figures.count === 0) return null;
+  const paid = figures.spend.totals.filter((total) => total.minor > 0);
   const amounts = paid.map(({ minor, currency }) => format.money(minor, currency));
   return joinWithDots(
-    pluralise(drinks.length, 'drink'),
+    pluralise(figures.count, 'drink'),
     ...amounts,
-    format.alcohol(measuresOf(drinks), settings),
+    format.alcohol(figures, settings),
   );
 }
 
 export function DayScreen({ navigation, route }) {
   const { dayKey } = route.params;
   const { journal, today } = useJournal();
-  const drinks = inTimeOrder(drinksOn(journal.days, dayKey));
+  const unit = journal.settings.volumeUnit;
+  const paddingBottom = useBottomInset() + space[8];
 
   const [isAdding, setAdding] = useState(false);
   const [editing, setEditing] = useState(null);
@@ -41,37 +46,37 @@ export function DayScreen({ navigation, route }) {
   const header = (
     <TitleBar
       title={dayLabel(dayKey, today)}
-      subtitle={summaryOf(drinks, journal.settings)}
+      subtitle={summaryOf(rangeFigures(journal, dayRange(dayKey), today), journal.settings)}
       onBack={navigation.goBack}
     />
   );
-  const footer =
-    dayKey > today ? (
-      <AppText kind="note" color="tertiaryLabel" centred>
-        This day is still ahead where you are, so nothing can be added to it yet.
-      </AppText>
-    ) : (
-      <ActionButton
-        testID="add-drink"
-        icon="add"
-        label="Add a drink"
-        onPress={() => setAdding(true)}
-      />
-    );
 
   return (
     <ScreenFrame header={header}>
-      <DrinkList
-        drinks={drinks}
-        unit={journal.settings.volumeUnit}
-        footer={footer}
-        onEdit={setEditing}
-        onDelete={setDeleting}
+      <CardList
+        data={inTimeOrder(drinksOn(journal.days, dayKey))}
+        emptyText="No drinks on this day"
+        renderRow={(drink) => (
+          <DrinkRow drink={drink} unit={unit} onEdit={setEditing} onDelete={setDeleting} />
+        )}
       />
-      {isAdding && <AddDrink journal={journal} dayKey={dayKey} onClose={() => setAdding(false)} />}
+      <View style={[styles.footer, { paddingBottom }]}>
+        {dayKey > today ? (
+          <AppText kind="note" color="tertiaryLabel" centred>
+            This day is still ahead where you are, so nothing can be added to it yet.
+          </AppText>
+        ) : (
+          <ActionButton
+            testID="add-drink"
+            icon="add"
+            label="Add a drink"
+            onPress={() => setAdding(true)}
+          />
+        )}
+      </View>
+      {isAdding && <AddDrink dayKey={dayKey} onClose={() => setAdding(false)} />}
       {editing && (
         <EditDrink
-          journal={journal}
           drink={editing}
           onDelete={() => setDeleting(editing)}
           onClose={() => setEditing(null)}
@@ -80,7 +85,7 @@ export function DayScreen({ navigation, route }) {
       {deleting && (
         <DeleteDrink
           drink={deleting}
-          unit={journal.settings.volumeUnit}
+          unit={unit}
           onDeleted={() => setEditing(null)}
           onClose={() => setDeleting(null)}
         />
@@ -88,3 +93,7 @@ export function DayScreen({ navigation, route }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: space[16], paddingTop: space[8] },
+});

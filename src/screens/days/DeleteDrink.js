@@ -1,6 +1,5 @@
 // Asks, then deletes a drink.
 import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
-import { wallTime } from '../../journal/time/timestamps';
 import { format } from '../../lib/locale';
 import { useActions } from '../../store/hooks';
 
@@ -15,7 +14,7 @@ export function DeleteDrink({ drink, unit, onDeleted, onClose }) {
   return (
     <ConfirmDialog
       title="Delete this drink?"
-      text={`${wallTime(drink.loggedAt)} · ${format.drink(drink, unit)}`}
+      text={`${format.time(drink.loggedAt)} · ${format.drink(drink, unit)}`}
       confirmLabel="Delete"
       onConfirm={confirm}
       onCancel={onClose}

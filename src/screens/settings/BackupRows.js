@@ -1,28 +1,19 @@
 // Export, restore and Delete all data.
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { EraseDialogs } from '../../components/backup/EraseDialogs';
 import { RestoreDialog } from '../../components/backup/RestoreDialog';
+import { useOneAtATime } from '../../components/ui/buttons/useOneAtATime';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { ListRow } from '../../components/ui/lists/ListRow';
 import { useActions } from '../../store/hooks';
 
 export function BackupRows() {
-  const { exportJournal, chooseBackup, restore, eraseAll } = useActions();
+  const { exportJournal, exportToFolder, exportCsv, offerRestore, restore, eraseAll } =
+    useActions();
   const [offer, setOffer] = useState(null);
   const [isErasing, setErasing] = useState(false);
-
-  // A phone refuses a second share sheet or file picker while the first is opening.
-  const [isBusy, setBusy] = useState(false);
-  const alone = (work) => async () => {
-    setBusy(true);
-    await work();
-    setBusy(false);
-  };
-
-  async function confirmRestore({ backup }) {
-    await restore(backup);
-    setOffer(null);
-  }
+  const task = useOneAtATime();
 
   return (
     <>
@@ -30,34 +21,32 @@ export function BackupRows() {
         title="Your journal"
         note="Your journal is only on this phone, and in no cloud backup. Export it to keep a copy or to move to a new phone."
       >
+        <ListRow {...task('export', exportJournal)} icon="share-outline" label="Export" />
+        {/* Android's share sheet may offer only mail and cloud apps. */}
+        {Platform.OS === 'android' && (
+          <ListRow
+            {...task('export-folder', exportToFolder)}
+            icon="folder-outline"
+            label="Export to a folder"
+          />
+        )}
         <ListRow
-          testID="export"
-          icon="share-outline"
-          label="Export"
-          disabled={isBusy}
-          onPress={alone(exportJournal)}
+          {...task('export-csv', exportCsv)}
+          icon="grid-outline"
+          label="Export for a spreadsheet"
         />
         <ListRow
-          testID="restore"
+          {...task('restore', async () => setOffer(await offerRestore()))}
           icon="download-outline"
           label="Restore from an export"
-          disabled={isBusy}
-          onPress={alone(async () => setOffer(await chooseBackup()))}
         />
         <ListRow
-          testID="wipe"
+          {...task('wipe', () => setErasing(true))}
           icon="trash-outline"
           label="Delete all data"
-          onPress={() => setErasing(true)}
         />
       </ListGroup>
-      {offer && (
-        <RestoreDialog
-          adds={offer.adds}
-          onConfirm={() => confirmRestore(offer)}
-          onCancel={() => setOffer(null)}
-        />
-      )}
+      {offer && <RestoreDialog offer={offer} onRestore={restore} onClose={() => setOffer(null)} />}
       {isErasing && <EraseDialogs onErase={eraseAll} onClose={() => setErasing(false)} />}
     </>
   );

@@ -2,11 +2,9 @@
 import { useState } from 'react';
 import { RateRow } from '../../components/rates/RateRow';
 import { RateSheet } from '../../components/rates/RateSheet';
-import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
-import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
-import { ListGroup } from '../../components/ui/lists/ListGroup';
+import { CardList } from '../../components/ui/lists/CardList';
 import { rateRows } from '../../journal/money/rateRows';
 import { useActions, useJournal } from '../../store/hooks';
 
@@ -14,7 +12,6 @@ export function RatesScreen({ navigation }) {
   const { journal, today } = useJournal();
   const { saveRates, removeRate } = useActions();
   const [openRow, setOpenRow] = useState(null);
-  const rows = rateRows(journal);
 
   const header = (
     <TitleBar
@@ -26,20 +23,13 @@ export function RatesScreen({ navigation }) {
 
   return (
     <ScreenFrame header={header}>
-      <ScrollBody>
-        {rows.length === 0 ? (
-          <FullScreenMessage
-            title="No rates needed"
-            text="A currency appears here once you log a drink in it."
-          />
-        ) : (
-          <ListGroup note="The app never goes online, so rates are the ones that you enter. One rate covers every drink in its currency, past ones too.">
-            {rows.map((row) => (
-              <RateRow key={row.currency} row={row} today={today} onPress={() => setOpenRow(row)} />
-            ))}
-          </ListGroup>
-        )}
-      </ScrollBody>
+      <CardList
+        data={rateRows(journal)}
+        keyExtractor={(row) => row.currency}
+        renderRow={(row) => <RateRow row={row} today={today} onPress={() => setOpenRow(row)} />}
+        emptyText="No rates are needed. A currency appears here once you log a drink in it."
+        note="The app never goes online, so rates are the ones that you enter. One rate covers every drink in its currency, past ones too."
+      />
       {openRow && (
         <RateSheet
           row={openRow}

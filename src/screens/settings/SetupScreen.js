@@ -2,16 +2,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
-import { useDefinedForm } from '../../components/forms/useDefinedForm';
+import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
 import { setupForm } from '../../journal/forms/settingsForms';
-import { decimalMark } from '../../lib/locale';
+import { format } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
 
 export function SetupScreen({ navigation }) {
   const { journal } = useJournal();
   const { saveSettings } = useActions();
-  const form = useDefinedForm(() => setupForm(journal.settings, decimalMark));
+  const form = useJournalForm(() => setupForm(journal, { format }));
   const [isAsking, setAsking] = useState(false);
   const [outcome, setOutcome] = useState(null);
 

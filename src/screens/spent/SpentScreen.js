@@ -12,7 +12,6 @@ import { FullScreenMessage } from '../../components/ui/layout/FullScreenMessage'
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
-import { AfterPaint } from '../../components/ui/motion/AfterPaint';
 import { hasPaidDrink } from '../../journal/drinks/history';
 import { periodRange, trendOf } from '../../journal/figures/trend';
 import { spendIn } from '../../journal/money/spend';
@@ -73,9 +72,7 @@ export function SpentScreen({ navigation }) {
           />
         </TotalCard>
         <CurrencyTable totals={spend.totals} />
-        <AfterPaint>
-          <Ladder journal={journal} today={today} onOpenRates={openRates} />
-        </AfterPaint>
+        <Ladder journal={journal} today={today} onOpenRates={openRates} />
       </ScrollBody>
     </ScreenFrame>
   );

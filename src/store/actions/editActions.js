@@ -2,9 +2,10 @@
 // form can stay open, with what was typed, when a write fails.
 import { editedDrink, newDrink } from '../../journal/drinks/drinks';
 import { withoutRate, withRate } from '../../journal/money/rates';
-import { withDrink, withDrinkReplaced, withoutDrink } from '../storage/chunks';
+import { instantOf } from '../../journal/time/timestamps';
+import { withDrinkChanged, withDrinks, withoutDrink, withRates } from '../journalChanges';
 
-export function createEditActions({ get, clock, newId, persistence, queue, toasts, tapActions }) {
+export function createEditActions({ get, clock, newId, persistence, queue, toasts, endUndo }) {
   const save = (what, change) =>
     toasts.attempt(
       () => queue.run(() => persistence.save(change)),
@@ -12,23 +13,27 @@ export function createEditActions({ get, clock, newId, persistence, queue, toast
     );
 
   const saveRateList = (what, change) =>
-    save(what, (journal) => ({ ...journal, rates: change(journal.rates) }));
+    save(what, (journal) => withRates(journal, change(journal.rates)));
 
   /** Undo describes the drink as it was logged, so it ends when that drink is changed. */
   function saveDrinkChange(id, what, change) {
-    if (get().pendingUndo?.drinkId === id) tapActions.endUndo();
+    if (get().pendingUndo?.drinkId === id) endUndo();
     return save(what, change);
   }
 
   return {
-    addDrink(details) {
-      const drink = newDrink(details, { id: newId(), now: clock.now() });
-      return save('add that drink', (journal) => withDrink(journal, drink));
+    addDrinks({ count, ...fields }) {
+      // A millisecond apart, so that they have an order.
+      const now = instantOf(clock.now());
+      const drinks = Array.from({ length: count }, (_, index) =>
+        newDrink(fields, { id: newId(), createdAt: now + index }),
+      );
+      return save('add that drink', (journal) => withDrinks(journal, drinks));
     },
 
-    editDrink: (id, details) =>
+    editDrink: (id, fields) =>
       saveDrinkChange(id, 'save that drink', (journal) =>
-        withDrinkReplaced(journal, id, (drink) => [editedDrink(drink, details)]),
+        withDrinkChanged(journal, id, (drink) => editedDrink(drink, fields)),
       ),
 
     deleteDrink: (id) =>

@@ -1,7 +1,7 @@
 // The tap, the free chip and Undo.
 import { newDrink, usualDetails } from '../../journal/drinks/drinks';
 import { instantOf } from '../../journal/time/timestamps';
-import { withDrink, withoutDrink } from '../storage/chunks';
+import { withDrinks, withoutDrink } from '../journalChanges';
 
 export const UNDO_MS = 5000;
 
@@ -31,10 +31,13 @@ export function createTapActions({ get, set, clock, newId, queue, toasts, dayClo
     const { journal, isNextFree } = get();
     const now = dayClock.refresh();
     const chosen = details ?? usualDetails(journal.settings, isNextFree);
-    const drink = newDrink({ ...chosen, loggedAt: now, dayKey: get().today }, { id: newId(), now });
+    const drink = newDrink(
+      { ...chosen, loggedAt: now, dayKey: get().today },
+      { id: newId(), createdAt: instantOf(now) },
+    );
 
     const isSaved = await toasts.attempt(() => {
-      const saving = queue.showThenSave((each) => withDrink(each, drink));
+      const saving = queue.showThenSave((each) => withDrinks(each, [drink]));
       set({ isNextFree: false });
       offerUndo(drink, now);
       return saving;

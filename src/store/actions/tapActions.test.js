@@ -152,3 +152,44 @@ test("a free tap that fails after midnight does not turn on the new day's chip",
   expect(app.errors()).toHaveLength(1);
   expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false });
 });
+
+describe('when the day ends at 04:00', () => {
+  async function openAt(time) {
+    jest.setSystemTime(new Date(time));
+    app = await openStore({ settings: { dayEndsAt: 4 } });
+  }
+
+  test.each([
+    ['2027-01-09T01:30:00Z', '2027-01-08'],
+    ['2027-01-09T03:59:59Z', '2027-01-08'],
+    ['2027-01-09T04:00:00Z', '2027-01-09'],
+    ['2027-01-11T02:00:00Z', '2027-01-10'],
+  ])('a tap at %s belongs to %s, which is today from launch on', async (time, dayKey) => {
+    await openAt(time);
+    expect(app.state().today).toBe(dayKey);
+    app.logDrink();
+    expect(app.inMemory()).toMatchObject([{ dayKey }]);
+  });
+
+  test('the chip outlasts midnight, and the small hours run from 04:00', async () => {
+    await openAt('2027-01-08T23:00:00Z');
+    app.toggleFree();
+    await pass(5 * 3600_000 - 1);
+    expect(app.state()).toMatchObject({ isNextFree: true, isSmallHours: false });
+    await pass(1);
+    expect(app.state()).toMatchObject({
+      today: '2027-01-09',
+      isNextFree: false,
+      isSmallHours: true,
+    });
+  });
+
+  test('a change of the hour moves today at once, and no drink', async () => {
+    await openAt('2027-01-09T01:30:00Z');
+    app.logDrink();
+    app.saveSettings({ dayEndsAt: 0 });
+    await settle();
+    expect(app.state().today).toBe('2027-01-09');
+    expect(app.onDisk()).toMatchObject([{ dayKey: '2027-01-08' }]);
+  });
+});

@@ -1,22 +1,44 @@
 // Every later release must open these fixtures whole. Add to them; never edit them.
-import exported from '../../../test/fixtures/export-1.json';
-import stored from '../../../test/fixtures/journal-1.json';
+import { storedKeys } from '../../../test/journals';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { openStore, withFakeTime } from '../../../test/stores';
-import { recordsOf } from './chunks';
+import { FORMAT_VERSION } from '../../journal/records/formatVersion';
 
 withFakeTime();
 
-const { drinks, settings, rates } = exported;
+const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
 
-test('a format 1 journal opens whole', async () => {
-  const app = await openStore(null, { storage: createMemoryStorage(stored) });
-  expect(recordsOf(app.state().journal)).toEqual({ drinks, settings, rates });
+describe.each(VERSIONS)('format %d', (version) => {
+  const stored = require(`../../../test/fixtures/journal-${version}.json`);
+  const exported = require(`../../../test/fixtures/export-${version}.json`);
+  const { drinks, rates } = exported;
+  const settings = { dayEndsAt: 0, ...exported.settings, formatVersion: FORMAT_VERSION };
+
+  test('opens whole, and is not rewritten until it is changed', async () => {
+    const app = await openStore(null, { storage: createMemoryStorage(stored) });
+    expect(app.records()).toEqual({ drinks, settings, rates });
+    expect(app.storage.keys).toEqual(stored);
+    await app.saveSettings({ weeklyIntention: 3 });
+    expect(JSON.parse(app.storage.keys.settings)).toEqual({ ...settings, weeklyIntention: 3 });
+  });
+
+  test.each([
+    ['an export', exported],
+    ['raw text', { raw: stored, unreadable: [] }],
+  ])('restores whole from %s', async (_, file) => {
+    const app = await openStore({ settings: null });
+    await app.restore((await app.pick(file)).records);
+    expect((await app.relaunch()).records()).toEqual({ drinks, settings, rates });
+  });
 });
 
-test('a format 1 export restores whole', async () => {
-  const app = await openStore({ settings: { region: 'US' } });
-  app.files.picked = JSON.stringify(exported);
-  await app.restore((await app.chooseBackup()).backup);
-  expect(recordsOf(app.state().journal)).toEqual({ drinks, settings, rates });
+test('a journal from a newer version says to update, and cannot be recovered over', async () => {
+  const keys = { ...storedKeys({ settings: { formatVersion: FORMAT_VERSION + 1 } }), drinks: '{}' };
+  const app = await openStore(null, { storage: createMemoryStorage(keys) });
+  expect(app.state().readFailure).toEqual({
+    cause: expect.stringMatching(/Update the app/),
+    canRecover: false,
+  });
+  expect(await app.recover()).toBe(false);
+  expect(app.storage.keys).toEqual(keys);
 });

@@ -1,100 +1,102 @@
-// Reads and writes the storage keys, and remembers the last saved journal. That is never read back,
-// because iOS goes on returning a value whose write failed.
-import { UserError, WriteError } from '../../journal/errors';
-import { faultAt, journalFrom, KEYS, partAt } from './storageKeys';
+// Opens, saves, repairs and erases the stored journal, and remembers it as last saved. That is never
+// read back, because iOS goes on returning a value whose write failed.
+import { UserError, writing } from '../../journal/errors';
+import { readTexts } from '../../journal/records/readJournal';
+import { KEYS, LIST_KEYS } from '../../journal/records/storageKeys';
+import { journalOf, keyWithRoom } from '../journalChanges';
+import { createKeyReader, notLoaded } from './keyReader';
+import { listText, settingsText } from './serialise';
 
-function parsePart(key, text) {
-  let part;
-  try {
-    part = JSON.parse(text);
-  } catch {
-    throw new UserError(`The saved "${key}" is not valid JSON.`);
-  }
-  const fault = faultAt(key, part);
-  if (fault) throw new UserError(`The saved "${key}" is damaged: ${fault}.`);
-  return part;
-}
+// Work on all the keys does the settings last, so that being cut short never looks like a new install.
+const SETTINGS_LAST = [...KEYS].reverse();
 
-export function createPersistence(storage) {
+const emptyParts = () => readTexts({}).parts;
+
+export function createPersistence({ storage, spareFile }) {
+  const reader = createKeyReader(storage);
   let saved = null;
-  // iOS reports a key as missing after failing to read it, until the app restarts.
-  const failedKeys = new Set();
+  // The text of the one key that is likeliest to be written next.
+  let lastText = {};
 
-  async function read(key, decode) {
-    try {
-      const text = await storage.getItem(key);
-      if (text == null && failedKeys.has(key)) {
-        throw new UserError('Part of it did not load. Close the app fully, then reopen it.');
-      }
-      const value = text == null ? undefined : decode(key, text);
-      failedKeys.delete(key);
-      return value;
-    } catch (error) {
-      failedKeys.add(key);
-      throw error;
-    }
+  async function write(key, part) {
+    const before = saved ? { list: saved[key], text: lastText[key] } : undefined;
+    const text = key === 'settings' ? settingsText(part) : listText(key, part, before);
+    await writing(() => storage.setItem(key, text));
+    if (key !== 'settings') lastText = { [key]: text };
   }
 
-  const write = (journal, key) =>
-    storage.setItem(key, JSON.stringify(partAt(journal, key))).catch((cause) => {
-      throw new WriteError(`Could not write "${key}"`, { cause });
-    });
+  /** The app never removes a key, so one that the spare copy knows of cannot simply be empty. */
+  const lostKeysOf = (texts) => spareFile.keys().filter((key) => texts[key] === undefined);
 
   /** After a failed erase: the saved journal less the keys that did go. Settings are put back. */
   async function survivors() {
-    const parts = { settings: saved.settings };
-    for (const key of KEYS) {
-      const isGone = await storage.getItem(key).then(
-        (text) => text == null,
-        () => false,
-      );
-      if (!isGone) parts[key] = partAt(saved, key);
-      // Without them the next launch would open at the Age gate, as if all were gone.
-      else if (key === 'settings' && saved.settings) await Promise.allSettled([write(saved, key)]);
+    const { texts, silentKeys } = await reader.readWhatAnswers();
+    const isGone = (key) => texts[key] === undefined && !silentKeys.includes(key);
+    if (isGone('settings') && saved.settings) {
+      await Promise.allSettled([write('settings', saved.settings)]);
     }
-    return journalFrom(parts);
+    const emptied = Object.fromEntries(LIST_KEYS.filter(isGone).map((key) => [key, []]));
+    return journalOf({ ...saved, ...emptied }, saved.lockedKeys);
   }
 
   return {
     /** `null` until a read has succeeded. */
     saved: () => saved,
 
-    // One key at a time: a fault then marks only the first key, not twenty that never existed.
     async open() {
       saved = null;
-      const parts = {};
-      for (const key of KEYS) parts[key] = await read(key, parsePart);
-      saved = journalFrom(parts);
+      const texts = await reader.readAll();
+      const { parts, damagedKeys, cause } = readTexts(texts);
+      reader.markFailed(damagedKeys);
+      if (cause) throw new UserError(cause);
+      if (lostKeysOf(texts).length > 0) {
+        throw new UserError(
+          "The phone's storage has lost it, whole or in part. There is a spare copy.",
+        );
+      }
+      saved = journalOf(parts);
+      const tapKey = keyWithRoom(saved, 1);
+      lastText = { [tapKey]: texts[tapKey] };
     },
 
-    /** Applies a change, which may touch one key at most, and writes that key. */
+    /** Applies a change and writes it. Two keys cannot be written as one, so it may touch only one. */
     async save(change) {
       if (!saved) throw new UserError('Nothing can be saved until your journal has been read.');
       const next = change(saved);
-      const key = KEYS.find((each) => partAt(next, each) !== partAt(saved, each));
-      if (key) await write(next, key);
+      const [key, otherKey] = KEYS.filter((each) => next[each] !== saved[each]);
+      if (otherKey) throw new Error(`One change touches both "${key}" and "${otherKey}".`);
+      if (saved.lockedKeys.includes(key)) throw notLoaded();
+      if (key) await write(key, next[key]);
       saved = next;
     },
 
+    /** The keys as they stand, however damaged: `{ texts, silentKeys, lostKeys }`. */
+    async inspect() {
+      const { texts, silentKeys } = await reader.readWhatAnswers();
+      const lostKeys = lostKeysOf(texts).filter((key) => !silentKeys.includes(key));
+      return { texts, silentKeys, lostKeys };
+    },
+
+    /** Carries out a recovery plan. Each key only gains by its write, so any of them can be the last. */
+    async repair({ parts, keysToWrite, silentKeys }) {
+      for (const key of SETTINGS_LAST.filter((each) => keysToWrite.includes(each))) {
+        await (parts[key] ? write(key, parts[key]) : writing(() => storage.multiRemove([key])));
+        reader.forgive([key]);
+      }
+      lastText = {};
+      saved = journalOf(parts, silentKeys);
+    },
+
     async erase() {
+      lastText = {};
       try {
-        // Settings go last, so that a removal cut short does not reopen at the Age gate.
-        await storage.multiRemove([...KEYS].reverse());
+        await storage.multiRemove(SETTINGS_LAST);
       } catch (error) {
         if (saved) saved = await survivors();
         throw error;
       }
-      failedKeys.clear();
-      saved = journalFrom({});
-    },
-
-    /** The text of every key as it stands, and the keys that would not give theirs. */
-    async rawText() {
-      const [raw, unreadable] = [{}, []];
-      for (const key of KEYS) {
-        raw[key] = await read(key, (_, text) => text).catch(() => void unreadable.push(key));
-      }
-      return JSON.stringify({ raw, unreadable });
+      reader.forgive(KEYS);
+      saved = journalOf(emptyParts());
     },
   };
 }

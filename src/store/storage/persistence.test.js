@@ -1,8 +1,9 @@
 import moment from 'moment';
-import { aDrink, storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
-import { createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
+import { aDrink, aRate, storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
+import { createMemorySpare, createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
 import { weekFigures } from '../../../test/rules';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
+import { createPersistence } from './persistence';
 
 withFakeTime();
 
@@ -24,17 +25,24 @@ describe('reading', () => {
   });
 
   test.each([
-    ['drinks', '[{"id"', /not valid JSON/],
-    ['drinks', '', /not valid JSON/],
-    ['drinks', 'null', /not a list/],
-    ['drinks.20', '[null]', /not a record/],
-    ['drinks', JSON.stringify([aDrink(DAY, { price: '550' })]), /entry 1, price/],
-    ['rates', '{}', /not a list/],
-    ['settings', '[]', /not a record/],
+    ['drinks', '[{"id"', /cut short or garbled/],
+    ['drinks', '', /cut short or garbled/],
+    ['drinks', 'null', /cut short or garbled/],
+    ['drinks.20', '[null]', /cut short or garbled/],
+    [
+      'drinks',
+      JSON.stringify([aDrink(DAY, { price: '550' })]),
+      /A drink on 8 Jan 2027 has no valid price/,
+    ],
+    ['rates', '{}', /cut short or garbled/],
+    ['settings', '[]', /cut short or garbled/],
     ['settings', JSON.stringify({ ...UK_SETTINGS, region: 'toString' }), /region/],
   ])('%s holding %s is a failure, after which nothing is written', async (key, text, cause) => {
     const app = await open({ ...storedKeys(), [key]: text });
-    expect(app.state()).toMatchObject({ journal: null, readFailure: expect.stringMatching(cause) });
+    expect(app.state()).toMatchObject({
+      journal: null,
+      readFailure: { cause: expect.stringMatching(cause) },
+    });
     expect(await app.saveSettings(UK_SETTINGS)).toBe(false);
     expect(writtenKeys(app)).toEqual([]);
   });
@@ -47,7 +55,7 @@ describe('reading', () => {
   test('Retry opens the journal once storage answers again', async () => {
     const app = await open(storedKeys({ drinks: [aDrink(DAY)] }), FAILS, FAILS);
     await app.read();
-    expect(app.state().readFailure).toMatch(/did not answer/);
+    expect(app.state().readFailure.cause).toMatch(/did not answer/);
     await app.read();
     expect(app.state().readFailure).toBeNull();
     expect(app.inMemory()).toHaveLength(1);
@@ -59,7 +67,7 @@ describe('reading', () => {
     await app.read();
     expect(app.state()).toMatchObject({
       journal: null,
-      readFailure: expect.stringMatching(/reopen/),
+      readFailure: { cause: expect.stringMatching(/reopen/) },
     });
   });
 
@@ -118,5 +126,54 @@ describe('a long journal', () => {
     expect(await app.logDrink()).toBe(false);
     expect(app.inMemory()).toHaveLength(100_000);
     expect(app.errors().map((text) => text.includes('100,000'))).toEqual([false, true, true]);
+  });
+});
+
+describe('a write', () => {
+  test.each([
+    ['a missing setting', (app) => app.saveSettings({ usualPriceMinor: undefined })],
+    ['a misspelt setting', (app) => app.saveSettings({ dayEnd: 4 })],
+    ['an hour out of range', (app) => app.saveSettings({ dayEndsAt: 7 })],
+    ['a drink with no size', (app) => app.addDrinks({ ...aDrink(DAY), volumeMl: NaN, count: 2 })],
+    ['a rate of 0', (app) => app.saveRates([aRate('THB', 'GBP', 0)])],
+  ])('of %s is refused and reported before anything is stored', async (_, act) => {
+    const app = await openStore();
+    expect(await act(app)).toBe(false);
+    expect(writtenKeys(app)).toEqual([]);
+    expect(app.reportError).toHaveBeenCalledTimes(1);
+  });
+
+  test('that touches two keys is refused whole', async () => {
+    const storage = createMemoryStorage(storedKeys());
+    const persistence = createPersistence({ storage, spareFile: createMemorySpare() });
+    await persistence.open();
+    const saving = persistence.save((journal) => ({
+      ...journal,
+      rates: [],
+      drinks: [aDrink(DAY)],
+    }));
+    await expect(saving).rejects.toThrow(/both "rates" and "drinks"/);
+    expect(storage.setItem).not.toHaveBeenCalled();
+  });
+
+  test('for a tap or an Undo serialises only that drink', async () => {
+    const drinks = years(4990);
+    const app = await openStore({ drinks });
+    const stringify = jest.spyOn(JSON, 'stringify');
+    app.logDrink();
+    app.logDrink();
+    app.undo();
+    await settle();
+    const longest = Math.max(...stringify.mock.results.map(({ value }) => value.length));
+    stringify.mockRestore();
+    expect(longest).toBeLessThan(300);
+    expect(app.storage.keys.drinks).toBe(JSON.stringify(app.inMemory()));
+  });
+
+  test('is sound after text that another program indented', async () => {
+    const drinks = years(3);
+    const app = await open({ ...storedKeys(), drinks: `${JSON.stringify(drinks, null, 2)}\n` });
+    await app.deleteDrink(drinks[2].id);
+    expect(app.onDisk()).toEqual(drinks.slice(0, 2));
   });
 });

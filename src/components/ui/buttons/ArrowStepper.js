@@ -1,6 +1,6 @@
 // A title between arrows that step to the previous and next `noun`. An arrow with no handler is off.
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../text/AppText';
+import { FittedText } from '../text/FittedText';
 import { LiveRegion } from '../text/LiveRegion';
 import { IconButton } from './IconButton';
 
@@ -21,9 +21,9 @@ export function ArrowStepper({ testIDPrefix, noun, title, onPrevious, onNext, ch
       {renderArrow('prev', 'chevron-back', 'Previous', onPrevious)}
       <LiveRegion message={title} style={styles.title}>
         {children ?? (
-          <AppText testID={`${testIDPrefix}-title`} kind="strong" centred>
+          <FittedText testID={`${testIDPrefix}-title`} kind="strong" centred>
             {title}
-          </AppText>
+          </FittedText>
         )}
       </LiveRegion>
       {renderArrow('next', 'chevron-forward', 'Next', onNext)}

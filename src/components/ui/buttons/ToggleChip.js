@@ -26,6 +26,7 @@ export function ToggleChip({ label, icon, isOn, style, ...props }) {
 const useStyles = paletteStyles((palette) => ({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

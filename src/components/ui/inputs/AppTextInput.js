@@ -1,4 +1,4 @@
-// A text input for a number or a time, with its unit at the end.
+// A text input for a number or a time, with its unit at the end, or with buttons `before` and `after`.
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
@@ -7,11 +7,20 @@ import { typography } from '../../../theme/typography';
 import { AppText } from '../text/AppText';
 import { useInputStyles } from './useInputStyles';
 
-export function AppTextInput({ label, unit, isInvalid, onBlur, ...props }) {
+export function AppTextInput({ label, unit, before, after, isInvalid, onBlur, ...props }) {
   const [boxStyles, styles, palette] = [useInputStyles(), useStyles(), usePalette()];
   const [isFocused, setFocused] = useState(false);
   return (
-    <View style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}>
+    <View
+      style={[
+        boxStyles.box,
+        before && styles.flushLeft,
+        after && styles.flushRight,
+        isFocused && boxStyles.focused,
+        isInvalid && boxStyles.invalid,
+      ]}
+    >
+      {before}
       <TextInput
         keyboardType="decimal-pad"
         {...props}
@@ -27,18 +36,22 @@ export function AppTextInput({ label, unit, isInvalid, onBlur, ...props }) {
           setFocused(false);
           onBlur();
         }}
-        style={[boxStyles.content, styles.input]}
+        style={[boxStyles.content, styles.input, before && styles.centred]}
       />
       {unit && (
         <AppText aria-hidden kind="note" color="tertiaryLabel">
           {unit}
         </AppText>
       )}
+      {after}
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  flushLeft: { paddingLeft: 0 },
+  flushRight: { paddingRight: 0, gap: 0 },
+  centred: { textAlign: 'center' },
   input: {
     ...typography.body,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,24 +1,36 @@
-// A choice among the `{ value, label }` options that `listOptions` returns. The platform's own picker
-// lies unseen over our box, which can then show a shorter `text` than the list does.
+// A choice among `{ value, label }` options. The platform's own picker lies transparent over our box,
+// which can then show a shorter `text` than the list does.
 import { useState } from 'react';
-import { View } from 'react-native';
-import { AfterPaint } from '../motion/AfterPaint';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DropdownBox } from './DropdownBox';
-import { TransparentPicker } from './TransparentPicker';
+import { OptionPicker } from './OptionPicker';
 
-export function Dropdown({ text, ...props }) {
+export function Dropdown({ text, label, options, ...props }) {
   const [isFocused, setFocused] = useState(false);
   return (
     <View>
       <DropdownBox text={text} isFocused={isFocused} />
-      <AfterPaint>
-        <TransparentPicker
-          {...props}
-          text={text}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-        />
-      </AfterPaint>
+      <OptionPicker
+        // Android holds its selection by place, so a list in a new order needs a new picker.
+        key={Platform.select({ android: options.map(({ value }) => value).join() })}
+        {...props}
+        options={options}
+        aria-label={label}
+        // Android's picker drops `aria-label`.
+        accessibilityLabel={`${label}: ${text}`}
+        prompt={label}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[StyleSheet.absoluteFill, styles.picker]}
+      />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: Platform.select({
+    // TalkBack passes over a view that is wholly transparent.
+    android: { opacity: 0.01 },
+    web: { width: '100%', height: '100%', opacity: 0 },
+  }),
+});

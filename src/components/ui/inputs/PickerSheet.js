@@ -1,14 +1,13 @@
 // iOS's wheel, in a sheet. Only Done chooses: spinning past an option must not, since a change of
-// currency clears a price.
-import { Picker } from '@react-native-picker/picker';
+// currency can replace a price.
 import { useState } from 'react';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { ActionButton } from '../buttons/ActionButton';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { OptionPicker } from './OptionPicker';
 
-export function PickerSheet({ label, listOptions, value, onChange, onClose, testID }) {
-  const { color } = usePalette();
-  const [options] = useState(listOptions);
+export function PickerSheet({ label, options, value, onChange, onClose, testID }) {
+  const palette = usePalette();
   const [spunTo, setSpunTo] = useState(value);
 
   function choose() {
@@ -18,17 +17,14 @@ export function PickerSheet({ label, listOptions, value, onChange, onClose, test
 
   return (
     <BottomSheet title={label} onDismiss={onClose}>
-      <Picker
+      <OptionPicker
         testID={testID}
         accessibilityLabel={label}
-        selectedValue={spunTo}
-        onValueChange={(spun) => setSpunTo(spun)}
-        itemStyle={{ color: color }}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} {...option} />
-        ))}
-      </Picker>
+        options={options}
+        value={spunTo}
+        onChange={setSpunTo}
+        itemStyle={{ color: palette.label }}
+      />
       <ActionButton label="Done" onPress={choose} />
     </BottomSheet>
   );

@@ -14,7 +14,7 @@ export function ListRow({
   labelKind,
   detail,
   value,
-  isFirst,
+
   isBusy,
   disabled,
   onPress,
@@ -22,7 +22,7 @@ export function ListRow({
   ...props
 }) {
   const [styles, palette] = [useStyles(), usePalette()];
-  const frame = [styles.row, isFirst && styles.first];
+
   const content = (
     <>
       {icon && (
@@ -30,7 +30,7 @@ export function ListRow({
           <AppIcon name={icon} size={17} />
         </View>
       )}
-      <View style={[styles.words, disabled && !isBusy && DISABLED]}>
+      <View style={[styles.words, disabled && DISABLED]}>
         <View style={styles.line}>
           <AppText kind={labelKind} style={styles.shrinks}>
             {label}
@@ -49,7 +49,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View {...props} accessible style={frame}>
+      <View {...props} accessible style={styles.row}>
         {content}
       </View>
     );
@@ -60,7 +60,7 @@ export function ListRow({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={frame}
+      style={styles.row}
     >
       {content}
       {isBusy ? (
@@ -84,7 +84,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  first: { borderTopWidth: 0 },
   icon: {
     width: 30,
     height: 30,

@@ -1,0 +1,98 @@
+// The export file and the raw text of a damaged journal: writing them, and reading either back.
+import { UserError } from '../errors';
+import { MAX_DRINKS, MAX_RATES } from '../limits';
+import { DRINK, EXCHANGE_RATE } from '../records/checks';
+import { FORMAT_VERSION, refuseNewer } from '../records/formatVersion';
+import { isObject, parseOrNull } from '../records/json';
+import { readTexts, readValues } from '../records/readJournal';
+import { DRINK_KEYS, KEYS, recordsOf } from '../records/storageKeys';
+import { isCsvExport } from './csv';
+
+const MAX_MEGABYTES = 40;
+
+// Parsing takes memory for each value, however short its text, so a file's values are counted first,
+// by their punctuation. The largest journal is allowed a field to spare in each record.
+const [DRINK_VALUES, RATE_VALUES] = [DRINK, EXCHANGE_RATE].map((type) => type.fields.length + 1);
+const MAX_MARKS = {
+  '[': 10_000,
+  '{': MAX_DRINKS + MAX_RATES + 10_000,
+  ',': MAX_DRINKS * DRINK_VALUES + MAX_RATES * RATE_VALUES,
+};
+
+const NOT_AN_EXPORT = "That file isn't an export from this app.";
+
+export const exportText = (parts, exportedAt, more) =>
+  JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt, ...recordsOf(parts), ...more });
+
+/** An export that also says how many drinks each key held, so that one key can be mended from it. */
+export const spareText = (parts, exportedAt) =>
+  exportText(parts, exportedAt, { drinksPerKey: DRINK_KEYS.map((key) => parts[key].length) });
+
+export const rawText = ({ texts, silentKeys }) =>
+  JSON.stringify({ raw: texts, unreadable: silentKeys });
+
+function hasMoreThan(text, [mark, most]) {
+  let at = -1;
+  for (let count = 0; count <= most; count += 1) {
+    at = text.indexOf(mark, at + 1);
+    if (at < 0) return false;
+  }
+  return true;
+}
+
+export function checkFileSize(size) {
+  if (size > MAX_MEGABYTES * 1024 * 1024) {
+    throw new UserError(`That file is over ${MAX_MEGABYTES} MB, more than any export.`);
+  }
+}
+
+function whyUnparsed(text) {
+  if (text === '') return 'That file is empty.';
+  if (isCsvExport(text))
+    return 'That is the export for a spreadsheet. Restore needs the other export.';
+  if (text.includes('\0')) return `${NOT_AN_EXPORT} If another program saved it, use the original.`;
+  return text.startsWith('{') ? 'That file is cut short or garbled.' : NOT_AN_EXPORT;
+}
+
+function refuseCrowded(text) {
+  const isCrowded = Object.entries(MAX_MARKS).some((limit) => hasMoreThan(text, limit));
+  if (isCrowded) throw new UserError('That file holds more than any journal could.');
+}
+
+function parse(text) {
+  refuseCrowded(text);
+  const file = parseOrNull(text);
+  if (!isObject(file)) throw new UserError(whyUnparsed(text));
+  return file;
+}
+
+/** The last key takes whatever the counts leave over, which for a plain export is every drink. */
+function drinksByKey({ drinks, drinksPerKey }) {
+  let start = 0;
+  return DRINK_KEYS.map((key, index) => {
+    const count = Number.isInteger(drinksPerKey?.[index]) ? Math.max(0, drinksPerKey[index]) : 0;
+    const chunk = drinks.slice(start, key === DRINK_KEYS.at(-1) ? Infinity : start + count);
+    start += count;
+    return [key, chunk];
+  });
+}
+
+function readRaw(raw) {
+  // The texts are parsed in their turn, and escapes could have hidden their punctuation until now.
+  refuseCrowded(KEYS.map((key) => (typeof raw[key] === 'string' ? raw[key] : '')).join(''));
+  return readTexts(raw);
+}
+
+/** Returns what the reader makes of a file's text, or refuses the file whole with the cause. */
+export function readExport(text) {
+  checkFileSize(text.length);
+  // Trimming also takes off a byte-order mark.
+  const file = parse(text.trim());
+  if (isObject(file.raw) && Array.isArray(file.unreadable)) return readRaw(file.raw);
+
+  const { formatVersion: version, settings = null, rates, drinks } = file;
+  if (!Number.isInteger(version) || version < 1) throw new UserError(NOT_AN_EXPORT);
+  refuseNewer(version);
+  if (![rates, drinks].every(Array.isArray)) throw new UserError(NOT_AN_EXPORT);
+  return readValues({ settings, rates, ...Object.fromEntries(drinksByKey(file)) }, { version });
+}

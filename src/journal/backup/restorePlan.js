@@ -1,0 +1,53 @@
+// What restoring an export would change.
+import { isNewer, pairOf } from '../money/rates';
+import { DRINK, EXCHANGE_RATE, isSameRecord, ownFields, SETTINGS } from '../records/checks';
+
+function compareDrinks(held, offered) {
+  const heldById = new Map(held.map((drink) => [drink.id, drink]));
+  const [newDrinks, differingDrinks, seen] = [[], [], new Set()];
+  for (const drink of offered) {
+    if (seen.has(drink.id)) continue;
+    seen.add(drink.id);
+    const own = heldById.get(drink.id);
+    if (!own) newDrinks.push(ownFields(drink, DRINK));
+    else if (!isSameRecord(own, drink, DRINK)) differingDrinks.push(ownFields(drink, DRINK));
+  }
+  return { newDrinks, differingDrinks };
+}
+
+function newestByPair(rates) {
+  const byPair = new Map();
+  for (const rate of rates) {
+    const rival = byPair.get(pairOf(rate));
+    if (!rival || isNewer(rate, rival)) byPair.set(pairOf(rate), rate);
+  }
+  return byPair;
+}
+
+function compareRates(held, offered) {
+  const byPair = newestByPair([...held, ...offered.map((rate) => ownFields(rate, EXCHANGE_RATE))]);
+  const [rates, heldRates] = [[...byPair.values()], new Set(held)];
+  return {
+    rates,
+    newRateCount: rates.filter((rate) => !heldRates.has(rate)).length,
+    hasOlderRates: offered.some(
+      (rate) => !isSameRecord(rate, byPair.get(pairOf(rate)), EXCHANGE_RATE),
+    ),
+  };
+}
+
+function differingSettings(held, offered) {
+  // Age was confirmed on this phone, whatever the file says.
+  const settings = offered && { ...offered, ageConfirmed: true };
+  return held && settings && isSameRecord(held, settings, SETTINGS) ? null : settings;
+}
+
+/**
+ * Compares two `{ drinks, settings, rates }`. New drinks and the merged rates are always taken.
+ * `differingDrinks` and `settings` are the file's versions of what the journal holds otherwise.
+ */
+export const planRestore = (held, offered) => ({
+  ...compareDrinks(held.drinks, offered.drinks),
+  ...compareRates(held.rates, offered.rates),
+  settings: differingSettings(held.settings, offered.settings),
+});

@@ -1,0 +1,109 @@
+// Each typed field: the text that it opens with, and the yup schema that reads its text back.
+import { number, string, ValidationError } from 'yup';
+import { toMillilitres, volumeIn } from '../drinks/measures';
+import { grouped } from '../format';
+import { ABV_PCT, PRICE_MAJOR, RATE, VOLUME_ML } from '../limits';
+import { decimalsOf, signsOf } from '../money/currencies';
+import { toMajor, toMinor } from '../money/minorUnits';
+import { numberText, parseNumber } from './parseNumber';
+import { parseTime } from './parseTime';
+
+// A rate is stored as a JSON number, which keeps this many digits exactly.
+const RATE_DIGITS = 15;
+const MOST_OZ = Math.floor(volumeIn(VOLUME_ML.max, 'oz'));
+
+/** Casts text through `parse`, which returns `{ value }` or the `{ error }` to show. */
+const parsedBy = (schema, parse) =>
+  schema
+    .transform((_, text) => parse(text).value ?? NaN)
+    .typeError(({ originalValue }) => parse(originalValue).error);
+
+/** A field can open on a rounded number: while its text is `shown.text`, it keeps `shown.value`. */
+const typedNumber = ({ shown, convert = Number, ...options }, { decimalMark }) =>
+  parsedBy(number(), (text) => {
+    if (text === shown?.text) return shown;
+    const { value, error } = parseNumber(text, { ...options, decimalMark });
+    return error ? { error } : { value: convert(value) };
+  });
+
+const within = (schema, { min, max }, message) => schema.min(min, message).max(max, message);
+
+const span = ({ min, max }) => `from ${min} to ${grouped(max)}`;
+
+/** A field that does not apply has this value, whatever its text. */
+export const ignoredAs = (value) =>
+  number()
+    .nullable()
+    .transform(() => value);
+
+export const priceText = (minor, currency, { decimalMark }) =>
+  minor === null ? '' : numberText(toMajor(minor, currency), decimalMark, decimalsOf(currency));
+
+/** In minor units. */
+export function priceField(currency, format) {
+  const signs = [currency, ...signsOf(currency), format.currencySign(currency)];
+  const convert = (major) => toMinor(major, currency);
+  return typedNumber({ decimals: decimalsOf(currency), signs, currency, convert }, format).max(
+    convert(PRICE_MAJOR.max),
+    `A price can be at most ${grouped(PRICE_MAJOR.max)}.`,
+  );
+}
+
+/** The values that put an exact size in the field, however its text is rounded. */
+export const sizeValues = (ml, unit, { decimalMark }) => ({
+  size: numberText(volumeIn(ml, unit), decimalMark),
+  shownMl: ml,
+});
+
+/** In millilitres. */
+export const sizeField = (unit, format) =>
+  number().when('shownMl', ([shownMl]) => {
+    const shown = { text: sizeValues(shownMl, unit, format).size, value: shownMl };
+    const convert = (amount) => toMillilitres(amount, unit);
+    const message = `A size runs ${span(VOLUME_ML)} ml${unit === 'oz' ? ` (${MOST_OZ} oz)` : ''}.`;
+    return within(
+      typedNumber({ decimals: 2, signs: [unit], shown, convert }, format),
+      VOLUME_ML,
+      message,
+    );
+  });
+
+export const abvText = (pct, { decimalMark }) => numberText(pct, decimalMark);
+
+/** A restored drink can open with more decimals than may be typed. */
+export function abvField(openedPct, format) {
+  const shown = { text: abvText(openedPct, format), value: openedPct };
+  return within(
+    typedNumber({ decimals: 2, signs: ['%'], shown }, format),
+    ABV_PCT,
+    `ABV runs ${span(ABV_PCT)}%.`,
+  );
+}
+
+export const countField = (range, format) =>
+  within(typedNumber({ decimals: 0 }, format), range, `Choose a number ${span(range)}.`);
+
+export function rateField(shown, { decimalMark }) {
+  const rate = parsedBy(number(), (text) => {
+    if (text === shown?.text) return shown;
+    const { value, error } = parseNumber(text, { decimals: Infinity, decimalMark });
+    if (error) return { error };
+    if (value.eq(0)) return { error: 'A rate must be above 0.' };
+    return value.prec(RATE_DIGITS).eq(value)
+      ? { value: value.toNumber() }
+      : { error: `Use at most ${RATE_DIGITS} significant digits.` };
+  });
+  return within(rate, RATE, 'A rate runs from a trillionth to a trillion.');
+}
+
+/** As "HH:mm". */
+export const timeField = () => parsedBy(string(), parseTime);
+
+/** What a field's text stands for as the form is now, or `undefined` if it would be refused. */
+export function fieldValue(schema, name, values) {
+  try {
+    return schema.validateSyncAt(name, values);
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+  }
+}

@@ -1,0 +1,105 @@
+// What makes each stored record valid. These are plain checks because they run on every drink at
+// launch, where a schema library takes seconds on a long journal.
+import {
+  ABV_PCT,
+  DAY_END_HOUR,
+  INTENTION,
+  isWithin,
+  PRICE_MAJOR,
+  RATE,
+  VOLUME_ML,
+} from '../limits';
+import { decimalsOf, isCurrencyCode } from '../money/currencies';
+import { REGIONS } from '../settings/regions';
+import { dateLabel } from '../time/dateLabels';
+import { FORMAT_VERSION } from './formatVersion';
+import { isObject } from './json';
+
+const DAY = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const CLOCK = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const DAY_KEY = new RegExp(`^${DAY}$`);
+const TIMESTAMP = new RegExp(
+  String.raw`^${DAY}T${CLOCK}(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-]${CLOCK})$`,
+);
+const ID = /^[ -~]{1,64}$/;
+
+/** Date rolls 30 February over into March. Only the last days of a month need asking about. */
+function isOnCalendar(text) {
+  if (text[8] < '2' || (text[8] === '2' && text[9] < '9')) return true;
+  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+}
+
+const matches = (pattern, value) => typeof value === 'string' && pattern.test(value);
+const isDayKey = (value) => matches(DAY_KEY, value) && isOnCalendar(value);
+const isTimestamp = (value) => matches(TIMESTAMP, value) && isOnCalendar(value);
+const isBoolean = (value) => typeof value === 'boolean';
+const isOneOf = (values) => (value) => values.includes(value);
+const isNumberIn = (range) => (value) => typeof value === 'number' && isWithin(value, range);
+const isWholeIn = (range, value) => Number.isInteger(value) && isWithin(value, range);
+// Most prices are within the limit of any currency, and need no conversion.
+const isPrice = (minor, currency) =>
+  isWholeIn(PRICE_MAJOR, minor) ||
+  (isCurrencyCode(currency) &&
+    isWholeIn({ min: 0, max: PRICE_MAJOR.max * 10 ** decimalsOf(currency) }, minor));
+
+/** Each field has the name that a person knows it by, and its test. */
+const recordType = (describe, fields) => ({
+  describe,
+  fields: Object.entries(fields).map(([key, [name, isValid]]) => ({ key, name, isValid })),
+});
+
+export const DRINK = recordType(
+  (drink) => (isDayKey(drink?.dayKey) ? `A drink on ${dateLabel(drink.dayKey)}` : 'A drink'),
+  {
+    id: ['identifier', (id) => matches(ID, id)],
+    loggedAt: ['time', isTimestamp],
+    dayKey: ['day', isDayKey],
+    volumeMl: ['size', isNumberIn(VOLUME_ML)],
+    abvPct: ['ABV', isNumberIn(ABV_PCT)],
+    price: ['price', (price, drink) => isPrice(price, drink.currency)],
+    currency: ['currency', isCurrencyCode],
+    shared: ['mark for shared or paid', isBoolean],
+    createdAt: ['time of entry', isTimestamp],
+  },
+);
+
+export const EXCHANGE_RATE = recordType(() => 'An exchange rate', {
+  currency: ['currency', isCurrencyCode],
+  displayCurrency: ['currency', isCurrencyCode],
+  perDisplayUnit: ['amount', isNumberIn(RATE)],
+  updatedAt: ['date', isTimestamp],
+});
+
+export const SETTINGS = recordType(() => 'The setup', {
+  formatVersion: ['version', (version) => version === FORMAT_VERSION],
+  ageConfirmed: ['age confirmation', isBoolean],
+  region: ['region', isOneOf(Object.keys(REGIONS))],
+  volumeUnit: ['unit of volume', isOneOf(['ml', 'oz'])],
+  alcoholMeasure: ['measure of alcohol', isOneOf(['units', 'standard'])],
+  usualPriceMinor: ['usual price', (price, settings) => isPrice(price, settings.logCurrency)],
+  logCurrency: ['currency', isCurrencyCode],
+  displayCurrency: ['currency for totals', isCurrencyCode],
+  defaultVolumeMl: ['usual size', isNumberIn(VOLUME_ML)],
+  defaultAbvPct: ['usual ABV', isNumberIn(ABV_PCT)],
+  weeklyIntention: ['weekly intention', (count) => count === null || isWholeIn(INTENTION, count)],
+  weekStart: ['start of the week', isOneOf(['mon', 'sun'])],
+  dayEndsAt: ['end of the day', (hour) => isWholeIn(DAY_END_HOUR, hour)],
+});
+
+/** The first check that a record fails, as a sentence for the person, or `null`. */
+export function faultIn(record, { describe, fields }) {
+  if (!isObject(record)) return `${describe()} is cut short or garbled.`;
+  for (let index = 0; index < fields.length; index += 1) {
+    const { key, name, isValid } = fields[index];
+    if (!isValid(record[key], record)) return `${describe(record)} has no valid ${name}.`;
+  }
+  return null;
+}
+
+/** A record's own fields in their usual order. One that is so already is not copied. */
+export function ownFields(record, { fields }) {
+  const isTidy = Object.keys(record).every((key, index) => key === fields[index]?.key);
+  return isTidy ? record : Object.fromEntries(fields.map(({ key }) => [key, record[key]]));
+}
+
+export const isSameRecord = (a, b, { fields }) => fields.every(({ key }) => a[key] === b[key]);

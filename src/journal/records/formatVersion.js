@@ -1,0 +1,24 @@
+// The version of the stored format, and the one step that brings earlier ones up to it.
+import { NewerVersionError } from '../errors';
+import { isObject } from './json';
+
+/** The first takes format 1 to 2. They run before the checks, so a record may hold anything. */
+const UPGRADES = [
+  (parts) =>
+    isObject(parts.settings)
+      ? { ...parts, settings: { dayEndsAt: 0, ...parts.settings, formatVersion: 2 } }
+      : parts,
+];
+
+export const FORMAT_VERSION = UPGRADES.length + 1;
+
+export function refuseNewer(version) {
+  if (version > FORMAT_VERSION) throw new NewerVersionError();
+}
+
+/** `parts` are a journal's settings and lists, by key. Settings that name no version are format 1. */
+export function upgrade(parts, version = parts.settings?.formatVersion ?? 1) {
+  if (!Number.isInteger(version)) return parts;
+  refuseNewer(version);
+  return UPGRADES.slice(version - 1).reduce((older, step) => step(older), parts);
+}

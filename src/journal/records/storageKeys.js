@@ -1,0 +1,19 @@
+// The storage keys. A journal's "parts" are an object of its settings and lists under these keys.
+import { CHUNK_COUNT } from '../limits';
+import { DRINK, EXCHANGE_RATE, SETTINGS } from './checks';
+
+export const DRINK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, index) =>
+  index === 0 ? 'drinks' : `drinks.${index + 1}`,
+);
+
+export const LIST_KEYS = ['rates', ...DRINK_KEYS];
+
+export const KEYS = ['settings', ...LIST_KEYS];
+
+export const recordTypeAt = (key) => ({ settings: SETTINGS, rates: EXCHANGE_RATE })[key] ?? DRINK;
+
+export const recordsOf = (parts) => ({
+  drinks: DRINK_KEYS.flatMap((key) => parts[key]),
+  settings: parts.settings,
+  rates: parts.rates,
+});
