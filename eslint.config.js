@@ -31,7 +31,6 @@ module.exports = defineConfig([
       'prefer-const': 'error',
       'no-empty': 'error',
       'no-shadow': 'error',
-      'import/named': 'error',
       'import/order': [
         'error',
         { alphabetize: { order: 'asc', caseInsensitive: true }, named: true },
@@ -43,6 +42,7 @@ module.exports = defineConfig([
     ignores: ['**/*.test.js'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'import/named': 'error',
       'no-console': 'error',
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
     },

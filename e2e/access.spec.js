@@ -1,7 +1,7 @@
 // Every screen, on the phones that strain it most. Each leaves a screenshot in test-results/.
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('./app');
-const { tour } = require('./tour');
+const { TOURS } = require('./tour');
 
 const SMALL = { width: 320, height: 568 };
 const PHONES = {
@@ -12,6 +12,7 @@ const PHONES = {
   'large-text': { viewport: SMALL, textScale: 2 },
   thai: { viewport: SMALL, locale: 'th-TH' },
   arabic: { viewport: SMALL, locale: 'ar-EG' },
+  american: { viewport: SMALL, locale: 'en-US' },
   german: { viewport: SMALL, locale: 'de-DE' },
 };
 
@@ -32,7 +33,7 @@ function scaleText(scale) {
 function layoutFaults() {
   const inReach = (selector) =>
     [...document.querySelectorAll(selector)].filter(
-      (element) => element.offsetWidth > 0 && !element.closest('[inert], [data-testid="trend"]'),
+      (element) => element.offsetWidth > 0 && !element.closest('[inert]'),
     );
   const cut = inReach('[dir]').filter((text) => {
     const isSwiped = text.closest('[data-testid="drink-row"]');
@@ -52,22 +53,23 @@ for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES
   test.describe(name, () => {
     test.use({ ...options, reducedMotion: 'reduce' });
 
-    test('every screen fits, and can be read and reached', async ({ app, page }) => {
-      test.slow();
-      if (textScale) await page.addInitScript(scaleText, textScale);
-      await tour({ app, page }, async (screen) => {
-        await page.waitForTimeout(100);
-        await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
-        expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
-        const words = await page.locator('body').innerText();
-        expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);
-        if (!checksAxe) return;
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const faults = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-        expect.soft(faults, screen).toEqual([]);
+    for (const [tourName, tour] of Object.entries(TOURS))
+      test(`${tourName}: every screen fits, and can be read and reached`, async ({ app, page }) => {
+        test.slow();
+        if (textScale) await page.addInitScript(scaleText, textScale);
+        await tour({ app, page }, async (screen) => {
+          await page.waitForTimeout(100);
+          await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
+          expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+          const words = await page.locator('body').innerText();
+          expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);
+          if (!checksAxe) return;
+          const { violations } = await new AxeBuilder({ page }).analyze();
+          const faults = violations
+            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+            .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+          expect.soft(faults, screen).toEqual([]);
+        });
       });
-    });
   });
 }

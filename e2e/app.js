@@ -26,7 +26,10 @@ function driver(page) {
     ) {
       await page.clock.install({ time: new Date(time) });
       await page.goto('/metadata.json');
-      await page.evaluate((entries) => Object.assign(localStorage, entries) && null, raw ?? {});
+      await page.evaluate((entries) => {
+        localStorage.clear();
+        Object.assign(localStorage, entries);
+      }, raw ?? {});
       await page.goto('/');
     },
 
@@ -47,10 +50,12 @@ function driver(page) {
         await expect(get(testID)).toHaveText(text);
     },
 
-    async restore(name, buffer) {
+    async restore(text) {
       const chooser = page.waitForEvent('filechooser');
       await get('restore').tap();
-      await (await chooser).setFiles({ name, mimeType: 'application/json', buffer });
+      await (
+        await chooser
+      ).setFiles({ name: 'journal.json', mimeType: 'application/json', buffer: Buffer.from(text) });
     },
 
     /** Makes the next call of a localStorage method throw. */

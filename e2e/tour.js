@@ -1,5 +1,13 @@
-// A walk through every screen, sheet and dialog. `visit(name)` is called at each.
-const { aDrink, exportOf, FREE, TRAVEL_RATES, travelDrinks } = require('../test/journals');
+// Walks through every screen, sheet and dialog. `visit(name)` is called at each.
+const {
+  aDrink,
+  aRate,
+  exportOf,
+  FREE,
+  storedKeys,
+  TRAVEL_RATES,
+  travelDrinks,
+} = require('../test/journals');
 const { expect, TODAY } = require('./app');
 const { swipe } = require('./gestures');
 
@@ -18,7 +26,18 @@ const TRAVELLER = {
   rates: TRAVEL_RATES,
 };
 
-async function tourTabs({ app, page }, visit) {
+const RUPIAH = { usualPriceMinor: 7_000_000, logCurrency: 'IDR', displayCurrency: 'IDR' };
+
+async function visitPeriods(app, visit, name) {
+  await app.tap('tab-spent');
+  for (const period of ['week', 'month', 'year']) {
+    await app.tap(`period-${period}`);
+    await visit(`${name}-${period}`);
+  }
+}
+
+async function tabs({ app, page }, visit) {
+  await app.open(TRAVELLER);
   await app.tap('log-glass');
   await visit('today');
   await app.tap('next-drink');
@@ -28,28 +47,36 @@ async function tourTabs({ app, page }, visit) {
   await visit('form-errors');
   await page.keyboard.press('Escape');
   await visit('discard');
-  await app.tap('confirm', 'tab-days', 'month-prev');
+  await app.tap('confirm', 'open-weeks');
+  await visit('weeks');
+  await app.tap('month-prev');
   await visit('days');
-  await app.tap('month-next', 'day-2027-01-06');
+  await app.tap('month-title');
+  await visit('year');
+  await app.tap('year-next', 'month-2027-01', 'day-2027-01-06', 'add-drink');
+  await visit('add-drink');
+  await app.tap('sheet-cancel');
   await swipe(app.get('drink-row').last(), -120);
   await visit('day');
   await app.get('drink-row').first().tap();
   await visit('edit-drink');
   await app.tap('drink-form-delete');
   await visit('delete-drink');
-  await app.tap('cancel', 'sheet-cancel', 'back', 'tab-spent');
-  for (const period of ['week', 'month', 'year']) {
-    await app.tap(`period-${period}`);
-    await visit(`spent-${period}`);
-  }
-  await app.get('ladder-marker').evaluate((marker) => marker.scrollIntoView({ block: 'center' }));
+  await app.tap('cancel', 'sheet-cancel', 'back');
+  await visitPeriods(app, visit, 'spent');
+  await app.tap('period-month', 'period-prev');
+  await visit('spent-earlier');
+  await app
+    .get('ladder-summary')
+    .evaluate((summary) => summary.scrollIntoView({ block: 'center' }));
   await visit('ladder');
 }
 
-async function tourSettings({ app }, visit) {
+async function settings({ app }, visit) {
+  await app.open(TRAVELLER);
   await app.tap('open-settings');
   await visit('settings');
-  for (const row of ['region', 'price', 'size', 'units', 'intention', 'week']) {
+  for (const row of ['region', 'price', 'size', 'units', 'intention', 'week', 'day-end']) {
     await app.tap(`setting-${row}`);
     await visit(`setting-${row}`);
     await app.tap('sheet-cancel');
@@ -60,17 +87,16 @@ async function tourSettings({ app }, visit) {
   await visit('rate');
   await app.tap('sheet-cancel', 'back');
   await app.restore(
-    'journal.json',
-    Buffer.from(JSON.stringify(exportOf({ drinks: [aDrink(TODAY)] }))),
+    JSON.stringify(exportOf({ drinks: [aDrink(TODAY), aDrink(TODAY, { price: -1 })] })),
   );
   await expect(app.get('confirm')).toBeVisible();
   await visit('restore');
   await app.tap('cancel', 'wipe', 'confirm');
   await visit('erase');
-  await app.tap('confirm');
 }
 
-async function tourFirstRun({ app, page }, visit) {
+async function firstDay({ app, page }, visit) {
+  await app.open();
   await expect(app.get('age-confirm')).toBeVisible();
   await visit('age-gate');
   await app.tap('age-decline');
@@ -82,7 +108,7 @@ async function tourFirstRun({ app, page }, visit) {
   await app.tap('setup-save');
   await expect(app.get('log-glass')).toBeVisible();
   await visit('today-empty');
-  await app.tap('tab-spent');
+  await app.tap('free-chip', 'log-glass', 'tab-spent');
   await visit('spent-empty');
   await app.tap('tab-today', 'log-glass', 'next-drink');
   await app.enter({ 'drink-currency': 'VND', 'drink-price': '150000' });
@@ -93,20 +119,36 @@ async function tourFirstRun({ app, page }, visit) {
   await expect(app.get('error-toast')).toBeVisible();
   await visit('today-troubles');
   await page.clock.fastForward(8000);
-  await app.tap('tab-spent');
-  for (const period of ['week', 'month', 'year']) {
-    await app.tap(`period-${period}`);
-    await visit(`new-${period}`);
-  }
-  await page.evaluate(() => localStorage.setItem('drinks', '[{'));
-  await page.reload();
+  await visitPeriods(app, visit, 'no-rate');
+  await app.tap('tab-days');
+  await visit('first-days');
+  await app.tap('month-title');
+  await visit('first-year');
+}
+
+async function oddJournals({ app }, visit) {
+  const drinks = Array.from({ length: 19 }, (_, index) =>
+    aDrink(`2027-01-0${4 + (index % 4)}`, { price: 7_000_000, currency: 'IDR' }),
+  );
+  await app.open({ drinks, settings: RUPIAH, rates: [aRate('USD', 'IDR', 16_200)] });
+  await app.tap('log-glass');
+  await visit('rupiah-today');
+  await visitPeriods(app, visit, 'rupiah');
+  await app.tap('tab-days', 'month-title');
+  await visit('rupiah-months');
+
+  await app.open({ drinks: [aDrink(TODAY)] });
+  await visitPeriods(app, visit, 'one-drink');
+  await app.open({
+    drinks: [aDrink('2020-01-01'), aDrink('2027-01-05', FREE), aDrink(TODAY, FREE)],
+  });
+  await visitPeriods(app, visit, 'free');
+
+  await app.open(null, { raw: { ...storedKeys({ drinks }), rates: '[{' } });
   await expect(app.get('retry')).toBeVisible();
   await visit('read-failure');
+  await app.tap('recover');
+  await visit('recover');
 }
 
-async function tour(fixtures, visit) {
-  await fixtures.app.open(TRAVELLER);
-  for (const leg of [tourTabs, tourSettings, tourFirstRun]) await leg(fixtures, visit);
-}
-
-module.exports = { tour };
+module.exports = { TOURS: { tabs, settings, firstDay, oddJournals } };

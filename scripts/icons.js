@@ -3,20 +3,20 @@ const { chromium } = require('@playwright/test');
 const { launchOptions } = require('./chromium');
 const { loadSource } = require('./loadSource');
 
-const { BEER, BUBBLES, OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
+const { BEER, BUBBLES, FULL_OUTLINE, PINT, SHINE } = loadSource('src/components/glass/pint.js');
 const { DARK, LIGHT } = loadSource('src/theme/palettes.js');
 
-function glass({ foam, beer, secondaryLabel }) {
+function glass({ foam, beer, glassRim }) {
   return `
     <clipPath id="beer"><path d="${BEER}"/></clipPath>
-    <path d="${OUTLINE}" fill="${foam}"/>
-    <path d="${OUTLINE}" fill="${beer}" clip-path="url(#beer)"/>
+    <path d="${FULL_OUTLINE}" fill="${foam}"/>
+    <path d="${FULL_OUTLINE}" fill="${beer}" clip-path="url(#beer)"/>
     <path d="${SHINE}" stroke="${foam}" opacity=".5" stroke-width="7" stroke-linecap="round"/>
     <path d="${BUBBLES}" fill="${foam}" opacity=".65"/>
-    <path d="${OUTLINE}" fill="none" stroke="${secondaryLabel}" stroke-width="5" stroke-linejoin="round"/>`;
+    <path d="${FULL_OUTLINE}" fill="none" stroke="${glassRim}" stroke-width="5" stroke-linejoin="round"/>`;
 }
 
-const ON_DARK = { ...DARK, secondaryLabel: DARK.foam };
+const ON_DARK = { ...DARK, glassRim: DARK.foam };
 
 // Android masks an adaptive icon and the splash to a circle, so their glass is smaller.
 const IMAGES = [
@@ -27,7 +27,7 @@ const IMAGES = [
     name: 'monochrome-icon',
     size: 1024,
     share: 0.48,
-    colours: { foam: 'none', beer: '#fff', secondaryLabel: '#fff' },
+    colours: { foam: 'none', beer: '#fff', glassRim: '#fff' },
   },
   { name: 'splash', size: 1024, share: 0.48, colours: LIGHT },
 ];

@@ -48,6 +48,9 @@ export const tapAt = (testID, pageX, pageY) =>
 export const pressButton = (name) =>
   perform(() => fireEvent.press(screen.getByRole('button', { name })));
 
+export const pressOption = (name) =>
+  perform(() => fireEvent.press(screen.getByRole('radio', { name })));
+
 export const pressBack = () => perform(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 /** VoiceOver's gesture for leaving whatever holds an element. */
@@ -71,6 +74,13 @@ export function pick(testID, text) {
       ? ['change', { newIndex: index, newValue: items[index].value }]
       : ['select', { position: index }];
   return perform(() => fireEvent(picker, event, { nativeEvent }));
+}
+
+/** Chooses from a dropdown, by way of its wheel on iOS. */
+export async function choose(testID, text) {
+  if (Platform.OS === 'ios') await press(`${testID}-open`);
+  await pick(testID, text);
+  if (Platform.OS === 'ios') await pressButton('Done');
 }
 
 export function expectTexts(texts) {

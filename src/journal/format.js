@@ -21,6 +21,8 @@ export const nounFor = (count, one, many = `${one}s`) => (count === 1 ? one : ma
 
 export const pluralise = (count, one, many) => `${grouped(count)} ${nounFor(count, one, many)}`;
 
+export const rateWarningText = (missing) => `Rate missing for ${missing.join(', ')} — excluded`;
+
 function twelveHour(time) {
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
@@ -63,7 +65,11 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
       toMajor(minor, currency).toNumber(),
     );
 
+  const spend = ({ minor, currency }) => (minor === null ? '—' : money(minor, currency));
+
   const volume = (ml, unit) => `${number(volumeIn(ml, unit), 1)} ${unit}`;
+
+  const abv = (pct) => `${number(pct, 2)}%`;
 
   /** "HH:mm" on the phone's 12- or 24-hour clock. */
   const clockTime = (time) => (uses24HourClock ? time : twelveHour(time));
@@ -84,11 +90,19 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
     number,
     clockTime,
     time: (timestamp) => clockTime(wallTime(timestamp)),
-    abv: (pct) => `${number(pct, 2)}%`,
-    spend: ({ minor, currency }) => (minor === null ? '—' : money(minor, currency)),
+    abv,
+    sizeAndAbv: (drink, unit) => joinWithDots(volume(drink.volumeMl, unit), abv(drink.abvPct)),
+    spend,
     price: (drink) => (drink.shared ? SHARED_LABEL : money(drink.price, drink.currency)),
     measure: (figures, settings) =>
       joinWithDots(volume(figures.volumeMl, settings.volumeUnit), alcohol(figures, settings)),
+    /** What a month or a year came to. */
+    totals: (figures, settings) =>
+      joinWithDots(
+        pluralise(figures.count, 'drink'),
+        spend(figures.spend),
+        alcohol(figures, settings),
+      ),
     drink: (drink, unit) =>
       joinWithDots(
         volume(drink.volumeMl, unit),

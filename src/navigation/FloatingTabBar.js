@@ -37,7 +37,7 @@ export function FloatingTabBar({ state, navigation }) {
                 onPress={() => {
                   // The screen scrolls to its top if it was already showing.
                   navigation.emit({ type: 'tabPress', target: key });
-                  navigation.navigate(name);
+                  if (!isCurrent) navigation.navigate(name);
                 }}
                 style={styles.tab}
               >

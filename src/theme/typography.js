@@ -11,7 +11,8 @@ const face = (name) => ({ fontFamily: Platform.OS === 'web' ? `${name}, sans-ser
 const [regular, semibold, bold] = Object.keys(FACES).map(face);
 
 export const typography = {
-  hero: { ...bold, fontSize: 84, letterSpacing: -2 },
+  hero: { ...bold, fontSize: 84 },
+  compactHero: { ...bold, fontSize: 64 },
   total: { ...bold, fontSize: 32, letterSpacing: -0.6 },
   title: { ...bold, fontSize: 26, letterSpacing: -0.5 },
   heading: { ...bold, fontSize: 20, letterSpacing: -0.3 },

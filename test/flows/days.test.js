@@ -1,5 +1,6 @@
 // Adding, editing and deleting a drink through Days.
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { expectTexts, expectTyped, launch, press, type } from '../app';
 import { aDrink, FREE, storedDrinks, storedKeys } from '../journals';
 import { FAILS } from '../memoryStorage';
@@ -27,6 +28,29 @@ test('a drink added to a past day is at 21:00, earns a dot and counts in the wee
   expectTexts({ 'today-count': '0', 'week-count': '1', 'week-spend': '£6.20', 'week-quiet': '3' });
 });
 
+test('the time opens a keyboard with digits, and a hint shows only where it adds something', async () => {
+  await openThursday([]);
+  await press('add-drink');
+  const keyboardType = Platform.select({ ios: 'numbers-and-punctuation', android: 'decimal-pad' });
+  expect(screen.getByTestId('drink-time')).toHaveProp('keyboardType', keyboardType);
+  const hints = () =>
+    screen.queryAllByText(/^(21:\d\d|£.*|\d%|56\d ml)$/).map((text) => text.props.children);
+  // The one that is always there is a common size.
+  expect(hints()).toEqual(['568 ml']);
+  await type({ 'drink-time': '2130', 'drink-price': '6,2' });
+  expect(hints()).toEqual(['21:30', '£6.20', '568 ml']);
+});
+
+test('a failed add keeps its count, and its error goes once the retry succeeds', async () => {
+  await openThursday([]);
+  phone.storage.plan('setItem', FAILS);
+  await press('add-drink', 'drink-more', 'drink-more', 'drink-fewer', 'drink-save');
+  expectTexts({ 'error-toast': /Couldn't add that drink/ });
+  await press('drink-save');
+  expect(screen.queryByTestId('error-toast')).toBeNull();
+  expect(storedDrinks(phone.storage.keys)).toHaveLength(2);
+});
+
 test('an edit outlasts a failed write, and changes only what was edited', async () => {
   const drink = aDrink(THURSDAY);
   await openThursday([drink]);
@@ -39,7 +63,7 @@ test('an edit outlasts a failed write, and changes only what was edited', async 
   expectTyped({ 'drink-time': '9:30 pm', 'drink-size': '330' });
 
   await press('drink-save');
-  expectTexts({ 'drink-row': /21:30.*Shared · free.*330 ml · 5%/ });
+  expectTexts({ 'drink-row': /21:30.*330 ml · 5%.*Shared · free/ });
   expect(storedDrinks(phone.storage.keys)).toEqual([
     { ...drink, ...FREE, volumeMl: 330, loggedAt: `${THURSDAY}T21:30:00.000+00:00` },
   ]);

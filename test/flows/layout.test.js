@@ -29,8 +29,9 @@ test.each([
   ['Today', JOURNAL, ['log-glass']],
   ['the quick editor', JOURNAL, ['next-drink']],
   ['a day', JOURNAL, ['tab-days', 'day-2027-01-07', 'add-drink']],
+  ['Days and its year', JOURNAL, ['tab-days', 'month-title']],
   ['Spent', JOURNAL, ['tab-spent']],
-  ['a question', JOURNAL, ['open-settings', 'wipe']],
+  ['a dialog', JOURNAL, ['open-settings', 'wipe']],
   ['a rate', JOURNAL, ['open-settings', 'open-rates', 'rate-row-VND']],
 ])('%s has the same sizes with and without the quirks', async (_, keys, testIDs) => {
   const yoga = await loading;

@@ -60,9 +60,20 @@ test('an unreadable journal opens on Retry once it can be read', async () => {
 });
 
 test('the other tabs show the same drink', async () => {
-  await launch(storedKeys({ drinks: [aDrink('2027-01-08')] }));
-  await press('tab-spent');
+  await launch(storedKeys());
+  await press('tab-spent', 'tab-days', 'month-prev', 'tab-today', 'log-glass', 'tab-spent');
   expectTexts({ 'spent-total': '£5.50' });
-  await press('tab-days', 'day-2027-01-08');
-  expectTexts({ 'drink-row': /12:00.*£5\.50/ });
+  await press('tab-today', 'open-weeks');
+  expectTexts({ 'week-row-2027-01-04': /£5\.50.*1 drink · 2\.8 units · 4 quiet days/ });
+  await press('day-2027-01-08');
+  expectTexts({ 'drink-row': /20:00.*£5\.50/ });
+});
+
+test('a recent drink is logged now, with Undo, and obeys the chip', async () => {
+  await launch(storedKeys({ drinks: [aDrink('2026-12-01', { volumeMl: 284, price: 310 })] }));
+  await press('next-drink', 'recent-drink', 'undo', 'free-chip', 'next-drink', 'recent-drink');
+  expect(storedDrinks(phone.storage.keys)).toMatchObject([
+    {},
+    { dayKey: '2027-01-08', volumeMl: 284, price: 0, shared: true },
+  ]);
 });

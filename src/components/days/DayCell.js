@@ -2,17 +2,19 @@
 import { View } from 'react-native';
 import { pluralise } from '../../journal/format';
 import { dayLabel } from '../../journal/time/dateLabels';
-import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
+import { DISABLED, MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
-import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
 
 export const SEVENTH = `${100 / 7}%`;
-const LARGEST_DOT = 16;
+// By count. The first steps are the widest, since most days have only a few drinks.
+const DOT_SIZES = [5, 8, 11, 13, 15, 16, 17, 18];
+const LARGEST_DOT = DOT_SIZES.at(-1);
 
 function dotOf(count) {
-  const size = Math.min(LARGEST_DOT, 1 + 5 * Math.sqrt(count));
-  return { width: size, height: size, bottom: space[4] + (LARGEST_DOT - size) / 2 };
+  const size = DOT_SIZES[count - 1] ?? LARGEST_DOT;
+  return { width: size, height: size, bottom: 2 + (LARGEST_DOT - size) / 2 };
 }
 
 export function DayCell({ dayKey, today, count, onOpen }) {
@@ -28,11 +30,11 @@ export function DayCell({ dayKey, today, count, onOpen }) {
       aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${pluralise(count, 'drink')}`}
       disabled={isClosed}
       onPress={() => onOpen(dayKey)}
-      style={[styles.cell, isToday && styles.today, isClosed && styles.closed]}
+      style={[styles.cell, isToday && styles.today, isClosed && DISABLED]}
     >
-      <AppText kind={isToday ? 'strong' : 'body'} tabular maxFontSizeMultiplier={1.6}>
+      <FittedText kind={isToday ? 'strong' : 'body'} tabular maxFontSizeMultiplier={1.6}>
         {Number(dayKey.slice(8))}
-      </AppText>
+      </FittedText>
       {count > 0 && <View testID={`dot-${dayKey}`} style={[styles.dot, dotOf(count)]} />}
     </PressableHighlight>
   );
@@ -41,9 +43,10 @@ export function DayCell({ dayKey, today, count, onOpen }) {
 const useStyles = paletteStyles((palette) => ({
   cell: {
     width: SEVENTH,
-    minHeight: MIN_TOUCH_SIZE + space[8],
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: space[4],
     paddingBottom: LARGEST_DOT + 2,
     borderRadius: radii.small,
     borderWidth: 1,
@@ -51,6 +54,5 @@ const useStyles = paletteStyles((palette) => ({
   },
   today: { borderColor: palette.brandOutline, backgroundColor: palette.brandTint },
 
-  closed: { opacity: 0.35 },
   dot: { position: 'absolute', borderRadius: radii.round, backgroundColor: palette.brand },
 }));

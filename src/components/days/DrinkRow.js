@@ -2,7 +2,6 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { joinWithDots } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
@@ -52,15 +51,12 @@ export function DrinkRow({ drink, unit, onEdit, onDelete }) {
 
         icon={drink.shared ? 'people-outline' : 'beer-outline'}
         label={format.time(drink.loggedAt)}
+        detail={format.sizeAndAbv(drink, unit)}
         value={format.price(drink)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={askToDelete}
         onPress={() => isSwiped || onEdit(drink)}
-      >
-        <AppText kind="note" color="tertiaryLabel">
-          {joinWithDots(format.volume(drink.volumeMl, unit), format.abv(drink.abvPct))}
-        </AppText>
-      </ListRow>
+      />
     </Swipeable>
   );
 }

@@ -4,14 +4,25 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { monthLabel } from '../../journal/time/dateLabels';
-import { space } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
 import { ArrowStepper } from '../ui/buttons/ArrowStepper';
+import { PressableScale } from '../ui/buttons/PressableScale';
 import { Card } from '../ui/layout/Card';
+import { AppIcon } from '../ui/text/AppIcon';
+import { FittedText } from '../ui/text/FittedText';
 import { MonthGrid } from './MonthGrid';
 
 const SWIPE = 48;
 
-export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
+export function MonthCard({
+  month,
+  onPrevious,
+  onNext,
+  onOpenDay,
+  onOpenYear,
+  children,
+  ...gridProps
+}) {
   const title = monthLabel(month);
 
   const drag = useSharedValue(0);
@@ -26,7 +37,7 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
       drag.set(withTiming(0, { duration: 160 }));
     });
   // A browser takes the end of a drag with a mouse for a press on the day beneath it.
-  const openIfStill = (dayKey) => drag.get() === 0 && onOpen(dayKey);
+  const openIfStill = (dayKey) => drag.get() === 0 && onOpenDay(dayKey);
 
   return (
     <Card style={styles.card}>
@@ -36,16 +47,35 @@ export function MonthCard({ month, onPrevious, onNext, onOpen, ...gridProps }) {
         title={title}
         onPrevious={onPrevious}
         onNext={onNext}
-      />
+      >
+        <PressableScale
+          accessibilityHint="Opens the year"
+          onPress={onOpenYear}
+          style={styles.title}
+        >
+          <FittedText testID="month-title" kind="strong">
+            {title}
+          </FittedText>
+          <AppIcon name="chevron-down" size={15} color="label" />
+        </PressableScale>
+      </ArrowStepper>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View testID="month-grid" style={dragged}>
           <MonthGrid {...gridProps} month={month} onOpen={openIfStill} />
         </Animated.View>
       </GestureDetector>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space[4] },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space[4],
+  },
 });

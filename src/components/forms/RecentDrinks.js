@@ -1,6 +1,5 @@
 // Drinks that were had lately, each logged again by one press.
 import { View } from 'react-native';
-import { joinWithDots } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
@@ -15,7 +14,7 @@ export function RecentDrinks({ drinks, unit, onLog }) {
   if (drinks.length === 0) return null;
 
   function renderDrink(drink) {
-    const measure = joinWithDots(format.volume(drink.volumeMl, unit), format.abv(drink.abvPct));
+    const measure = format.sizeAndAbv(drink, unit);
     return (
       <PressableScale
         key={drink.id}

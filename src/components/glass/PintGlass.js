@@ -4,26 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Beer } from './Beer';
-import { CANVAS, OUTLINE, PINT } from './pint';
+import { CANVAS, EMPTY_OUTLINE, FULL_OUTLINE, PINT } from './pint';
 import { PintCanvas } from './PintCanvas';
 
 export function PintGlass({ isFull, pourId, height = 96, ground = 'background' }) {
   const palette = usePalette();
+  const outline = isFull ? FULL_OUTLINE : EMPTY_OUTLINE;
   return (
     <View aria-hidden style={[styles.glass, { height }]}>
       <PintCanvas>
-        <Path d={OUTLINE} fill={palette.card} />
+        <Path d={outline} fill={palette.glass} />
       </PintCanvas>
       <View style={styles.inside}>
         {isFull && <Beer key={pourId} isPouring={Boolean(pourId)} />}
       </View>
       <PintCanvas>
-        <Path d={`${CANVAS} ${OUTLINE}`} fillRule="evenodd" fill={palette[ground]} />
+        <Path d={`${CANVAS} ${outline}`} fillRule="evenodd" fill={palette[ground]} />
         <Path
-          d={OUTLINE}
+          d={outline}
           fill="none"
-          stroke={palette.secondaryLabel}
-          strokeWidth={4}
+          stroke={palette.glassRim}
+          strokeWidth={3}
           strokeLinejoin="round"
         />
       </PintCanvas>

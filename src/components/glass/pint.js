@@ -1,30 +1,40 @@
-// The drawing of a pint glass, as paths on a canvas of 120 by 190.
+// The drawing of a pint glass, as paths on a canvas of 120 by 200.
 
-export const PINT = { aspectRatio: 120 / 190, height: 190, foot: 185, viewBox: '0 0 120 190' };
+export const PINT = { aspectRatio: 120 / 200, height: 200, foot: 196, viewBox: '0 0 120 200' };
 
-export const CANVAS = 'M0 0 H120 V190 H0 Z';
+export const CANVAS = 'M0 0 H120 V200 H0 Z';
 
-export const OUTLINE =
-  'M9 5 H111 L108.5 36 C108.2 40 111.5 43 111.5 49 C111.5 55 107.5 58 106.8 64 ' +
-  'L96.5 176 Q95.7 185 86.5 185 H33.5 Q24.3 185 23.5 176 L13.2 64 ' +
-  'C12.5 58 8.5 55 8.5 49 C8.5 43 11.8 40 11.5 36 Z';
+// From the right of the rim, down and round to its left.
+const SIDES =
+  'L107.5 47 C107.2 51 110 54 110 60 C110 66 106.5 69 105.8 75 ' +
+  'L95.5 187 Q94.7 196 85.5 196 H34.5 Q25.3 196 24.5 187 L14.2 75 ' +
+  'C13.5 69 10 66 10 60 C10 54 12.8 51 12.5 47 Z';
 
-const blockBelow = (top) => `M8 ${top} H112 V185 H8 Z`;
+export const EMPTY_OUTLINE = `M10 19 H110 ${SIDES}`;
 
-export const FOAM = blockBelow(12);
-export const BEER = blockBelow(36);
+/** A full glass has a soft head above its rim. */
+export const FULL_OUTLINE =
+  'M10 19 C9 10 19 6 27 10 C31 3 44 2 50 7 C57 1 70 2 75 8 ' +
+  `C82 3 92 5 95 10 C103 7 111 11 110 19 ${SIDES}`;
 
-export const SHINE = 'M28 66 L36 160';
+export const FOAM = 'M8 1 H112 V196 H8 Z';
+
+export const SURFACE = 'M8 49 C24 43 36 53 56 49 C78 44 92 53 112 47';
+export const BEER = `${SURFACE} V196 H8 Z`;
+export const BASE = 'M8 182 Q60 194 112 182 V196 H8 Z';
+
+export const SHINE = 'M29 80 L37 168';
 
 const circle = ([x, y, r]) =>
   `M${x - r} ${y} a${r} ${r} 0 0 0 ${2 * r} 0 a${r} ${r} 0 0 0 ${-2 * r} 0`;
 
 export const BUBBLES = [
-  [72, 78, 2.6],
-  [84, 108, 1.8],
-  [60, 126, 2.6],
-  [77, 152, 2],
-  [54, 96, 1.5],
+  [68, 74, 1.6],
+  [84, 94, 1.8],
+  [54, 106, 1.4],
+  [72, 118, 2.4],
+  [60, 138, 2.2],
+  [77, 160, 1.6],
 ]
   .map(circle)
   .join(' ');

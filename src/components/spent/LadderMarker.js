@@ -7,6 +7,8 @@ import { paletteStyles } from '../../theme/PaletteProvider';
 import { SmallGlasses } from '../glass/SmallGlasses';
 import { AppText } from '../ui/text/AppText';
 
+import { FittedText } from '../ui/text/FittedText';
+
 const GLASS = [{ x: 8, y: 11, fill: 0.85 }];
 
 export function LadderMarker({ spend, isBelowAll }) {
@@ -19,9 +21,9 @@ export function LadderMarker({ spend, isBelowAll }) {
       <AppText kind="strong" color="brandLabel" style={styles.words}>
         {isBelowAll ? 'You are here, below a bus ticket' : 'You are here'}
       </AppText>
-      <AppText kind="strong" color="brandLabel" tabular>
+      <FittedText kind="strong" color="brandLabel" tabular>
         {format.spend(spend)}
-      </AppText>
+      </FittedText>
     </View>
   );
 }

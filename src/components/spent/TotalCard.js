@@ -1,43 +1,32 @@
-// A period's converted total, with the choice of currency, above its chart.
+// A period's converted total, with the choice of currency, between its `heading` and its chart.
 import { StyleSheet, View } from 'react-native';
-import { rangeLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
 import { Card } from '../ui/layout/Card';
-import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
 
-export function TotalCard({ range, spend, picker, onOpenRates, children }) {
+export function TotalCard({ heading, spend, picker, onOpenRates, children }) {
   return (
-    <Card style={styles.card}>
-      <View style={styles.head}>
-        <View style={styles.figure}>
-          <AppText kind="note" color="tertiaryLabel">
-            {rangeLabel(range)}
-          </AppText>
-          <AppText testID="spent-total" kind="total" tabular maxFontSizeMultiplier={1.3}>
+    <Card>
+      {heading}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <FittedText testID="spent-total" kind="total" tabular style={styles.total}>
             {format.spend(spend)}
-          </AppText>
+          </FittedText>
+          {picker}
         </View>
-        {picker}
+        <RateWarning missing={spend.missing} onPress={onOpenRates} />
+        {children}
       </View>
-      <RateWarning missing={spend.missing} onPress={onOpenRates} />
-      {children}
-      <AppText kind="note" color="tertiaryLabel">
-        Height is spend. A full glass is the day with the most drinks.
-      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space[8], padding: space[12] },
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space[8],
-  },
-  figure: { flexShrink: 1 },
+  body: { gap: space[4], padding: space[12], paddingTop: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space[8] },
+  // Large text sends the picker to a line of its own.
+  total: { flexGrow: 1, width: '60%' },
 });

@@ -1,94 +1,79 @@
-// Spend over a period. The amounts stay put while the plot scrolls, starting from its latest end.
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { axisFor, ticksAhead } from '../../journal/figures/trend';
-import { pluralise } from '../../journal/format';
-import { decimalsOf } from '../../journal/money/currencies';
-import { rangeLabel } from '../../journal/time/dateLabels';
+// Spend over a whole period. A press or a drag picks a point, and a line beneath reads it out.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { axisFor } from '../../journal/figures/trend';
+import { joinWithDots, pluralise } from '../../journal/format';
+import { dayLabel, rangeLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { AppText } from '../ui/text/AppText';
-import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
+import { AmountAxis, DateAxis } from './TrendAxes';
+import { TrendPlot } from './TrendPlot';
 
-// The least width of a point at normal text size: enough for its glass and its label.
-const LEAST_STEP = { week: 30, month: 24, year: 20 };
+const DAILY = 'Each glass is a day. The fullest had the most drinks.';
+const WEEKLY = 'Each glass is a week, filled by its day with the most drinks.';
+const FADED = 'A faded glass has drinks with no rate, which add nothing to its height.';
 
-function inWords(points) {
-  const spoken = points
-    .filter((point) => point.count > 0)
-    .map((point) => {
-      const amount = point.spend.minor === null ? 'rate missing' : format.spend(point.spend);
-      return `${rangeLabel(point)}: ${pluralise(point.count, 'drink')}, ${amount}`;
-    });
-  return `Spend and drinks. ${spoken.join('. ') || 'No drinks in this period'}.`;
-}
-
-export function TrendChart({ points, period, range, currency }) {
-  const scroller = useRef(null);
+export function TrendChart({ trend: { points, ticks, slotCount }, isWeekly, today }) {
   const [width, setWidth] = useState(0);
-  const { fontScale } = useWindowDimensions();
-  const ticks = [...points.map((point) => point.tick), ...ticksAhead(period, range, points)];
-  const step = Math.max(
-    LEAST_STEP[period] * Math.max(1, fontScale),
-    Math.floor(width / ticks.length),
-  );
-
+  const [picked, setPicked] = useState(null);
+  const step = width / slotCount;
   const axis = axisFor(Math.max(...points.map((point) => point.spend.minor ?? 0)));
-  const isWhole = axis.every((minor) => minor % 10 ** decimalsOf(currency) === 0);
+
+  const withDrinks = points.filter((point) => point.count > 0);
+  const selected =
+    points.find(({ from, to }) => from === picked?.from && to === picked?.to) ??
+    withDrinks.at(-1) ??
+    points.at(-1);
+
+  const pick = ({ x }) => setPicked(points[clamp(Math.floor(x / step), 0, points.length - 1)]);
+  const drag = Gesture.Pan()
+    .activeOffsetX([-8, 8])
+    .failOffsetY([-16, 16])
+    .runOnJS(true)
+    .onBegin(pick)
+    .onUpdate(pick);
+
+  const readout = ({ count, spend, ...range }) =>
+    joinWithDots(
+      isWeekly ? rangeLabel(range, today) : dayLabel(range.from, today),
+      pluralise(count, 'drink'),
+      spend.minor !== null && format.spend(spend),
+      spend.missing.length > 0 && `no rate for ${spend.missing.join(', ')}`,
+    );
 
   return (
-    <View style={styles.chart}>
-      <View aria-hidden style={styles.axis}>
-        {axis.map((minor) => (
-          <View key={minor} style={styles.amount}>
-            <AppText
-              kind="note"
-              color="tertiaryLabel"
-              tabular
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-            >
-              {format.money(minor, currency, isWhole ? 0 : undefined)}
-            </AppText>
+    <>
+      <View style={styles.chart}>
+        <AmountAxis amounts={axis} currency={selected.spend.currency} />
+        <GestureDetector gesture={drag} touchAction="pan-y">
+          <View
+            testID="chart"
+            accessible
+            role="img"
+            aria-label={`Spend and drinks. ${withDrinks.map(readout).join('. ') || 'No drinks'}.`}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            style={styles.plot}
+          >
+            <TrendPlot points={points} selected={selected} axis={axis} step={step} width={width} />
+            <DateAxis ticks={ticks} step={step} width={width} />
           </View>
-        ))}
+        </GestureDetector>
       </View>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        tabIndex={0}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={() => scroller.current.scrollToEnd({ animated: false })}
-      >
-        <View testID="trend" accessible role="img" aria-label={inWords(points)}>
-          <TrendPlot points={points} axis={axis} step={step} width={step * ticks.length} />
-          <View style={[styles.ticks, { height: 18 * Math.max(1, fontScale) }]}>
-            {ticks.map(
-              (tick, index) =>
-                tick !== '' && (
-                  <AppText
-                    key={index}
-                    kind="note"
-                    color="tertiaryLabel"
-                    centred
-                    style={[styles.tick, { left: (index - 0.5) * step, width: 2 * step }]}
-                  >
-                    {tick}
-                  </AppText>
-                ),
-            )}
-          </View>
-        </View>
-      </ScrollView>
-    </View>
+      <AppText testID="chart-readout" kind="small" color="secondaryLabel">
+        {readout(selected)}
+      </AppText>
+      <AppText kind="note" color="tertiaryLabel">
+        {isWeekly ? WEEKLY : DAILY}
+        {points.some((point) => point.spend.missing.length > 0) && ` ${FADED}`}
+      </AppText>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space[8] },
-  axis: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-between' },
-  // As tall as both insets, which centres the first and last amounts on their grid lines.
-  amount: { height: 2 * PLOT_INSET, justifyContent: 'center', alignItems: 'flex-end' },
-  ticks: { overflow: 'hidden' },
-  tick: { position: 'absolute' },
+  plot: { flex: 1 },
 });

@@ -3,36 +3,42 @@ import { View } from 'react-native';
 import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppIcon } from '../ui/text/AppIcon';
-import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
+import { FixedLine } from '../ui/text/FixedLine';
 
 export function FigureTile({ icon, figure, label, isCompact, testID }) {
   const styles = useStyles();
+  // The tiles are equal until an amount is long, which widens its own before it has to shrink.
+  const flex = Math.min(2, Math.max(1, String(figure).length / 7));
   return (
-    <View accessible style={styles.tile}>
-      {!isCompact && <AppIcon name={icon} size={17} color="brandLabel" />}
-      <AppText testID={testID} kind="heading" tabular centred>
-        {figure}
-      </AppText>
-      <AppText kind="note" color="tertiaryLabel" centred style={!isCompact && styles.roomy}>
-        {label}
-      </AppText>
+    <View style={[styles.tile, isCompact && styles.compact, { flex }]}>
+      {!isCompact && (
+        <View style={styles.icon}>
+          <AppIcon name={icon} size={17} color="brandLabel" />
+        </View>
+      )}
+      <FixedLine kind="heading">
+        <FittedText testID={testID} kind="heading" tabular>
+          {figure}
+        </FittedText>
+      </FixedLine>
+      <FixedLine kind="note">
+        <FittedText kind="note" color="tertiaryLabel">
+          {label}
+        </FittedText>
+      </FixedLine>
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  // A long amount widens its tile, and large text wraps the row, so that no figure is ever cut.
   tile: {
-    flexGrow: 1,
-    minWidth: '26%',
-    maxWidth: '100%',
-    alignItems: 'center',
     gap: 2,
     paddingVertical: space[12],
-    paddingHorizontal: space[8],
+    paddingHorizontal: space[4],
     borderRadius: radii.medium,
     backgroundColor: palette.muted,
   },
-  // Wider than most amounts, so that the three tiles come out equal.
-  roomy: { minWidth: 76 },
+  compact: { paddingVertical: space[8] },
+  icon: { alignItems: 'center' },
 }));

@@ -3,18 +3,21 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { PressableScale } from '../ui/buttons/PressableScale';
 import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
 
 export function NextDrink({ next, onPress }) {
   return (
     <PressableScale testID="next-drink" onPress={onPress} style={styles.line}>
-      <AppText kind="note" color="tertiaryLabel" centred>
+      <FittedText kind="note" color="tertiaryLabel" centred>
         {`${next} · `}
-        <AppText kind="note" color="brandLabel">
-          hold to change
+        <AppText kind={null} color="brandLabel">
+          log a different one
         </AppText>
-      </AppText>
+      </FittedText>
     </PressableScale>
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  line: { height: MIN_TOUCH_SIZE, alignSelf: 'stretch', justifyContent: 'center' },
+});

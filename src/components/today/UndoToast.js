@@ -7,6 +7,7 @@ import { PressableScale } from '../ui/buttons/PressableScale';
 import { useBottomInset } from '../ui/layout/useBottomInset';
 import { Entrance } from '../ui/motion/Entrance';
 import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
 import { LiveRegion } from '../ui/text/LiveRegion';
 import { Countdown } from './Countdown';
 
@@ -21,11 +22,11 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
       {drinkId && (
         <Entrance type="rise" style={styles.toast}>
           {/* The key makes a second, identical drink news to a screen reader. */}
-          <AppText key={drinkId} kind="small" style={styles.text}>
+          <FittedText key={drinkId} kind="small" style={styles.text}>
             {text}
-          </AppText>
+          </FittedText>
           <PressableScale testID="undo" onPress={onUndo} style={styles.undo}>
-            <AppText kind="strong" color="brandLabel">
+            <AppText kind="strong" color="brandLabel" maxFontSizeMultiplier={2}>
               Undo
             </AppText>
           </PressableScale>
@@ -37,7 +38,7 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
 }
 
 const useStyles = paletteStyles((palette) => ({
-  slot: { minHeight: MIN_TOUCH_SIZE + 4, marginHorizontal: space[16] },
+  slot: { height: MIN_TOUCH_SIZE + 4, marginHorizontal: space[16] },
   toast: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -47,6 +48,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  text: { flex: 1, alignSelf: 'center', paddingLeft: space[16], paddingVertical: space[4] },
+  text: { flex: 1, alignSelf: 'center', marginLeft: space[16] },
   undo: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space[16] },
 }));

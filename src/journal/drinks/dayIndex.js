@@ -1,6 +1,6 @@
 // Drinks by month and then by day: Map<month, Map<dayKey, Drink[]>>. A change copies one month and
-// shares the rest, so a tap costs the same however long the journal is.
-import { monthOf } from '../time/calendar';
+// shares the rest, so a tap never goes through the drinks of other months.
+import { eachMonth, isInRange, monthOf } from '../time/calendar';
 
 export const NO_DAYS = new Map();
 const NO_DRINKS = [];
@@ -46,20 +46,14 @@ export function reindexDrinks(days, replacements) {
 }
 
 /** The days of a range that have drinks, as `[dayKey, drinks]` in no set order. */
-export function daysIn(days, { from, to }) {
-  const [first, last] = [monthOf(from), monthOf(to)];
+export function daysIn(days, range) {
   const found = [];
-  days.forEach((month, key) => {
-    if (key < first || key > last) return;
-    month.forEach((drinks, dayKey) => {
-      if (dayKey >= from && dayKey <= to) found.push([dayKey, drinks]);
+  for (const month of eachMonth(range)) {
+    days.get(month)?.forEach((drinks, dayKey) => {
+      if (isInRange(dayKey, range)) found.push([dayKey, drinks]);
     });
-  });
+  }
   return found;
 }
-
-export const drinksOf = (someDays) => someDays.flatMap(([, drinks]) => drinks);
-
-export const drinksIn = (days, range) => drinksOf(daysIn(days, range));
 
 export const monthsWithDrinks = (days) => [...days.keys()].sort();

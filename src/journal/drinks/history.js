@@ -1,5 +1,5 @@
 // Questions about past drinks: the currencies that they are in, and what they usually were and cost.
-import { addDays } from '../time/calendar';
+import { addDays, dayRange, laterOf } from '../time/calendar';
 import { daysIn, monthsWithDrinks } from './dayIndex';
 import { inTimeOrder, kindOf, paidFor, usualDetails } from './drinks';
 
@@ -36,10 +36,12 @@ export const currenciesInUse = ({ days, settings }) => [
 export const hasPaidDrink = (days) =>
   [...days.values()].some((month) => [...currenciesOf(month).values()].includes(true));
 
-/** The day of the first drink, or `null` for none. */
-export function firstDay(days) {
-  const [month] = monthsWithDrinks(days);
-  return month ? [...days.get(month).keys()].sort()[0] : null;
+/** From the first drink to today, or to a drink that a flight west left on a later date. */
+export function journalRange(days, today) {
+  const months = monthsWithDrinks(days);
+  if (months.length === 0) return dayRange(today);
+  const daysOf = (month) => [...days.get(month).keys()].sort();
+  return { from: daysOf(months[0])[0], to: laterOf(today, daysOf(months.at(-1)).at(-1)) };
 }
 
 /** The drinks of some `[dayKey, drinks]`. A day is sorted only if the caller gets as far as it. */

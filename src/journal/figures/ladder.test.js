@@ -30,3 +30,11 @@ test('there is no ladder without a dollar rate, and no place without a converted
   expect(ladderFor({ minor: 550, currency: 'GBP' }, [])).toBeNull();
   expect(inPounds(null).reached).toBeNull();
 });
+
+test.each([
+  [239, 'Below a bus ticket'],
+  [120000, 'Between a return flight to Tokyo and a scooter'],
+  [90000000, 'Beyond a rideshare launch to space'],
+])('%d pence is "%s"', (minor, words) => {
+  expect(inPounds(minor).place).toBe(words);
+});

@@ -1,5 +1,5 @@
 // What any range of days comes to. Every count, spend, measure and quiet day on screen is from here.
-import { daysIn, drinksOf } from '../drinks/dayIndex';
+import { daysIn } from '../drinks/dayIndex';
 import { measuresOf } from '../drinks/measures';
 import { spendOn } from '../money/spend';
 import { daysApart } from '../time/calendar';
@@ -13,7 +13,7 @@ function quietDaysIn(range, days, today) {
 /** `{ count, volumeMl, ethanolMl, spend, quietDays, mostInADay }` for a `{ from, to }` of day keys. */
 export function rangeFigures(journal, range, today) {
   const days = daysIn(journal.days, range);
-  const drinks = drinksOf(days);
+  const drinks = days.flatMap(([, ofDay]) => ofDay);
   return {
     count: drinks.length,
     ...measuresOf(drinks),

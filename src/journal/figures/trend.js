@@ -1,63 +1,46 @@
-// The three periods of Spent, and the points of their chart.
-import { daysIn, drinksOf } from '../drinks/dayIndex';
-import { spendOn } from '../money/spend';
-import {
-  dateOf,
-  eachDay,
-  eachWeek,
-  monthOf,
-  monthRange,
-  weekRange,
-  yearRange,
-} from '../time/calendar';
+// The chart of a period of Spent.
+import { dayRange, eachDay, eachWeek, monthOf } from '../time/calendar';
+import { shortMonthLabel, weekdayLabel } from '../time/dateLabels';
+import { rangeFigures } from './rangeFigures';
 
-export function periodRange(period, today, weekStart) {
-  if (period === 'week') return weekRange(today, weekStart);
-  return period === 'month' ? monthRange(monthOf(today)) : yearRange(today);
+/** Labels as `{ slot, label }`, few enough to fit the narrowest phone. */
+function ticksOf(period, slots) {
+  const starts = slots.map(({ from }, slot) => ({ from, slot }));
+  const labelled = (some, labelOf) =>
+    some.map(({ from, slot }) => ({ slot, label: labelOf(from) }));
+  if (period === 'week') return labelled(starts, weekdayLabel);
+  if (period === 'month') {
+    return labelled(
+      starts.filter(({ slot }) => slot % 7 === 0),
+      (from) => String(Number(from.slice(8))),
+    );
+  }
+  const months = starts.filter(
+    ({ from, slot }) => slot > 0 && monthOf(from) !== monthOf(slots[slot - 1].from),
+  );
+  return labelled(
+    months.filter((_, index) => index % 3 === 0),
+    (from) => shortMonthLabel(monthOf(from)),
+  );
 }
 
-const busiest = (days) => Math.max(0, ...days.map(([, drinks]) => drinks.length));
-
-/** Each day up to today, or up to a drink that a flight west left on a later date. */
-function daySpans(range, days, today) {
-  const to = days.reduce((last, [dayKey]) => (dayKey > last ? dayKey : last), today);
-  return eachDay({ from: range.from, to }).map((dayKey) => ({ from: dayKey, to: dayKey }));
-}
-
-/** A week is labelled only where it is the first to start in its month. */
-function tickOf(period, { from }) {
-  const dayOfMonth = Number(from.slice(8));
-  if (period === 'month') return String(dayOfMonth);
-  if (period === 'week') return dateOf(from).format('ddd');
-  return dayOfMonth <= 7 ? dateOf(from).format('MMM') : '';
-}
-
-/** A point for each day, or for each week of the year. `fill` is its glass, from 0 to 1. */
-export function trendOf(journal, period, today) {
-  const { weekStart } = journal.settings;
-  const range = periodRange(period, today, weekStart);
-  const days = daysIn(journal.days, range);
-  const spans = period === 'year' ? eachWeek(range, weekStart) : daySpans(range, days, today);
-  const fullGlass = busiest(days) || 1;
-
-  const ticks = spans.map((span) => tickOf(period, span));
-  return spans.map((span, index) => {
-    const ownDays = daysIn(journal.days, span);
-    const drinks = drinksOf(ownDays);
-    return {
-      ...span,
-      tick: ticks[index] === ticks[index - 1] ? '' : ticks[index],
-      count: drinks.length,
-      spend: spendOn(drinks, journal),
-      fill: busiest(ownDays) / fullGlass,
-    };
-  });
-}
-
-/** Labels for the days of a week that are still to come, so that its chart keeps a week's shape. */
-export function ticksAhead(period, range, points) {
-  const days = period === 'week' ? eachDay(range).slice(points.length) : [];
-  return days.map((from) => tickOf(period, { from }));
+/**
+ * The chart has a slot for each day of a week or a month, or each week of the 365 days. Its `points`
+ * fill the slots so far, each as its range and its figures, with a `fill` from 0 to 1 for its glass.
+ */
+export function trendOf(journal, period, range, today) {
+  const slots =
+    period === 'year' ? eachWeek(range, journal.settings.weekStart) : eachDay(range).map(dayRange);
+  const figures = slots.map((slot) => ({ ...slot, ...rangeFigures(journal, slot, today) }));
+  const fullGlass = Math.max(1, ...figures.map((point) => point.mostInADay));
+  const last = figures.findLastIndex(({ from, count }) => from <= today || count > 0);
+  return {
+    slotCount: slots.length,
+    ticks: ticksOf(period, slots),
+    points: figures
+      .slice(0, Math.max(1, last + 1))
+      .map((point) => ({ ...point, fill: point.mostInADay / fullGlass })),
+  };
 }
 
 /** Round, evenly spaced amounts from 0 that cover the highest, in at most three steps. */

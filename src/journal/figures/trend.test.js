@@ -1,16 +1,21 @@
 import { aDrink, FREE } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
-import { axisFor, periodRange, ticksAhead, trendOf } from './trend';
+import { periodAround } from './periods';
+import { axisFor, trendOf } from './trend';
 
 const times = (count, dayKey, changes) =>
   Array.from({ length: count }, () => aDrink(dayKey, changes));
-const trend = (drinks, period, today = '2027-01-06') =>
-  trendOf(aJournal({ drinks }), period, today);
+
+function chart(drinks, period, today = '2027-01-06', dayKey = today) {
+  const journal = aJournal({ drinks });
+  return trendOf(journal, period, periodAround(journal, period, dayKey, today).range, today);
+}
+
+const trend = (...args) => chart(...args).points;
 const summary = (points) => points.map(({ spend, fill }) => [spend.minor, fill]);
 
 test('a week plots its days so far, each glass against the busiest', () => {
   const points = trend([...times(4, '2027-01-04'), ...times(1, '2027-01-06', FREE)], 'week');
-  expect(points.map((point) => point.tick)).toEqual(['Mon', 'Tue', 'Wed']);
   expect(summary(points)).toEqual([
     [2200, 1],
     [0, 0],
@@ -18,11 +23,17 @@ test('a week plots its days so far, each glass against the busiest', () => {
   ]);
 });
 
-test('only a week labels its days to come', () => {
-  const ahead = (period) =>
-    ticksAhead(period, periodRange(period, '2027-01-06', 'mon'), trend([], period));
-  expect(ahead('week')).toEqual(['Thu', 'Fri', 'Sat', 'Sun']);
-  expect(ahead('month')).toEqual([]);
+test.each([
+  ['week', 7, 'Mon Tue Wed Thu Fri Sat Sun'],
+  ['month', 31, '1 8 15 22 29'],
+  ['year', 53, 'Feb May Aug Nov'],
+])('the %s has room for all its %d slots, and the labels %s', (period, count, labels) => {
+  const { slotCount, ticks } = chart([], period);
+  expect([slotCount, ticks.map((tick) => tick.label).join(' ')]).toEqual([count, labels]);
+});
+
+test('an earlier month plots all its days', () => {
+  expect(trend([], 'month', '2027-01-06', '2024-02-10')).toHaveLength(29);
 });
 
 test('the first of a month is one point, and a drink dated tomorrow adds its own', () => {

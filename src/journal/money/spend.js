@@ -1,9 +1,8 @@
 // What some drinks cost: as logged in each currency, and converted into the display currency.
-import { drinksIn } from '../drinks/dayIndex';
 import { paidFor } from '../drinks/drinks';
 import { convert, findLink } from './rates';
 
-export function totalsByCurrency(drinks) {
+function totalsByCurrency(drinks) {
   const totals = new Map();
   for (const drink of drinks) {
     const total = totals.get(drink.currency) ?? { currency: drink.currency, count: 0, minor: 0 };
@@ -15,11 +14,10 @@ export function totalsByCurrency(drinks) {
 }
 
 /**
- * `missing` names the currencies that were paid in but have no rate. `minor` leaves them out, and is
- * `null` when that leaves nothing.
+ * The converted sum of some totals, over `divisor`. `missing` names the currencies that were paid in
+ * but have no rate. `minor` leaves them out, and is `null` when that leaves nothing.
  */
-export function spendOn(drinks, { rates, settings: { displayCurrency } }) {
-  const totals = totalsByCurrency(drinks);
+export function convertTotals(totals, { rates, settings: { displayCurrency } }, divisor) {
   const paid = totals
     .filter((total) => total.minor > 0)
     .map((total) => ({ ...total, link: findLink(rates, total.currency, displayCurrency) }));
@@ -30,8 +28,8 @@ export function spendOn(drinks, { rates, settings: { displayCurrency } }) {
     totals,
     missing,
     currency: displayCurrency,
-    minor: isUnknown ? null : convert(known, displayCurrency),
+    minor: isUnknown ? null : convert(known, displayCurrency, divisor),
   };
 }
 
-export const spendIn = (journal, range) => spendOn(drinksIn(journal.days, range), journal);
+export const spendOn = (drinks, journal) => convertTotals(totalsByCurrency(drinks), journal);

@@ -14,6 +14,8 @@ export const daysApart = (from, to) => dateOf(to).diff(dateOf(from), 'days');
 
 export const laterOf = (a, b) => (a > b ? a : b);
 
+export const isInRange = (dayKey, { from, to }) => dayKey >= from && dayKey <= to;
+
 export function eachDay({ from, to }) {
   return Array.from({ length: daysApart(from, to) + 1 }, (_, index) => addDays(from, index));
 }
@@ -38,7 +40,20 @@ export const monthRange = (month) => ({
   to: `${month}-${dateOf(`${month}-01`).daysInMonth()}`,
 });
 
-export const yearRange = (today) => ({ from: addDays(today, -364), to: today });
+export const yearOf = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
+
+export const yearRange = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+export const monthsOfYear = (year) =>
+  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+
+/** The months that a range touches. */
+export const eachMonth = ({ from, to }) =>
+  Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index)
+    .flatMap(monthsOfYear)
+    .filter((month) => month >= monthOf(from) && month <= monthOf(to));
+
+export const last365Days = (today) => ({ from: addDays(today, -364), to: today });
 
 /** The weeks that a range touches, with the first and last cut to fit it. */
 export function eachWeek({ from, to }, weekStart) {

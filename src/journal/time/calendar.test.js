@@ -4,11 +4,11 @@ import { neighbouringMonths } from '../figures/monthSteps';
 import {
   eachDay,
   eachWeek,
+  last365Days,
   monthGrid,
   monthRange,
   weekdayNames,
   weekRange,
-  yearRange,
 } from './calendar';
 import { dayLabel, rangeLabel } from './dateLabels';
 
@@ -26,12 +26,12 @@ test('a month is the calendar month, leap day included', () => {
 });
 
 test('the last 365 days are today and the 364 before it', () => {
-  expect(yearRange('2027-01-08')).toEqual({ from: '2026-01-09', to: '2027-01-08' });
-  expect(eachDay(yearRange('2028-06-01'))).toHaveLength(365);
+  expect(last365Days('2027-01-08')).toEqual({ from: '2026-01-09', to: '2027-01-08' });
+  expect(eachDay(last365Days('2028-06-01'))).toHaveLength(365);
 });
 
 test('the weeks of a year cover each of its days once', () => {
-  const range = yearRange('2027-01-08');
+  const range = last365Days('2027-01-08');
   const weeks = eachWeek(range, 'mon');
   expect(weeks[0]).toEqual({ from: '2026-01-09', to: '2026-01-11' });
   expect(weeks.flatMap(eachDay)).toEqual(eachDay(range));
@@ -53,9 +53,11 @@ test('a month is laid out from the first day of the week', () => {
 test('labels name the year only where it is not obvious', () => {
   expect(dayLabel('2027-01-08', '2027-01-08')).toBe('Friday 8 January');
   expect(dayLabel('2026-12-31', '2027-01-08')).toBe('Thursday 31 December 2026');
-  expect(rangeLabel({ from: '2027-01-04', to: '2027-01-10' })).toBe('4–10 Jan');
-  expect(rangeLabel({ from: '2026-09-28', to: '2026-10-04' })).toBe('28 Sep – 4 Oct');
-  expect(rangeLabel(yearRange('2027-01-08'))).toBe('9 Jan 2026 – 8 Jan 2027');
+  const week = (from, to) => rangeLabel({ from, to }, '2027-01-08');
+  expect(week('2027-01-04', '2027-01-10')).toBe('4–10 Jan');
+  expect(week('2026-12-28', '2027-01-03')).toBe('28 Dec – 3 Jan');
+  expect(week('2026-09-28', '2026-10-04')).toBe('28 Sep – 4 Oct 2026');
+  expect(rangeLabel(last365Days('2027-01-08'))).toBe('9 Jan 2026 – 8 Jan 2027');
 });
 
 test('a later month can be reached only if it holds drinks', () => {

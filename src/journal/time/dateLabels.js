@@ -1,7 +1,7 @@
 // Day keys in English words.
-import { dateOf, monthOf } from './calendar';
+import { dateOf, daysApart, monthOf, yearOf } from './calendar';
 
-const isSameYear = (a, b) => a.slice(0, 4) === b.slice(0, 4);
+const isSameYear = (a, b) => yearOf(a) === yearOf(b);
 
 /** "Friday 8 January", with the year when it is not today's. */
 export const dayLabel = (dayKey, today) =>
@@ -11,10 +11,14 @@ export const dateLabel = (dayKey) => dateOf(dayKey).format('D MMM YYYY');
 
 export const monthLabel = (month) => dateOf(`${month}-01`).format('MMMM YYYY');
 
-/** "8 Jan", "4–10 Jan", "28 Sep – 4 Oct" or "9 Jan 2026 – 8 Jan 2027". */
-export function rangeLabel({ from, to }) {
-  if (!isSameYear(from, to)) return `${dateLabel(from)} – ${dateLabel(to)}`;
-  const end = dateOf(to).format('D MMM');
+export const shortMonthLabel = (month) => dateOf(`${month}-01`).format('MMM');
+
+export const weekdayLabel = (dayKey) => dateOf(dayKey).format('ddd');
+
+/** "4–10 Jan" or "28 Dec – 3 Jan", with a year unless it is plainly today's. */
+export function rangeLabel({ from, to }, today) {
+  if (daysApart(from, to) > 31) return `${dateLabel(from)} – ${dateLabel(to)}`;
+  const end = isSameYear(to, today) ? dateOf(to).format('D MMM') : dateLabel(to);
   if (from === to) return end;
   if (monthOf(from) === monthOf(to)) return `${dateOf(from).format('D')}–${end}`;
   return `${dateOf(from).format('D MMM')} – ${end}`;

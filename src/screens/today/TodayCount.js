@@ -1,21 +1,20 @@
-// Today's count, and last night's through the small hours.
-import { DayCount } from '../../components/today/DayCount';
+// Today's count, and the time of its last drink.
+import { TodaySummary } from '../../components/today/TodaySummary';
 import { drinksOn } from '../../journal/drinks/dayIndex';
+import { inTimeOrder } from '../../journal/drinks/drinks';
 import { measuresOf } from '../../journal/drinks/measures';
-import { addDays } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
-import { useJournal, useJournalStore } from '../../store/hooks';
+import { useJournal } from '../../store/hooks';
 
-export function TodayCount({ style }) {
+export function TodayCount(props) {
   const { journal, today } = useJournal();
-  const isSmallHours = useJournalStore((state) => state.isSmallHours);
-  const drinks = drinksOn(journal.days, today);
+  const drinks = inTimeOrder(drinksOn(journal.days, today));
   return (
-    <DayCount
+    <TodaySummary
+      {...props}
       count={drinks.length}
       measure={format.measure(measuresOf(drinks), journal.settings)}
-      yesterday={isSmallHours ? drinksOn(journal.days, addDays(today, -1)).length : 0}
-      style={style}
+      lastTime={drinks.length > 0 && format.time(drinks.at(-1).loggedAt)}
     />
   );
 }

@@ -1,6 +1,7 @@
 // Today: the count, the glass, the free chip and the week so far. The parts that a tap changes each
 // listen to the store for themselves, so it does not redraw the frame around them.
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FreeChip } from '../../components/forms/FreeChip';
 import { GlassButton } from '../../components/today/GlassButton';
@@ -9,7 +10,6 @@ import { useTodayLayout } from '../../components/today/useTodayLayout';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { usualDetails } from '../../journal/drinks/drinks';
-import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { useActions, useJournalStore } from '../../store/hooks';
 import { space } from '../../theme/metrics';
@@ -17,6 +17,7 @@ import { PendingUndo } from './PendingUndo';
 import { QuickEditor } from './QuickEditor';
 import { ThisWeek } from './ThisWeek';
 import { TodayCount } from './TodayCount';
+import { TodayDate } from './TodayDate';
 import { TodayGlass } from './TodayGlass';
 
 export function TodayScreen({ navigation }) {
@@ -27,13 +28,21 @@ export function TodayScreen({ navigation }) {
   const { isCompact, largestGlass } = useTodayLayout();
   const [isEditing, setEditing] = useState(false);
 
+  const scroller = useRef(null);
+  useScrollToTop(scroller);
+
   const edit = () => setEditing(true);
   const next = format.drink(usualDetails(settings, isNextFree), settings.volumeUnit);
   const header = (
-    <TitleBar
-      title="Today"
-      subtitle={dayLabel(today, today)}
-      onSettings={() => navigation.navigate('Settings')}
+    <TitleBar title="Today" onSettings={() => navigation.navigate('Settings')}>
+      <TodayDate />
+    </TitleBar>
+  );
+  const count = (
+    <TodayCount
+      isCompact={isCompact}
+      onOpenDay={() => navigation.navigate('Day', { dayKey: today })}
+      style={isCompact && styles.countBeside}
     />
   );
   const glass = (
@@ -50,23 +59,31 @@ export function TodayScreen({ navigation }) {
 
   return (
     <ScreenFrame header={header}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroller}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         {isCompact ? (
           <View style={styles.pair}>
-            <TodayCount style={styles.countBeside} />
+            {count}
             {glass}
           </View>
         ) : (
           <>
-            <TodayCount />
+            {count}
             {glass}
           </>
         )}
-        <View style={[styles.choices, !isCompact && styles.roomy]}>
+        <View style={styles.choices}>
           <NextDrink next={next} onPress={edit} />
           <FreeChip testID="free-chip" isOn={isNextFree} onPress={toggleFree} />
         </View>
-        <ThisWeek isCompact={isCompact} onOpenRates={() => navigation.navigate('Rates')} />
+        <ThisWeek
+          isCompact={isCompact}
+          onOpenWeeks={() => navigation.navigate('Days', { showsWeeks: true })}
+          onOpenRates={() => navigation.navigate('Rates')}
+        />
       </ScrollView>
       <PendingUndo />
       {isEditing && <QuickEditor shared={isNextFree} onClose={() => setEditing(false)} />}
@@ -76,11 +93,10 @@ export function TodayScreen({ navigation }) {
 
 // Only a child of `content` may grow: on a phone, one nested deeper takes the whole screen's height.
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space[16], paddingBottom: space[8] },
+  content: { flexGrow: 1, paddingHorizontal: space[16] },
   pair: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space[8] },
   countBeside: { flex: 1 },
   glassBeside: { alignSelf: 'stretch' },
-  glassBelow: { flexGrow: 1, alignSelf: 'center', marginTop: space[8] },
+  glassBelow: { flexGrow: 1, alignSelf: 'center' },
   choices: { alignItems: 'center', marginBottom: space[8] },
-  roomy: { marginBottom: space[16] },
 });

@@ -4,7 +4,7 @@ import { space } from '../../../theme/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
 
-export function TitleBar({ title, subtitle, onBack, onSettings }) {
+export function TitleBar({ title, subtitle, onBack, onSettings, children }) {
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -25,6 +25,7 @@ export function TitleBar({ title, subtitle, onBack, onSettings }) {
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       {onSettings && (
         <IconButton

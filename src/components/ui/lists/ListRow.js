@@ -7,12 +7,13 @@ import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
 import { FittedText } from '../text/FittedText';
 
-/** `detail` follows the label in small type, and `children` are further lines beneath both. */
+/** In small type, `detail` follows the label and `note` stands beneath it, above any `children`. */
 export function ListRow({
   icon,
   label,
   labelKind,
   detail,
+  note,
   value,
 
   isBusy,
@@ -37,11 +38,16 @@ export function ListRow({
             {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
           </AppText>
           {value && (
-            <FittedText color="secondaryLabel" tabular style={styles.shrinks}>
+            <FittedText color="secondaryLabel" tabular>
               {value}
             </FittedText>
           )}
         </View>
+        {note && (
+          <AppText kind="note" color="tertiaryLabel">
+            {note}
+          </AppText>
+        )}
         {children}
       </View>
     </>

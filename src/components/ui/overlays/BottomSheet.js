@@ -20,7 +20,8 @@ const DRAG_TO_DISMISS = 100;
 // A flick counts as the drag that it would become in this many seconds.
 const FLICK_SECONDS = 0.15;
 
-export function BottomSheet({ title, onDismiss, children }) {
+/** `renderHeader` can put controls around the title that it is given. */
+export function BottomSheet({ title, renderHeader, onDismiss, children }) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + space[16];
 
@@ -36,6 +37,12 @@ export function BottomSheet({ title, onDismiss, children }) {
       drag.set(withDelay(isDismissed ? EXIT_MS : 0, withTiming(0)));
     });
 
+  const heading = (
+    <OverlayTitle centred maxFontSizeMultiplier={1.5}>
+      {title}
+    </OverlayTitle>
+  );
+
   return (
     <Overlay
       entrance="slide"
@@ -47,9 +54,7 @@ export function BottomSheet({ title, onDismiss, children }) {
         <GestureDetector gesture={pan}>
           <View collapsable={false} style={styles.head}>
             <View style={styles.grip} />
-            <OverlayTitle centred maxFontSizeMultiplier={1.5}>
-              {title}
-            </OverlayTitle>
+            {renderHeader ? renderHeader(heading) : heading}
           </View>
         </GestureDetector>
         <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
@@ -67,7 +72,13 @@ const useStyles = paletteStyles((palette) => ({
     borderTopRightRadius: radii.large,
     backgroundColor: palette.card,
   },
-  head: { alignItems: 'center', gap: space[12], padding: space[8], userSelect: 'none' },
-  grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: palette.outline },
+  head: { gap: space[8], padding: space[8], userSelect: 'none' },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: palette.outline,
+  },
   body: { gap: space[8], paddingTop: space[8] },
 }));

@@ -39,7 +39,7 @@ export function ConfirmDialog({
     >
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <OverlayTitle>{title}</OverlayTitle>
+          <OverlayTitle key={title}>{title}</OverlayTitle>
           <AppText color="secondaryLabel">{text}</AppText>
           {children}
           <View style={styles.answers}>

@@ -25,6 +25,7 @@ export function MessageToast({ toast, onDismiss }) {
             <AppText
               testID={`${toast.kind}-toast`}
               kind="small"
+              maxFontSizeMultiplier={1.5}
               color="background"
               style={styles.text}
             >

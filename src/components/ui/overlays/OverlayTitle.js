@@ -7,7 +7,7 @@ import { AppText } from '../text/AppText';
 
 export function OverlayTitle({ children, ...props }) {
   const title = useRef(null);
-  useEffect(() => takeFocus(title.current, ENTRANCE_MS), [children]);
+  useEffect(() => takeFocus(title.current, ENTRANCE_MS), []);
   return (
     <AppText {...props} ref={title} role="heading" kind="heading" style={styles.title}>
       {children}

@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { typography } from '../../../theme/typography';
 
+/** Within other text, a `kind` of `null` takes that text's own. */
 export function AppText({ kind = 'body', color = 'label', tabular, centred, style, ...props }) {
   const colors = useColors();
   return (

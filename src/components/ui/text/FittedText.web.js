@@ -1,8 +1,10 @@
 // A browser has no `adjustsFontSizeToFit`, so the words are measured whenever they or their room change.
 import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
-const WORDS = { display: 'inline-block' };
+const styles = StyleSheet.create({ line: { flexShrink: 1, textOverflow: 'clip' } });
+const WORDS = { display: 'inline-block', verticalAlign: 'top', lineHeight: '1lh' };
 
 function fit(words) {
   const scale = parseFloat(words.style.fontSize || 1);
@@ -18,7 +20,7 @@ function fit(words) {
   }
 }
 
-export function FittedText({ children, ...props }) {
+export function FittedText({ children, style, ...props }) {
   const words = useRef(null);
   useLayoutEffect(() => {
     // It also reports once on being attached, after layout and before paint.
@@ -28,7 +30,7 @@ export function FittedText({ children, ...props }) {
   }, [children]);
 
   return (
-    <AppText {...props} numberOfLines={1}>
+    <AppText {...props} numberOfLines={1} style={[styles.line, style]}>
       <span ref={words} style={WORDS}>
         {children}
       </span>

@@ -1,6 +1,5 @@
-// Days, Spent and the journal as a whole.
-const fs = require('node:fs');
-const { aDrink, TRAVEL_RATES } = require('../test/journals');
+// The calendar and a day's drinks.
+const { aDrink } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
 const { dragWithMouse, swipe } = require('./gestures');
 
@@ -80,62 +79,37 @@ test('a swipe turns the month, and a drink dated tomorrow can be opened', async 
   await expect(app.get('add-drink')).toHaveCount(0);
 });
 
-test('two currencies add up at a typed rate, and part again without it', async ({ app }) => {
+test('a long day mounts only some rows, and keeps Add a drink in sight', async ({ app }) => {
+  await app.open({ drinks: Array.from({ length: 600 }, () => aDrink(TODAY)) });
+  await app.tap('today-last');
+  await expect(app.get('add-drink')).toBeInViewport({ ratio: 1 });
+  expect(await app.get('drink-row').count()).toBeLessThan(300);
+});
+
+test('a sheet is dragged away by its title, unless it holds typed text', async ({ app, page }) => {
   await app.open({});
-  await app.tap('log-glass', 'next-drink');
-  await app.enter({ 'drink-currency': 'THB', 'drink-price': '120' });
-  await app.tap('drink-save', 'tab-spent', 'rate-warning', 'rate-row-THB');
-  await app.enter({ 'rate-value': '0.022' });
-  await app.tap('rate-save', 'back');
-  await app.shows({
-    'spent-total': '£8.14',
-    'spent-row-GBP': /£5\.50/,
-    'spent-row-THB': /120\.00/,
+  const title = page.getByRole('heading', { name: 'Add a drink' });
+  await app.tap('tab-days', `day-${TODAY}`, 'add-drink');
+  await swipe(title, 0, 200);
+  await expect(page.getByTestId('drink-save')).toHaveCount(0);
+
+  await app.tap('add-drink');
+  await app.enter({ 'drink-price': '7' });
+  await swipe(title, 0, 200);
+  await app.tap('cancel', 'drink-save');
+  await expect.poll(app.drinks).toMatchObject([{ price: 700 }]);
+});
+
+test.describe('on an American phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('times are on the 12-hour clock, with a button for am and pm', async ({ app }) => {
+    await app.open({});
+    await app.tap('log-glass');
+    await app.shows({ 'today-last': /last at 8:00 pm/ });
+    await app.tap('today-last', 'drink-row');
+    await app.enter({ 'drink-time': '730' });
+    await app.tap('drink-time-half', 'drink-save');
+    await app.shows({ 'drink-row': /7:30 pm/ });
   });
-  await app.enter({ 'display-currency': 'THB' });
-  await app.shows({ 'spent-total': /370\.00/ });
-  await app.enter({ 'display-currency': 'GBP' });
-  await app.tap('open-settings', 'open-rates', 'rate-row-THB', 'rate-remove', 'back', 'back');
-  await app.shows({ 'spent-total': '£5.50', 'rate-warning': 'Rate missing for THB — excluded' });
-});
-
-test('the ladder has sixteen items and places a small spend below them', async ({ app }) => {
-  await app.open({ drinks: [aDrink(TODAY, { price: 239 })], rates: TRAVEL_RATES });
-  await app.tap('tab-spent');
-  await expect(app.get('ladder-item')).toHaveCount(16);
-  await app.shows({ 'ladder-marker': /below a bus ticket.*£2\.39/ });
-});
-
-test('a journal is exported, deleted and restored', async ({ app, page }) => {
-  await app.open({ drinks: [aDrink(TODAY), aDrink('2020-02-29')], rates: TRAVEL_RATES });
-  const before = await app.keys();
-  const download = page.waitForEvent('download');
-  await app.tap('open-settings', 'export');
-  const file = fs.readFileSync(await (await download).path());
-
-  await app.tap('wipe', 'confirm', 'confirm', 'age-confirm');
-  expect(await app.keys()).toEqual({});
-  await app.enter({ 'setup-price': '1' });
-  await app.tap('setup-save', 'open-settings');
-  await app.restore('cut.json', file.subarray(0, 90));
-  await app.shows({ 'error-toast': /complete JSON/ });
-  await app.restore('journal.json', file);
-  await expect(app.get('error-toast')).toHaveCount(0, { timeout: 2000 });
-  await app.tap('confirm', 'back');
-  await app.shows({ 'today-count': '1' });
-  expect(await app.keys()).toEqual(before);
-});
-
-test('Setup can be changed later, and keeps what was typed if the write fails', async ({ app }) => {
-  await app.open({ drinks: [aDrink(TODAY, { currency: 'THB', price: 12000 })] });
-  await app.tap('open-settings', 'open-setup');
-  await app.enter({ 'setup-region': 'TH' });
-  await app.tap('back', 'cancel');
-  await app.failNext('setItem');
-  await app.tap('setup-save');
-  await expect(app.get('error-toast')).toBeVisible();
-  await expect(app.get('setup-price')).toHaveValue('120.00');
-  await app.tap('setup-save');
-  await app.shows({ 'next-drink': /620 ml · THB\s120\.00/ });
-  expect(await app.saved('settings')).toMatchObject({ logCurrency: 'THB', displayCurrency: 'GBP' });
 });

@@ -1,0 +1,71 @@
+// The labels beside and beneath the trend chart.
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { toMajor } from '../../journal/money/minorUnits';
+import { format } from '../../lib/locale';
+import { typography } from '../../theme/typography';
+import { AppText } from '../ui/text/AppText';
+import { FittedText } from '../ui/text/FittedText';
+import { FixedLine } from '../ui/text/FixedLine';
+import { PLOT_HEIGHT, PLOT_INSET } from './TrendPlot';
+
+/** Large amounts drop their currency and their zeros, which would crowd out the plot. */
+function amountLabels(amounts, currency) {
+  const majors = amounts.map((minor) => toMajor(minor, currency).toNumber());
+  if (majors.at(-1) < 10_000) {
+    const decimals = majors.every(Number.isInteger) ? 0 : undefined;
+    return amounts.map((minor) => format.money(minor, currency, decimals));
+  }
+  const [size, letter] = majors.at(-1) < 1e6 ? [1e3, 'k'] : [1e6, 'M'];
+  return majors.map((major) => format.number(major / size, 1) + (major > 0 ? letter : ''));
+}
+
+export function AmountAxis({ amounts, currency }) {
+  return (
+    <View aria-hidden style={styles.amounts}>
+      {amountLabels(amounts, currency).map((label, index) => (
+        <View key={index} style={styles.amount}>
+          <FittedText kind="note" color="tertiaryLabel" tabular maxFontSizeMultiplier={1.3}>
+            {label}
+          </FittedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function DateAxis({ ticks, step, width }) {
+  // Each label has a seventh of the width, which is a week's slot, centred on its own.
+  // They share one size, which is as large as the phone's text asks and "Wed" allows.
+  const room = width / 7;
+  const fontSize = Math.min(typography.note.fontSize * useWindowDimensions().fontScale, room / 2.4);
+  const placeOf = (slot) => ({ left: (slot + 0.5) * step - room / 2, width: room, fontSize });
+  return (
+    <FixedLine kind="note">
+      {width > 0 &&
+        ticks.map(({ slot, label }, index) => (
+          <AppText
+            allowFontScaling={false}
+            key={index}
+            kind="note"
+            color="tertiaryLabel"
+            centred
+            style={[styles.date, placeOf(slot)]}
+          >
+            {label}
+          </AppText>
+        ))}
+    </FixedLine>
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: {
+    height: PLOT_HEIGHT,
+    maxWidth: '28%',
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+  },
+  // As tall as both insets, which centres the first and last amounts on their grid lines.
+  amount: { height: 2 * PLOT_INSET, justifyContent: 'center' },
+  date: { position: 'absolute' },
+});
