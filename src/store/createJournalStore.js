@@ -18,7 +18,8 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     journal: null,
     readFailure: null,
     today: null,
-    isSmallHours: false,
+    // Yesterday, through the small hours.
+    lastNight: null,
     isNextFree: false,
     pendingUndo: null,
     toast: null,

@@ -1,4 +1,5 @@
 // Keeps `today` in step with the phone's clock and with the hour at which the person's day ends.
+import { addDays } from '../journal/time/calendar';
 import { dayOf, isSmallHours } from '../journal/time/dayEnd';
 import { instantOf, MINUTE_MS } from '../journal/time/timestamps';
 
@@ -7,11 +8,11 @@ export function createDayClock({ get, set, clock }) {
 
   /** There is no today until there are settings to say when it ends. */
   function dayAt(now, settings) {
-    if (!settings) return { today: null, isSmallHours: false, isNextFree: false };
+    if (!settings) return { today: null, lastNight: null, isNextFree: false };
     const today = dayOf(now, settings.dayEndsAt);
     return {
       today,
-      isSmallHours: isSmallHours(now, settings.dayEndsAt),
+      lastNight: isSmallHours(now, settings.dayEndsAt) ? addDays(today, -1) : null,
       isNextFree: get().isNextFree && today === get().today,
     };
   }
@@ -19,7 +20,8 @@ export function createDayClock({ get, set, clock }) {
   /** Brings the day up to date, and returns the time that it read. */
   function refresh() {
     const now = clock.now();
-    set(dayAt(now, get().journal?.settings));
+    const day = dayAt(now, get().journal?.settings);
+    if (day.today !== get().today || day.lastNight !== get().lastNight) set(day);
     return now;
   }
 

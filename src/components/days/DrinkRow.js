@@ -24,12 +24,7 @@ export function DrinkRow({ drink, unit, onEdit, onDelete }) {
   const renderDelete = () => (
     <View style={styles.behind}>
       {isSwiped && (
-        <PressableHighlight
-          testID="drink-delete"
-          onPress={askToDelete}
-          style={styles.delete}
-          pressedStyle={styles.pressed}
-        >
+        <PressableHighlight testID="drink-delete" onPress={askToDelete} style={styles.delete} dims>
           <AppText kind="small" color="background" centred>
             Delete
           </AppText>
@@ -64,5 +59,4 @@ export function DrinkRow({ drink, unit, onEdit, onDelete }) {
 const useStyles = paletteStyles((palette) => ({
   behind: { width: 96, backgroundColor: palette.label },
   delete: { flex: 1, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
 }));

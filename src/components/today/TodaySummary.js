@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { nounFor } from '../../journal/format';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { PressableScale } from '../ui/buttons/PressableScale';
+import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
 import { FittedText } from '../ui/text/FittedText';
 import { FixedLine } from '../ui/text/FixedLine';
@@ -43,14 +43,15 @@ export function TodaySummary({ count, measure, lastTime, isCompact, onOpenDay, s
         </FittedText>
       </FixedLine>
       {count > 0 ? (
-        <PressableScale
+        <PressableHighlight
           testID="today-last"
           accessibilityHint="Opens today's drinks"
+          dims
           onPress={onOpenDay}
           style={styles.caption}
         >
           {lines}
-        </PressableScale>
+        </PressableHighlight>
       ) : (
         <View style={styles.caption}>{lines}</View>
       )}

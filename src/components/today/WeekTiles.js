@@ -5,7 +5,7 @@ import { nounFor } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
-import { PressableScale } from '../ui/buttons/PressableScale';
+import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
@@ -20,9 +20,10 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
   ];
   return (
     <View>
-      <PressableScale
+      <PressableHighlight
         testID="open-weeks"
         accessibilityHint="Opens earlier weeks"
+        dims
         onPress={onOpenWeeks}
         style={styles.week}
       >
@@ -55,7 +56,7 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
             />
           ))}
         </View>
-      </PressableScale>
+      </PressableHighlight>
       <RateWarning
         missing={week.spend.missing}
         keepsItsPlace

@@ -15,7 +15,10 @@ import { dateLabel } from '../time/dateLabels';
 import { FORMAT_VERSION } from './formatVersion';
 import { isObject } from './json';
 
-const DAY = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+// Days that are on the calendar. Date would roll 30 February over into March, and is slow to ask.
+const LEAP_YEAR = String.raw`(?:\d\d(?!00)(?:[02468][048]|[13579][26])|(?:[02468][048]|[13579][26])00)`;
+const MONTH_AND_DAY = String.raw`(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31`;
+const DAY = String.raw`(?:\d{4}-(?:${MONTH_AND_DAY})|${LEAP_YEAR}-02-29)`;
 const CLOCK = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 const DAY_KEY = new RegExp(`^${DAY}$`);
 const TIMESTAMP = new RegExp(
@@ -23,15 +26,9 @@ const TIMESTAMP = new RegExp(
 );
 const ID = /^[ -~]{1,64}$/;
 
-/** Date rolls 30 February over into March. Only the last days of a month need asking about. */
-function isOnCalendar(text) {
-  if (text[8] < '2' || (text[8] === '2' && text[9] < '9')) return true;
-  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
-}
-
-const matches = (pattern, value) => typeof value === 'string' && pattern.test(value);
-const isDayKey = (value) => matches(DAY_KEY, value) && isOnCalendar(value);
-const isTimestamp = (value) => matches(TIMESTAMP, value) && isOnCalendar(value);
+const matches = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
+const isDayKey = matches(DAY_KEY);
+const isTimestamp = matches(TIMESTAMP);
 const isBoolean = (value) => typeof value === 'boolean';
 const isOneOf = (values) => (value) => values.includes(value);
 const isNumberIn = (range) => (value) => typeof value === 'number' && isWithin(value, range);
@@ -51,7 +48,7 @@ const recordType = (describe, fields) => ({
 export const DRINK = recordType(
   (drink) => (isDayKey(drink?.dayKey) ? `A drink on ${dateLabel(drink.dayKey)}` : 'A drink'),
   {
-    id: ['identifier', (id) => matches(ID, id)],
+    id: ['identifier', matches(ID)],
     loggedAt: ['time', isTimestamp],
     dayKey: ['day', isDayKey],
     volumeMl: ['size', isNumberIn(VOLUME_ML)],

@@ -4,12 +4,11 @@ import { AppText } from '../../components/ui/text/AppText';
 import { FittedText } from '../../components/ui/text/FittedText';
 import { FixedLine } from '../../components/ui/text/FixedLine';
 import { drinksOn } from '../../journal/drinks/dayIndex';
-import { addDays } from '../../journal/time/calendar';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { useJournalStore } from '../../store/hooks';
 
-const lastNightsCount = ({ journal, today, isSmallHours }) =>
-  isSmallHours ? drinksOn(journal.days, addDays(today, -1)).length : 0;
+const lastNightsCount = ({ journal, lastNight }) =>
+  lastNight ? drinksOn(journal.days, lastNight).length : 0;
 
 export function TodayDate() {
   const today = useJournalStore((state) => state.today);

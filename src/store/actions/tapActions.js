@@ -38,7 +38,7 @@ export function createTapActions({ get, set, clock, newId, queue, toasts, dayClo
 
     const isSaved = await toasts.attempt(() => {
       const saving = queue.showThenSave((each) => withDrinks(each, [drink]));
-      set({ isNextFree: false });
+      if (isNextFree) set({ isNextFree: false });
       offerUndo(drink, now);
       return saving;
     }, "Couldn't save that drink, so it isn't logged.");

@@ -78,11 +78,15 @@ test('coming back to the app drops an old Undo and moves the day on', () => {
 test('midnight moves the day on and resets the chip; the small hours end at 05:00', async () => {
   app.toggleFree();
   await pass(4 * 3600_000 - 1);
-  expect(app.state()).toMatchObject({ today: '2027-01-08', isNextFree: true, isSmallHours: false });
+  expect(app.state()).toMatchObject({ today: '2027-01-08', isNextFree: true, lastNight: null });
   await pass(1);
-  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false, isSmallHours: true });
+  expect(app.state()).toMatchObject({
+    today: '2027-01-09',
+    isNextFree: false,
+    lastNight: '2027-01-08',
+  });
   await pass(5 * 3600_000);
-  expect(app.state().isSmallHours).toBe(false);
+  expect(app.state().lastNight).toBeNull();
 });
 
 test('the chip makes one drink free, and undoing it leaves the chip off', () => {
@@ -175,12 +179,12 @@ describe('when the day ends at 04:00', () => {
     await openAt('2027-01-08T23:00:00Z');
     app.toggleFree();
     await pass(5 * 3600_000 - 1);
-    expect(app.state()).toMatchObject({ isNextFree: true, isSmallHours: false });
+    expect(app.state()).toMatchObject({ isNextFree: true, lastNight: null });
     await pass(1);
     expect(app.state()).toMatchObject({
       today: '2027-01-09',
       isNextFree: false,
-      isSmallHours: true,
+      lastNight: '2027-01-08',
     });
   });
 
