@@ -1,4 +1,5 @@
 // One month of a year, with its drinks and its spend.
+import { View } from 'react-native';
 import { joinWithDots, pluralise, rateWarningText } from '../../journal/format';
 import { monthLabel, shortMonthLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
@@ -8,7 +9,6 @@ import { PressableScale } from '../ui/buttons/PressableScale';
 import { AppIcon } from '../ui/text/AppIcon';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 import { useLargeText } from '../ui/text/useLargeText';
 
 export function MonthTile({ month, figures: { count, spend }, isAhead, onPress }) {
@@ -34,22 +34,21 @@ export function MonthTile({ month, figures: { count, spend }, isAhead, onPress }
       <AppText kind="strong" centred>
         {shortMonthLabel(month)}
       </AppText>
-      <FixedLine kind="note">
-        <FittedText kind="note" color="secondaryLabel">
-          {drinks}
-        </FittedText>
-      </FixedLine>
-      <FixedLine kind="note">
+      <FittedText kind="note" color="secondaryLabel" centred>
+        {drinks}
+      </FittedText>
+      <View style={styles.amount}>
         {lacksRate && <AppIcon name="swap-horizontal" size={12} color="brandLabel" />}
         <FittedText kind="note" color={lacksRate ? 'brandLabel' : 'secondaryLabel'} tabular>
           {amount}
         </FittedText>
-      </FixedLine>
+      </View>
     </PressableScale>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  amount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space[4] },
   tile: {
     flexGrow: 1,
     gap: 2,

@@ -11,7 +11,6 @@ import { ActionButton } from '../ui/buttons/ActionButton';
 import { ArrowStepper } from '../ui/buttons/ArrowStepper';
 import { BottomSheet } from '../ui/overlays/BottomSheet';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 import { MonthTile } from './MonthTile';
 
 export function YearSheet({ journal, today, opensOn, onOpenMonth, onOpenRates, onClose }) {
@@ -34,11 +33,9 @@ export function YearSheet({ journal, today, opensOn, onOpenMonth, onOpenRates, o
   return (
     <BottomSheet title={String(year)} renderHeader={renderHeader} onDismiss={onClose}>
       <View>
-        <FixedLine>
-          <FittedText testID="year-total" color="secondaryLabel">
-            {format.totals(figures, journal.settings)}
-          </FittedText>
-        </FixedLine>
+        <FittedText centred testID="year-total" color="secondaryLabel">
+          {format.totals(figures, journal.settings)}
+        </FittedText>
         <RateWarning
           missing={figures.spend.missing}
           keepsItsPlace

@@ -1,6 +1,6 @@
 // What was spent in the week, the month or the 365 days that the person has stepped to.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { periodAround } from '../../journal/figures/periods';
 import { rangeFigures } from '../../journal/figures/rangeFigures';
 import { trendOf } from '../../journal/figures/trend';
@@ -10,7 +10,6 @@ import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
 import { ArrowStepper } from '../ui/buttons/ArrowStepper';
 import { ChoiceBar } from '../ui/inputs/ChoiceBar';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 import { CurrencyTable } from './CurrencyTable';
 import { TotalCard } from './TotalCard';
 import { TrendChart } from './TrendChart';
@@ -35,11 +34,11 @@ export function PeriodSpend({ journal, today, picker, onOpenRates }) {
 
   const heading =
     period === 'year' ? (
-      <FixedLine style={styles.heading}>
-        <FittedText testID="period-title" kind="strong">
+      <View style={styles.heading}>
+        <FittedText testID="period-title" kind="strong" centred>
           {title}
         </FittedText>
-      </FixedLine>
+      </View>
     ) : (
       <ArrowStepper
         testIDPrefix="period"
@@ -71,5 +70,5 @@ export function PeriodSpend({ journal, today, picker, onOpenRates }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: space[12] },
+  heading: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space[12] },
 });

@@ -5,7 +5,6 @@ import { format } from '../../lib/locale';
 import { typography } from '../../theme/typography';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 import { PLOT_HEIGHT, PLOT_INSET } from './TrendPlot';
 
 /** Large amounts drop their currency and their zeros, which would crowd out the plot. */
@@ -40,7 +39,7 @@ export function DateAxis({ ticks, step, width }) {
   const fontSize = Math.min(typography.note.fontSize * useWindowDimensions().fontScale, room / 2.4);
   const placeOf = (slot) => ({ left: (slot + 0.5) * step - room / 2, width: room, fontSize });
   return (
-    <FixedLine kind="note">
+    <View style={styles.dates}>
       {width > 0 &&
         ticks.map(({ slot, label }, index) => (
           <AppText
@@ -54,7 +53,7 @@ export function DateAxis({ ticks, step, width }) {
             {label}
           </AppText>
         ))}
-    </FixedLine>
+    </View>
   );
 }
 
@@ -67,5 +66,6 @@ const styles = StyleSheet.create({
   },
   // As tall as both insets, which centres the first and last amounts on their grid lines.
   amount: { height: 2 * PLOT_INSET, justifyContent: 'center' },
+  dates: { height: 24 },
   date: { position: 'absolute' },
 });

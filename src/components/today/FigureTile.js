@@ -4,7 +4,6 @@ import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { AppIcon } from '../ui/text/AppIcon';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 
 export function FigureTile({ icon, figure, label, isCompact, testID }) {
   const styles = useStyles();
@@ -12,27 +11,20 @@ export function FigureTile({ icon, figure, label, isCompact, testID }) {
   const flex = Math.min(2, Math.max(1, String(figure).length / 7));
   return (
     <View style={[styles.tile, isCompact && styles.compact, { flex }]}>
-      {!isCompact && (
-        <View style={styles.icon}>
-          <AppIcon name={icon} size={17} color="brandLabel" />
-        </View>
-      )}
-      <FixedLine kind="heading">
-        <FittedText testID={testID} kind="heading" tabular>
-          {figure}
-        </FittedText>
-      </FixedLine>
-      <FixedLine kind="note">
-        <FittedText kind="note" color="tertiaryLabel">
-          {label}
-        </FittedText>
-      </FixedLine>
+      {!isCompact && <AppIcon name={icon} size={17} color="brandLabel" />}
+      <FittedText testID={testID} kind="heading" tabular centred style={styles.line}>
+        {figure}
+      </FittedText>
+      <FittedText kind="note" color="tertiaryLabel" centred style={styles.line}>
+        {label}
+      </FittedText>
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
   tile: {
+    alignItems: 'center',
     gap: 2,
     paddingVertical: space[12],
     paddingHorizontal: space[4],
@@ -40,5 +32,5 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.muted,
   },
   compact: { paddingVertical: space[8] },
-  icon: { alignItems: 'center' },
+  line: { alignSelf: 'stretch' },
 }));

@@ -5,44 +5,46 @@ import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
+
+function captionOf(count, lastTime, isCompact) {
+  if (count === 0) return { below: 'Tap the glass to log one' };
+  const [noun, last] = [`${nounFor(count, 'drink')} today`, `last at ${lastTime}`];
+  return isCompact ? { above: noun, below: last } : { below: `${noun} · ${last}` };
+}
 
 export function TodaySummary({ count, measure, lastTime, isCompact, onOpenDay, style }) {
-  const hero = { kind: isCompact ? 'compactHero' : 'hero', maxFontSizeMultiplier: 1.2 };
-  const noun = `${nounFor(count, 'drink')} today`;
-  const last = `last at ${lastTime}`;
-  const caption = isCompact ? [noun, last] : [`${noun} · ${last}`];
-
+  const { above, below } = captionOf(count, lastTime, isCompact);
+  const hasDrinks = count > 0;
   const lines = (
     <>
-      {caption.map((words, index) => (
-        <FixedLine key={index}>
-          <FittedText color="secondaryLabel">
-            {count > 0 ? words : index === 0 && 'Tap the glass to log one'}
-          </FittedText>
-          {count > 0 && index === caption.length - 1 && (
-            <AppIcon name="chevron-forward" size={15} />
-          )}
-        </FixedLine>
-      ))}
-      <FixedLine kind="note">
-        {count > 0 && (
-          <FittedText testID="today-measure" kind="note" color="tertiaryLabel">
-            {measure}
-          </FittedText>
-        )}
-      </FixedLine>
+      {isCompact && (
+        <FittedText color="secondaryLabel" centred>
+          {above}
+        </FittedText>
+      )}
+      <View style={styles.link}>
+        <FittedText color="secondaryLabel">{below}</FittedText>
+        {hasDrinks && <AppIcon name="chevron-forward" size={15} />}
+      </View>
+      <FittedText testID="today-measure" kind="note" color="tertiaryLabel" centred>
+        {hasDrinks && measure}
+      </FittedText>
     </>
   );
 
   return (
     <View style={style}>
-      <FixedLine {...hero} style={styles.count}>
-        <FittedText {...hero} testID="today-count" tabular>
-          {count}
-        </FittedText>
-      </FixedLine>
-      {count > 0 ? (
+      <FittedText
+        testID="today-count"
+        kind={isCompact ? 'compactHero' : 'hero'}
+        tabular
+        centred
+        maxFontSizeMultiplier={1.2}
+        style={styles.count}
+      >
+        {count}
+      </FittedText>
+      {hasDrinks ? (
         <PressableHighlight
           testID="today-last"
           accessibilityHint="Opens today's drinks"
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   // Digits have no descenders, so the line can give back some of its height.
   count: { marginBottom: -10 },
   caption: { minHeight: MIN_TOUCH_SIZE, gap: 2 },
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });

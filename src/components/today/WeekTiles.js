@@ -9,7 +9,6 @@ import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
-import { FixedLine } from '../ui/text/FixedLine';
 import { FigureTile } from './FigureTile';
 
 export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates }) {
@@ -27,7 +26,7 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
         onPress={onOpenWeeks}
         style={styles.week}
       >
-        <FixedLine kind="small" style={styles.head}>
+        <View style={styles.head}>
           <AppText kind="section" color="tertiaryLabel">
             This week
           </AppText>
@@ -43,7 +42,7 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
               {`${week.count} of ${intention}`}
             </FittedText>
           )}
-        </FixedLine>
+        </View>
         <View style={styles.tiles}>
           {tiles.map(([testID, icon, figure, label]) => (
             <FigureTile
@@ -69,7 +68,7 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
 
 const styles = StyleSheet.create({
   week: { gap: space[8] },
-  head: { justifyContent: 'flex-start', gap: space[4], paddingRight: space[4] },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space[4], paddingHorizontal: space[4] },
   intention: { flex: 1, textAlign: 'right' },
   tiles: { flexDirection: 'row', gap: space[8] },
   // Its target is taller than its words, and takes in the foot of the tiles.

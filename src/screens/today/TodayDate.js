@@ -1,8 +1,6 @@
 // Today's date, and last night's count through the small hours, so that it does not seem to vanish.
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/text/AppText';
 import { FittedText } from '../../components/ui/text/FittedText';
-import { FixedLine } from '../../components/ui/text/FixedLine';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { useJournalStore } from '../../store/hooks';
@@ -14,14 +12,10 @@ export function TodayDate() {
   const today = useJournalStore((state) => state.today);
   const yesterday = useJournalStore(lastNightsCount);
   return (
-    <FixedLine kind="note" style={styles.line}>
-      <FittedText kind="note" color="tertiaryLabel">
-        {dayLabel(today, today)}
-        {yesterday > 0 && ' · '}
-        {yesterday > 0 && <AppText kind={null}>{`${yesterday} yesterday`}</AppText>}
-      </FittedText>
-    </FixedLine>
+    <FittedText kind="note" color="tertiaryLabel">
+      {dayLabel(today, today)}
+      {yesterday > 0 && ' · '}
+      {yesterday > 0 && <AppText kind={null}>{`${yesterday} yesterday`}</AppText>}
+    </FittedText>
   );
 }
-
-const styles = StyleSheet.create({ line: { justifyContent: 'flex-start' } });

@@ -102,6 +102,7 @@ const useStyles = paletteStyles((palette) => ({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space[8],
   },

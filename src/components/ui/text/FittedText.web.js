@@ -3,19 +3,15 @@ import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
-const styles = StyleSheet.create({ line: { flexShrink: 1, textOverflow: 'clip' } });
-const WORDS = { display: 'inline-block', verticalAlign: 'top', lineHeight: '1lh' };
+const WORDS = { display: 'inline-block', verticalAlign: 'top', height: '1lh', lineHeight: '1lh' };
 
 function fit(words) {
-  const scale = parseFloat(words.style.fontSize || 1);
-  const room = words.parentElement.clientWidth;
-  if (scale === 1 && words.offsetWidth <= room) return;
   words.style.fontSize = '';
   // Glyphs do not narrow in exact proportion, so the first guess can be a little wide.
   for (let size = 1, tries = 0; tries < 4; tries += 1) {
-    const share = words.parentElement.clientWidth / words.offsetWidth;
-    if (!(share < 1)) return;
-    size *= share * 0.99;
+    const room = words.parentElement.clientWidth;
+    if (words.offsetWidth <= room) return;
+    size *= (0.99 * room) / words.offsetWidth;
     words.style.fontSize = `${size}em`;
   }
 }
@@ -24,7 +20,7 @@ export function FittedText({ children, style, ...props }) {
   const words = useRef(null);
   useLayoutEffect(() => {
     // It also reports once on being attached, after layout and before paint.
-    const observer = new ResizeObserver(() => words.current && fit(words.current));
+    const observer = new ResizeObserver(() => fit(words.current));
     observer.observe(words.current.parentElement.parentElement);
     return () => observer.disconnect();
   }, [children]);
@@ -37,3 +33,5 @@ export function FittedText({ children, style, ...props }) {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ line: { flexShrink: 1, textOverflow: 'clip' } });
