@@ -16,16 +16,16 @@ export function timestampOf(instant, offset) {
   return `${wall}${offset < 0 ? '-' : '+'}${clockText(Math.abs(offset))}`;
 }
 
-export const instantOf = (stamp) => Date.parse(stamp);
+export const instantOf = (timestamp) => Date.parse(timestamp);
 
-export const wallDay = (stamp) => stamp.slice(0, 10);
+export const wallDay = (timestamp) => timestamp.slice(0, 10);
 
-export const wallMinute = (stamp) => stamp.slice(0, 16);
+export const wallMinute = (timestamp) => timestamp.slice(0, 16);
 
-export const wallTime = (stamp) => stamp.slice(11, 16);
+export const wallTime = (timestamp) => timestamp.slice(11, 16);
 
 /**
- * The stamp for a wall time in the zone that `offsetAt(instant)` describes. A time that a clock
+ * The timestamp for a wall time in the zone that `offsetAt(instant)` describes. A time that a clock
  * change repeats is the first of the two, and one that it skips moves forward.
  */
 export function timestampInZone(dayKey, time, offsetAt) {
@@ -36,8 +36,9 @@ export function timestampInZone(dayKey, time, offsetAt) {
   return timestampOf(instant, offsetAt(instant));
 }
 
-/** The stamp for a wall time at the same offset as another stamp. */
+/** The timestamp for a wall time at the same offset as another timestamp. */
 export const timestampLike = (dayKey, time, other) =>
   `${dayKey}T${time}:00.000${other.endsWith('Z') ? 'Z' : other.slice(-6)}`;
 
-export const isFuture = (stamp, now) => moment.utc(instantOf(stamp)).isAfter(instantOf(now));
+export const isFuture = (timestamp, now) =>
+  moment.utc(instantOf(timestamp)).isAfter(instantOf(now));
