@@ -65,7 +65,10 @@ module.exports = defineConfig([
     files: ['src/journal/**'],
     ignores: ['**/*.test.js'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '@expo*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'expo', 'expo-*', '@react*', '@expo*'] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'The rules take the time as an argument.' },

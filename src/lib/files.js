@@ -27,13 +27,13 @@ const pickFolder = () =>
 
 export const files = {
   // The file outlives the share sheet, because Android's receiving app may read it much later.
-  async share({ name, text }) {
+  async share({ name, type, text }) {
     const file = new File(Paths.cache, EXPORTS, name);
     await writing(() => {
       file.create({ intermediates: true, overwrite: true });
       file.write(text);
     });
-    await shareFile(file.uri);
+    await shareFile(file.uri, type);
   },
 
   /** Resolves to whether the person chose a folder. */

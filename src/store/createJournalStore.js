@@ -31,11 +31,11 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
   const spareCopy = createSpareCopy({ spareFile, persistence, clock });
   const queue = createWriteQueue({ persistence, show: dayClock.showJournal });
   const toasts = createToasts({ get, set, reportError });
-  const services = { get, set, clock, newId, files, persistence, queue, toasts };
+  const services = { get, set, clock, newId, files, persistence, spareCopy, queue, toasts };
 
   const { endUndo, expireUndo, ...tapActions } = createTapActions({ ...services, dayClock });
   const { clearCopies, eraseAll } = createEraseActions({ ...services, spareFile, endUndo });
-  const openActions = createOpenActions({ ...services, spareCopy });
+  const openActions = createOpenActions(services);
 
   const actions = {
     async start() {

@@ -33,8 +33,8 @@ export function createDayClock({ get, set, clock }) {
 
   /** Shows a journal together with the day that its settings make it. */
   function showJournal(journal) {
-    const isSameDayEnd = journal?.settings === get().journal?.settings;
-    set({ journal, ...(!isSameDayEnd && dayAt(clock.now(), journal?.settings)) });
+    const hasSameSettings = journal?.settings === get().journal?.settings;
+    set({ journal, ...(!hasSameSettings && dayAt(clock.now(), journal?.settings)) });
   }
 
   return { refresh, start, stop: () => clearTimeout(timer), showJournal };

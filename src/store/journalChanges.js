@@ -1,14 +1,14 @@
 // The journal in memory, and the changes to its drinks. It is its parts by storage key, with `days`
-// to index the drinks by date, and the `lockedKeys` that could not be read and must not be written.
+// to index the drinks by date, and the `unloadedKeys` that could not be read and must not be written.
 import { indexDrinks, NO_DAYS, reindexDrinks } from '../journal/drinks/dayIndex';
 import { UserError } from '../journal/errors';
 import { grouped } from '../journal/format';
 import { CHUNK_SIZE, MAX_DRINKS, MAX_RATES } from '../journal/limits';
 import { DRINK_KEYS } from '../journal/records/storageKeys';
 
-export const journalOf = (parts, lockedKeys = []) => ({
+export const journalOf = (parts, unloadedKeys = []) => ({
   ...parts,
-  lockedKeys,
+  unloadedKeys,
   days: DRINK_KEYS.reduce((days, key) => indexDrinks(days, parts[key]), NO_DAYS),
 });
 
@@ -18,7 +18,7 @@ const noRoom = (most, things) =>
   new UserError(`There is no room for that: a journal holds at most ${grouped(most)} ${things}.`);
 
 const roomAt = (journal, key) =>
-  journal.lockedKeys.includes(key) ? 0 : Math.max(0, CHUNK_SIZE - journal[key].length);
+  journal.unloadedKeys.includes(key) ? 0 : Math.max(0, CHUNK_SIZE - journal[key].length);
 
 export const keyWithRoom = (journal, count) =>
   DRINK_KEYS.find((key) => roomAt(journal, key) >= count);

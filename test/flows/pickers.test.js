@@ -1,5 +1,5 @@
 // Choosing from a list: a wheel in a sheet on iOS, the system's dialog on Android.
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   describeOn,
   escapeFrom,
@@ -60,6 +60,12 @@ describeOn('android', 'the dialog', () => {
     expect(screen.getByTestId('drink-currency')).toHaveProp('prompt', 'Currency');
     await pick('drink-currency', 'THB');
     await expectToLog({ currency: 'THB', price: 12000 });
+  });
+
+  test('keeps a second tap from whatever it uncovers as it closes', async () => {
+    await openQuickEditor();
+    fireEvent(screen.getByTestId('drink-currency'), 'blur');
+    expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ top: 0, bottom: 0 });
   });
 
   test('gives TalkBack its label and its choice', async () => {

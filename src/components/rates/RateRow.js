@@ -24,7 +24,7 @@ export function RateRow({ row, today, onPress }) {
       </AppText>
       {isWorkedOut && (
         <AppText kind="note" color="tertiaryLabel">
-          {`From ${link.parts.map(equation).join(' and ')}`}
+          {`From ${link.path.map(equation).join(' and ')}`}
         </AppText>
       )}
       <View style={styles.dated}>

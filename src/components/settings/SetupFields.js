@@ -1,4 +1,4 @@
-// The fields of Setup. Settings shows the same ones, a few `parts` at a time.
+// The fields of Setup. Settings shows the same price, with fewer `extras` around it.
 import { useWatch } from 'react-hook-form';
 import { format } from '../../lib/locale';
 import { CurrencyDropdown } from '../forms/CurrencyDropdown';
@@ -8,11 +8,11 @@ import { FieldFrame } from '../ui/inputs/FieldFrame';
 import { OPTIONS } from './options';
 import { UnitFields } from './UnitFields';
 
-export function SetupFields({ form, journal, parts = ['region', 'units', 'display'] }) {
+export function SetupFields({ form, journal, extras = ['region', 'units', 'display'] }) {
   const { defaultVolumeMl, volumeUnit, displayCurrency } = useWatch({ control: form.control });
   return (
     <>
-      {parts.includes('region') && (
+      {extras.includes('region') && (
         <DropdownField
           testID="setup-region"
           form={form}
@@ -23,8 +23,8 @@ export function SetupFields({ form, journal, parts = ['region', 'units', 'displa
         />
       )}
       <PriceFields form={form} journal={journal} label="Usual price" testIDPrefix="setup" />
-      {parts.includes('units') && <UnitFields form={form} />}
-      {parts.includes('display') && (
+      {extras.includes('units') && <UnitFields form={form} />}
+      {extras.includes('display') && (
         <FieldFrame label="Show totals in" hint="Other currencies convert at rates that you enter.">
           <CurrencyDropdown
             testID="setup-display-currency"

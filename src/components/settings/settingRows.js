@@ -24,7 +24,7 @@ export const USUAL_ROWS = [
     value: ({ region }) => REGIONS[region].label,
     createForm: setupForm,
     renderFields: (form, journal) => (
-      <SetupFields form={form} journal={journal} parts={['region', 'units']} />
+      <SetupFields form={form} journal={journal} extras={['region', 'units']} />
     ),
   },
   {
@@ -33,14 +33,14 @@ export const USUAL_ROWS = [
     label: 'Usual price',
     value: ({ usualPriceMinor, logCurrency }) => format.money(usualPriceMinor, logCurrency),
     createForm: setupForm,
-    renderFields: (form, journal) => <SetupFields form={form} journal={journal} parts={[]} />,
+    renderFields: (form, journal) => <SetupFields form={form} journal={journal} extras={[]} />,
   },
   {
     id: 'size',
     icon: 'resize-outline',
     label: 'Size and strength',
     value: ({ defaultVolumeMl, volumeUnit, defaultAbvPct }) =>
-      joinWithDots(format.volume(defaultVolumeMl, volumeUnit), format.abv(defaultAbvPct)),
+      format.sizeAndAbv({ volumeMl: defaultVolumeMl, abvPct: defaultAbvPct }, volumeUnit),
     createForm: usualSizeForm,
     renderFields: (form, { settings }) => (
       <SizeFields form={form} settings={settings} testIDPrefix="usual" />

@@ -5,7 +5,7 @@ import { DRINK, EXCHANGE_RATE } from '../records/checks';
 import { FORMAT_VERSION, refuseNewer } from '../records/formatVersion';
 import { isObject, parseOrNull } from '../records/json';
 import { readTexts, readValues } from '../records/readJournal';
-import { DRINK_KEYS, KEYS, recordsOf } from '../records/storageKeys';
+import { DRINK_KEYS, joinParts, KEYS, recordsOf } from '../records/storageKeys';
 import { isCsvExport } from './csv';
 
 const MAX_MEGABYTES = 40;
@@ -21,15 +21,22 @@ const MAX_MARKS = {
 
 const NOT_AN_EXPORT = "That file isn't an export from this app.";
 
+const exportOf = (parts, exportedAt) => ({
+  formatVersion: FORMAT_VERSION,
+  exportedAt,
+  ...recordsOf(parts),
+});
+
 export const exportText = (parts, exportedAt, more) =>
-  JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt, ...recordsOf(parts), ...more });
+  JSON.stringify({ ...exportOf(parts, exportedAt), ...more });
 
-/** An export that also says how many drinks each key held, so that one key can be mended from it. */
-export const spareText = (parts, exportedAt) =>
-  exportText(parts, exportedAt, { drinksPerKey: DRINK_KEYS.map((key) => parts[key].length) });
-
-export const rawText = ({ texts, silentKeys }) =>
-  JSON.stringify({ raw: texts, unreadable: silentKeys });
+/** The keys' text as it stands, with an export of whatever only the spare copy still holds. */
+export const rawText = ({ texts, unloadedKeys }, fromSpare) =>
+  JSON.stringify({
+    raw: texts,
+    unreadable: unloadedKeys,
+    ...(fromSpare && { spare: exportOf(fromSpare) }),
+  });
 
 function hasMoreThan(text, [mark, most]) {
   let at = -1;
@@ -77,10 +84,22 @@ function drinksByKey({ drinks, drinksPerKey }) {
   });
 }
 
-function readRaw(raw) {
+function readRecords(file, settings) {
+  const { formatVersion: version, rates, drinks } = file;
+  if (!Number.isInteger(version) || version < 1) throw new UserError(NOT_AN_EXPORT);
+  refuseNewer(version);
+  if (![rates, drinks].every(Array.isArray)) throw new UserError(NOT_AN_EXPORT);
+  return readValues({ settings, rates, ...Object.fromEntries(drinksByKey(file)) }, { version });
+}
+
+function readRaw({ raw, spare }) {
   // The texts are parsed in their turn, and escapes could have hidden their punctuation until now.
   refuseCrowded(KEYS.map((key) => (typeof raw[key] === 'string' ? raw[key] : '')).join(''));
-  return readTexts(raw);
+  const reading = readTexts(raw);
+  if (!isObject(spare)) return reading;
+  // Its settings are there only if the journal's own were lost.
+  const fromSpare = readRecords(spare, spare.settings ?? undefined).parts;
+  return { ...reading, parts: joinParts(reading.parts, fromSpare) };
 }
 
 /** Returns what the reader makes of a file's text, or refuses the file whole with the cause. */
@@ -88,11 +107,6 @@ export function readExport(text) {
   checkFileSize(text.length);
   // Trimming also takes off a byte-order mark.
   const file = parse(text.trim());
-  if (isObject(file.raw) && Array.isArray(file.unreadable)) return readRaw(file.raw);
-
-  const { formatVersion: version, settings = null, rates, drinks } = file;
-  if (!Number.isInteger(version) || version < 1) throw new UserError(NOT_AN_EXPORT);
-  refuseNewer(version);
-  if (![rates, drinks].every(Array.isArray)) throw new UserError(NOT_AN_EXPORT);
-  return readValues({ settings, rates, ...Object.fromEntries(drinksByKey(file)) }, { version });
+  const isRaw = isObject(file.raw) && Array.isArray(file.unreadable);
+  return isRaw ? readRaw(file) : readRecords(file, file.settings ?? null);
 }

@@ -47,8 +47,9 @@ export function recoveryText({
   drinkCount,
   spareDrinkCount,
   unreadCount,
+  hasSpareSettings,
   needsSetup,
-  isPartlySilent,
+  isPartlyUnloaded,
 }) {
   const spared =
     spareDrinkCount > 0 ? `, with ${pluralise(spareDrinkCount, 'drink')} from the spare copy` : '';
@@ -57,8 +58,9 @@ export function recoveryText({
     unreadCount > 0
       ? `${entries(unreadCount)} can't be read, and will be removed: export the raw text first to keep a copy.`
       : 'No entry that is still stored will be removed.',
-    isPartlySilent &&
+    isPartlyUnloaded &&
       'One part did not load at all. It is left as it is, and tried again at the next launch.',
+    hasSpareSettings && "The settings are the spare copy's, so check your usual price.",
     needsSetup && 'The settings are lost, so Setup comes next.',
   );
 }

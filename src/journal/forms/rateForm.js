@@ -7,7 +7,7 @@ import { numberText } from './parseNumber';
 /** A rate that is worked out or turned over is shown rounded, so unedited it keeps its records. */
 export function recordsToSave(row, { rate, isSwapped }) {
   const quote = quoteOf(row, isSwapped);
-  return rate === quote.perDisplayUnit ? row.link.parts : [{ ...quote, perDisplayUnit: rate }];
+  return rate === quote.perDisplayUnit ? row.link.path : [{ ...quote, perDisplayUnit: rate }];
 }
 
 /** While `isSwapped`, the field is how much of the row's currency 1 of the display currency buys. */

@@ -15,7 +15,7 @@ const SAMPLE_MAJOR = 100;
 export function quoteOf({ currency: own, displayCurrency: display, link }, isSwapped) {
   const [currency, displayCurrency] = isSwapped ? [display, own] : [own, display];
   if (!link) return { currency, displayCurrency };
-  const [record, secondRecord] = link.parts;
+  const [record, secondRecord] = link.path;
   const [times, over] = isSwapped ? [link.over, link.times] : [link.times, link.over];
   const isAsTyped = !secondRecord && record.currency === currency;
   const perDisplayUnit = isAsTyped
@@ -35,15 +35,15 @@ export function rateRows({ days, rates, settings: { logCurrency, displayCurrency
   codes.delete(displayCurrency);
   return [...codes].sort().map((currency) => {
     const link = findLink(rates, currency, displayCurrency);
-    const isWorkedOut = link?.parts.length > 1;
+    const isWorkedOut = link?.path.length > 1;
     return {
       currency,
       displayCurrency,
       link,
       isWorkedOut,
-      isSwapped: !isWorkedOut && link?.parts[0].currency === displayCurrency,
+      isSwapped: !isWorkedOut && link?.path[0].currency === displayCurrency,
       // With no way to the display currency, its rates against others must still be removable.
-      records: link?.parts ?? ratesOf(rates, currency),
+      records: link?.path ?? ratesOf(rates, currency),
       sampleMinor: commonestPrice(days, currency) ?? toMinor(SAMPLE_MAJOR, currency),
     };
   });

@@ -60,16 +60,16 @@ function findPath(records, from, to) {
   return best;
 }
 
-// A link is a rate as an undivided fraction, `times / over`, with the records that it comes from.
-const SAME_CURRENCY = { times: Big(1), over: Big(1), parts: [] };
+// A link is a rate as an undivided fraction, `times / over`, with the `path` of records that it comes from.
+const SAME_CURRENCY = { times: Big(1), over: Big(1), path: [] };
 
-function linkAlong(parts, from) {
+function linkAlong(path, from) {
   let [{ times, over }, at] = [SAME_CURRENCY, from];
-  for (const { currency, displayCurrency, perDisplayUnit } of parts) {
+  for (const { currency, displayCurrency, perDisplayUnit } of path) {
     if (at === currency) [times, at] = [times.times(perDisplayUnit), displayCurrency];
     else [over, at] = [over.times(perDisplayUnit), currency];
   }
-  return { times, over, parts, updatedAt: olderOf(parts).updatedAt };
+  return { times, over, path, updatedAt: olderOf(path).updatedAt };
 }
 
 export function findLink(rates, from, to) {

@@ -11,7 +11,7 @@ test("saving a rate replaces the pair's record in either direction", () => {
 
 test('a direct rate beats a fresher path', () => {
   const direct = aRate('THB', 'USD', 0.03, '2020-01-01');
-  expect(findLink([BAHT, DOLLAR, direct], 'THB', 'USD').parts).toEqual([direct]);
+  expect(findLink([BAHT, DOLLAR, direct], 'THB', 'USD').path).toEqual([direct]);
 });
 
 test('of several paths, the one whose older rate is newest wins, then the first by code', () => {
@@ -19,7 +19,7 @@ test('of several paths, the one whose older rate is newest wins, then the first 
     aRate('THB', 'EUR', 0.026, day),
     aRate('EUR', 'USD', 1.1, '2027-01-05'),
   ];
-  const via = (day) => findLink([BAHT, DOLLAR, ...viaEuro(day)], 'THB', 'USD').parts[0];
+  const via = (day) => findLink([BAHT, DOLLAR, ...viaEuro(day)], 'THB', 'USD').path[0];
   expect(via('2026-11-30').displayCurrency).toBe('GBP');
   expect(via('2026-12-01').displayCurrency).toBe('EUR');
   expect(via('2026-12-02').displayCurrency).toBe('EUR');

@@ -12,6 +12,12 @@ export const KEYS = ['settings', ...LIST_KEYS];
 
 export const recordTypeAt = (key) => ({ settings: SETTINGS, rates: EXCHANGE_RATE })[key] ?? DRINK;
 
+/** The first's settings if it has any, and each list of the first followed by the second's. */
+export const joinParts = (first, second) => ({
+  settings: first.settings ?? second.settings,
+  ...Object.fromEntries(LIST_KEYS.map((key) => [key, first[key].concat(second[key])])),
+});
+
 export const recordsOf = (parts) => ({
   drinks: DRINK_KEYS.flatMap((key) => parts[key]),
   settings: parts.settings,

@@ -1,32 +1,38 @@
 // The journal on its way out of the app. Each export waits for the taps that are still being written.
 import { csvText } from '../../journal/backup/csv';
 import { exportText, rawText } from '../../journal/backup/exportFile';
+import { planRecovery } from '../../journal/backup/recoveryPlan';
 import { wallDay, wallTime } from '../../journal/time/timestamps';
 
-export function createExportActions({ clock, files, persistence, queue, toasts }) {
-  const exportWith = (deliver, { title = 'drink-journal', type = 'json', makeText }) =>
+export function createExportActions({ get, clock, files, persistence, spareCopy, queue, toasts }) {
+  const exportWith = (deliver, makeText, { title = 'drink-journal', type = 'json' } = {}) =>
     toasts.attempt(async () => {
       const text = await queue.run(makeText);
       const now = clock.now();
       const name = `${title}-${wallDay(now)}-${wallTime(now).replace(':', '')}.${type}`;
       await deliver({ name, type, text });
+      if (get().journal?.unloadedKeys.length > 0) {
+        toasts.inform('Part of your journal did not load, so that export may be incomplete.');
+      }
     }, "Couldn't export your journal.");
 
   async function saveToFolder(file) {
     if (await files.saveToFolder(file)) toasts.inform(`Saved as ${file.name}`);
   }
 
-  const whole = { makeText: async () => exportText(persistence.saved(), clock.now()) };
-  const csv = { type: 'csv', makeText: async () => csvText(persistence.saved()) };
-  const raw = {
-    title: 'drink-journal-raw',
-    makeText: async () => rawText(await persistence.inspect()),
-  };
+  const whole = async () => exportText(persistence.saved(), clock.now());
+
+  async function raw() {
+    const damage = await persistence.inspect();
+    const spare = get().readFailure.canRecover && (await spareCopy.read());
+    return rawText(damage, spare && planRecovery(damage, spare).fromSpare);
+  }
 
   return {
     exportJournal: () => exportWith(files.share, whole),
     exportToFolder: () => exportWith(saveToFolder, whole),
-    exportCsv: () => exportWith(files.share, csv),
-    exportRawText: () => exportWith(files.share, raw),
+    exportCsv: () =>
+      exportWith(files.share, async () => csvText(persistence.saved()), { type: 'csv' }),
+    exportRawText: () => exportWith(files.share, raw, { title: 'drink-journal-raw' }),
   };
 }

@@ -9,10 +9,7 @@ export function createOpenActions({ set, persistence, spareCopy, queue, toasts }
   /** Resolves to whether the journal could be read. */
   async function read() {
     try {
-      await queue.run(async () => {
-        await persistence.open();
-        spareCopy.markUnchanged();
-      });
+      await queue.run(persistence.open);
       set({ readFailure: null });
       return true;
     } catch (error) {
@@ -23,10 +20,11 @@ export function createOpenActions({ set, persistence, spareCopy, queue, toasts }
   }
 
   async function plan() {
-    const damage = await persistence.inspect();
-    // Without the settings there is no telling whether a newer version wrote the rest.
-    if (damage.silentKeys.includes('settings')) throw notLoaded();
-    return planRecovery(damage, await spareCopy.read());
+    const recovery = planRecovery(await persistence.inspect(), await spareCopy.read());
+    // Setup would have to write over settings that may yet load.
+    if (recovery.summary.needsSetup && recovery.unloadedKeys.includes('settings'))
+      throw notLoaded();
+    return recovery;
   }
 
   return {

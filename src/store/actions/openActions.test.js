@@ -136,7 +136,7 @@ test('a key that gives no text is never written over, nor is the spare', async (
   );
 
   const app = await before.relaunch();
-  expect(await app.offerRecovery()).toMatchObject({ drinkCount: 3, isPartlySilent: true });
+  expect(await app.offerRecovery()).toMatchObject({ drinkCount: 3, isPartlyUnloaded: true });
   await app.recover();
   app.logDrink();
   await settle();
@@ -144,7 +144,52 @@ test('a key that gives no text is never written over, nor is the spare', async (
   await app.leaveForeground();
   expect(app.storage.setItem.mock.calls.map(([key]) => key)).toEqual(['drinks.2']);
   expect(storedDrinks(keys)).toEqual(app.inMemory());
+  await app.exportJournal();
+  expect(app.state().toast.text).toMatch(/may be incomplete/);
   expect(app.spareFile.replace).toHaveBeenCalledTimes(1);
+});
+
+describe('once the store has emptied itself', () => {
+  const journal = wholeJournal(10);
+  let app;
+  beforeEach(async () => {
+    app = await damaged(await openStore(journal), empty, { hasSpare: true });
+  });
+
+  test('the raw text carries the spare, so it restores after Delete all data', async () => {
+    await app.exportRawText();
+    await app.eraseAll();
+    await app.restore((await app.pick(app.shared().text)).records);
+    expect(app.records()).toEqual(journal);
+  });
+
+  test('a spare that is cut short still gives its whole records', async () => {
+    const text = await app.spareFile.read();
+    app.spareFile.read = async () => text.slice(0, -1);
+    expect(await app.offerRecovery()).toMatchObject({
+      spareDrinkCount: 10,
+      hasSpareSettings: true,
+    });
+    await app.recover();
+    expect(app.records()).toEqual(journal);
+  });
+});
+
+test('a spare that cannot be read does not stop a recovery', async () => {
+  const app = await damaged(await openStore(wholeJournal(3)), (keys) => (keys.rates = '['), {
+    hasSpare: true,
+  });
+  app.spareFile.read = () => Promise.reject(new Error('Not UTF-8'));
+  expect(await app.offerRecovery()).toMatchObject({ drinkCount: 3 });
+});
+
+test('a change that missed its copy is copied after the next launch', async () => {
+  const killed = await openStore();
+  await killed.leaveForeground();
+  await killed.saveSettings({ weekStart: 'sun' });
+  const app = await killed.relaunch();
+  await app.leaveForeground();
+  expect(JSON.parse(await app.spareFile.read()).settings.weekStart).toBe('sun');
 });
 
 test('the spare is replaced on leaving after a change, and never by a tap', async () => {

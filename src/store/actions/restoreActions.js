@@ -15,7 +15,7 @@ import { notLoaded } from '../storage/keyReader';
 /** The changes that a restore makes, one key each. It throws if they would not fit. */
 function changesFor(held, plan, prefersExport) {
   // What a key that did not load holds is unknown, so it could be added twice.
-  if (held.lockedKeys.length > 0) throw notLoaded();
+  if (held.unloadedKeys.length > 0) throw notLoaded();
   const { rates } = withRates(held, plan.rates);
   const settings = prefersExport || !isSetUp(held) ? plan.settings : null;
   const versions = new Map(
@@ -33,7 +33,7 @@ function changesFor(held, plan, prefersExport) {
 }
 
 export function createRestoreActions({ files, persistence, queue, toasts, endUndo }) {
-  function prepare(records, prefersExport) {
+  function planAgainstSaved(records, prefersExport) {
     const held = persistence.saved();
     const plan = planRestore(recordsOf(held), records);
     return { held, plan, changes: changesFor(held, plan, prefersExport) };
@@ -44,7 +44,7 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
     if (text === null) return null;
     const { parts, unreadCount, cause } = readExport(text);
     const records = recordsOf(parts);
-    const { held, plan } = await queue.run(async () => prepare(records, true));
+    const { held, plan } = await queue.run(async () => planAgainstSaved(records, true));
     const summary = {
       newDrinkCount: plan.newDrinks.length,
       newRateCount: plan.newRateCount,
@@ -70,7 +70,7 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
       toasts.attempt(async () => {
         endUndo();
         await queue.run(async () => {
-          const { held, changes } = prepare(records, prefersExport);
+          const { held, changes } = planAgainstSaved(records, prefersExport);
           for (const change of changes) await persistence.save(change);
           toasts.inform(
             persistence.saved() === held ? 'Nothing was changed.' : 'Your export is restored.',

@@ -27,11 +27,12 @@ export function createKeyReader(storage) {
       return texts;
     },
 
-    /** The text of every key that gives one, and the `silentKeys` that fail to. */
+    /** The text of every key that gives one, and the `unloadedKeys` that fail to. */
     async readWhatAnswers() {
-      const [texts, silentKeys] = [{}, []];
-      for (const key of KEYS) texts[key] = await textAt(key).catch(() => void silentKeys.push(key));
-      return { texts, silentKeys };
+      const [texts, unloadedKeys] = [{}, []];
+      for (const key of KEYS)
+        texts[key] = await textAt(key).catch(() => void unloadedKeys.push(key));
+      return { texts, unloadedKeys };
     },
 
     markFailed: (keys) => keys.forEach((key) => failedKeys.add(key)),

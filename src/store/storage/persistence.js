@@ -25,18 +25,18 @@ export function createPersistence({ storage, spareFile }) {
     if (key !== 'settings') lastText = { [key]: text };
   }
 
-  /** The app never removes a key, so one that the spare copy knows of cannot simply be empty. */
+  /** A list that the app empties keeps its key, so one that the spare copy knows of is never missing. */
   const lostKeysOf = (texts) => spareFile.keys().filter((key) => texts[key] === undefined);
 
   /** After a failed erase: the saved journal less the keys that did go. Settings are put back. */
   async function survivors() {
-    const { texts, silentKeys } = await reader.readWhatAnswers();
-    const isGone = (key) => texts[key] === undefined && !silentKeys.includes(key);
+    const { texts, unloadedKeys } = await reader.readWhatAnswers();
+    const isGone = (key) => texts[key] === undefined && !unloadedKeys.includes(key);
     if (isGone('settings') && saved.settings) {
       await Promise.allSettled([write('settings', saved.settings)]);
     }
     const emptied = Object.fromEntries(LIST_KEYS.filter(isGone).map((key) => [key, []]));
-    return journalOf({ ...saved, ...emptied }, saved.lockedKeys);
+    return journalOf({ ...saved, ...emptied }, saved.unloadedKeys);
   }
 
   return {
@@ -50,9 +50,7 @@ export function createPersistence({ storage, spareFile }) {
       reader.markFailed(damagedKeys);
       if (cause) throw new UserError(cause);
       if (lostKeysOf(texts).length > 0) {
-        throw new UserError(
-          "The phone's storage has lost it, whole or in part. There is a spare copy.",
-        );
+        throw new UserError("The phone's storage has lost it, whole or in part.");
       }
       saved = journalOf(parts);
       const tapKey = keyWithRoom(saved, 1);
@@ -65,26 +63,26 @@ export function createPersistence({ storage, spareFile }) {
       const next = change(saved);
       const [key, otherKey] = KEYS.filter((each) => next[each] !== saved[each]);
       if (otherKey) throw new Error(`One change touches both "${key}" and "${otherKey}".`);
-      if (saved.lockedKeys.includes(key)) throw notLoaded();
+      if (saved.unloadedKeys.includes(key)) throw notLoaded();
       if (key) await write(key, next[key]);
       saved = next;
     },
 
-    /** The keys as they stand, however damaged: `{ texts, silentKeys, lostKeys }`. */
+    /** The keys as they stand, however damaged: `{ texts, unloadedKeys, lostKeys }`. */
     async inspect() {
-      const { texts, silentKeys } = await reader.readWhatAnswers();
-      const lostKeys = lostKeysOf(texts).filter((key) => !silentKeys.includes(key));
-      return { texts, silentKeys, lostKeys };
+      const { texts, unloadedKeys } = await reader.readWhatAnswers();
+      const lostKeys = lostKeysOf(texts).filter((key) => !unloadedKeys.includes(key));
+      return { texts, unloadedKeys, lostKeys };
     },
 
     /** Carries out a recovery plan. Each key only gains by its write, so any of them can be the last. */
-    async repair({ parts, keysToWrite, silentKeys }) {
+    async repair({ parts, keysToWrite, unloadedKeys }) {
       for (const key of SETTINGS_LAST.filter((each) => keysToWrite.includes(each))) {
         await (parts[key] ? write(key, parts[key]) : writing(() => storage.multiRemove([key])));
         reader.forgive([key]);
       }
       lastText = {};
-      saved = journalOf(parts, silentKeys);
+      saved = journalOf(parts, unloadedKeys);
     },
 
     async erase() {

@@ -1,7 +1,7 @@
 // Runs all storage work in order, and keeps the journal on screen equal to the saved one plus the
 // changes that are still waiting. A failure therefore drops its own change and no other.
 
-// Long enough for a tap to paint before a chunk of drinks is serialised.
+// Long enough for a tap to paint before its key, of up to a megabyte, is handed to storage.
 const PAINT_MS = 40;
 
 export function createWriteQueue({ persistence, show }) {

@@ -7,41 +7,47 @@ import { TouchBlocker } from './TouchBlocker';
 const GUARD_MS = 400;
 const RADIUS = 48;
 
-const GuardContext = createContext(null);
+const GuardContext = createContext({});
 
-/** Returns a function that takes a press's event, and says whether that press may act. */
 export const useDoubleTapGuard = () => use(GuardContext);
 
-function createGuard(cover) {
+function createGuard(setCover) {
   let spot = null;
   let timer;
-  const moveTo = (next) => cover((spot = next));
 
-  return function admit(event) {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    // Keyboards and screen readers press without a finger.
-    if (!x && !y) return true;
-    // A busy phone can take the second tap before it has drawn the cover.
-    if (spot && Math.hypot(x - spot.x, y - spot.y) <= RADIUS) return false;
-    moveTo({ x, y });
+  function cover(style, around) {
+    spot = around;
+    setCover(style);
     clearTimeout(timer);
-    timer = setTimeout(() => moveTo(null), GUARD_MS);
-    return true;
+    if (style) timer = setTimeout(() => cover(null), GUARD_MS);
+  }
+
+  return {
+    /** Says whether a press may act. */
+    admit(event) {
+      const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+      // Keyboards and screen readers press without a finger.
+      if (!x && !y) return true;
+      // A busy phone can take the second tap before it has drawn the cover.
+      if (spot && Math.hypot(x - spot.x, y - spot.y) <= RADIUS) return false;
+      cover([styles.spot, { left: x - RADIUS, top: y - RADIUS }], { x, y });
+      return true;
+    },
+
+    /** For a press in one of the system's dialogs, which does not say where it landed. */
+    coverScreen: () => cover(StyleSheet.absoluteFill),
   };
 }
 
 export function DoubleTapGuard({ children }) {
-  const [spot, setSpot] = useState(null);
-  const [admit] = useState(() => createGuard(setSpot));
+  const [cover, setCover] = useState(null);
+  const [guard] = useState(() => createGuard(setCover));
   return (
-    <GuardContext value={admit}>
+    <GuardContext value={guard}>
       {children}
-      {spot && (
+      {cover && (
         <View style={[StyleSheet.absoluteFill, styles.window]}>
-          <TouchBlocker
-            testID="double-tap-guard"
-            style={[styles.spot, { left: spot.x - RADIUS, top: spot.y - RADIUS }]}
-          />
+          <TouchBlocker testID="double-tap-guard" style={cover} />
         </View>
       )}
     </GuardContext>

@@ -4,7 +4,7 @@ import { tick } from '../../../lib/haptics';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 
 export function usePress(onPress, repeatable) {
-  const admit = useDoubleTapGuard();
+  const { admit } = useDoubleTapGuard();
   return (event) => {
     if (!repeatable && !admit(event)) return;
     tick();

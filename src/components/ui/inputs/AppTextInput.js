@@ -1,5 +1,5 @@
 // A text input for a number or a time, with its unit at the end, or with buttons `before` and `after`.
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { paletteStyles, usePalette } from '../../../theme/PaletteProvider';
@@ -7,9 +7,16 @@ import { typography } from '../../../theme/typography';
 import { AppText } from '../text/AppText';
 import { useInputStyles } from './useInputStyles';
 
-export function AppTextInput({ label, unit, before, after, isInvalid, onBlur, ...props }) {
+export function AppTextInput({ ref, label, unit, before, after, isInvalid, onBlur, ...props }) {
   const [boxStyles, styles, palette] = [useInputStyles(), useStyles(), usePalette()];
   const [isFocused, setFocused] = useState(false);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+
+  function focus() {
+    setFocused(true);
+    if (Platform.OS === 'android') input.current.setSelection(0, props.value.length);
+  }
   return (
     <View
       style={[
@@ -28,10 +35,11 @@ export function AppTextInput({ label, unit, before, after, isInvalid, onBlur, ..
         aria-invalid={isInvalid}
         autoComplete="off"
         autoCorrect={false}
-        // A browser selects a moment late, over the first key typed.
-        selectTextOnFocus={Platform.OS !== 'web'}
+        // Android waits for the next layout to select, and a browser a moment: both can catch typed keys.
+        selectTextOnFocus={Platform.OS === 'ios'}
+        ref={input}
         selectionColor={palette.brand}
-        onFocus={() => setFocused(true)}
+        onFocus={focus}
         onBlur={() => {
           setFocused(false);
           onBlur();

@@ -2,11 +2,19 @@
 // which can then show a shorter `text` than the list does.
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../buttons/DoubleTapGuard';
 import { DropdownBox } from './DropdownBox';
 import { OptionPicker } from './OptionPicker';
 
 export function Dropdown({ text, label, options, ...props }) {
   const [isFocused, setFocused] = useState(false);
+  const { coverScreen } = useDoubleTapGuard();
+
+  function blur() {
+    setFocused(false);
+    // On Android that is its dialog closing.
+    if (Platform.OS === 'android') coverScreen();
+  }
   return (
     <View>
       <DropdownBox text={text} isFocused={isFocused} />
@@ -20,7 +28,7 @@ export function Dropdown({ text, label, options, ...props }) {
         accessibilityLabel={`${label}: ${text}`}
         prompt={label}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={blur}
         style={[StyleSheet.absoluteFill, styles.picker]}
       />
     </View>

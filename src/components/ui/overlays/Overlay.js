@@ -16,7 +16,7 @@ export function Overlay({ entrance, style, containerStyle, onDismiss, children }
   const styles = useStyles();
   const { show, hide } = use(OverlayContext);
   const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
-  const admit = useDoubleTapGuard();
+  const { admit } = useDoubleTapGuard();
   const id = useId();
   useBackHandler(onDismiss);
 
