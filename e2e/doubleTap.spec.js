@@ -2,7 +2,7 @@
 // After each step, both walks must have the same storage and the same controls in reach.
 const { aDrink, aRate, exportOf, storedKeys } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
-const { swipe } = require('./gestures');
+const { centreOf, swipe, touchDown } = require('./gestures');
 
 const PHONES = [
   { width: 320, height: 568, gap: 150 },
@@ -125,6 +125,43 @@ async function walk({ app, page }, name, { taps, gap }) {
   await page.clock.resume();
   return states;
 }
+
+test('a second tap that lingers past the guard does not answer the next dialog', async ({
+  app,
+  page,
+}) => {
+  await app.open(null, { raw: KEYS });
+  await app.tap('open-settings', 'wipe');
+  const spot = await centreOf(app.get('confirm'));
+  await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
+  await page.touchscreen.tap(...spot);
+  const send = await touchDown(page, spot);
+  await page.clock.runFor(450);
+  await send('touchEnd');
+  await expect(app.get('double-tap-guard')).toHaveCount(0);
+  await app.tap('cancel');
+  expect(await app.keys()).toEqual(KEYS);
+});
+
+test('a tap just after a hold does not log the recent drink that is now under it', async ({
+  app,
+  page,
+}) => {
+  await app.open(null, { raw: KEYS });
+  await app.tap('next-drink');
+  const spot = await centreOf(app.get('recent-drink'));
+  await app.tap('sheet-cancel');
+  const send = await touchDown(page, spot);
+  await app.get('recent-drink').waitFor();
+  await page.waitForFunction(() =>
+    document.getAnimations().every((each) => each.playState !== 'running'),
+  );
+  await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
+  await send('touchEnd');
+  await page.touchscreen.tap(...spot);
+  await app.tap('sheet-cancel');
+  await app.shows({ 'today-count': '1' });
+});
 
 for (const { gap, ...viewport } of PHONES) {
   for (const name of Object.keys(WALKS)) {

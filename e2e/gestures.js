@@ -1,12 +1,15 @@
 // Real touches and drags, sent through Chromium's input pipeline.
 
-async function touchAt(locator) {
-  const page = locator.page();
+async function centreOf(locator) {
   // A trial tap waits until the target has stopped moving.
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();
+  return [box.x + box.width / 2, box.y + box.height / 2];
+}
+
+/** Puts a finger down, and returns the way to move and lift it. */
+async function touchDown(page, [x, y]) {
   const client = await page.context().newCDPSession(page);
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const send = (type, dx = 0, dy = 0) =>
     client.send('Input.dispatchTouchEvent', {
       type,
@@ -15,6 +18,8 @@ async function touchAt(locator) {
   await send('touchStart');
   return send;
 }
+
+const touchAt = async (locator) => touchDown(locator.page(), await centreOf(locator));
 
 /** Holds until a sheet opens. */
 async function hold(locator, { drift = 0 } = {}) {
@@ -42,4 +47,4 @@ async function dragWithMouse(locator, dx) {
   await mouse.up();
 }
 
-module.exports = { dragWithMouse, hold, swipe };
+module.exports = { centreOf, dragWithMouse, hold, swipe, touchDown };

@@ -183,7 +183,7 @@ test('a hold with a mouse logs nothing either, and the next click does', async (
   await page.mouse.up();
   await app.get('sheet-cancel').click();
   await app.shows({ 'today-count': '0' });
-  await app.get('log-glass').click();
+  await app.get('log-glass').click({ position: { x: 140, y: 40 } });
   await app.shows({ 'today-count': '1' });
 });
 

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { tick } from '../../lib/haptics';
+import { useDoubleTapGuard } from '../ui/buttons/DoubleTapGuard';
 
 const HOLD_MS = 450;
 // A finger that drifts across the glass or off it is still holding, and must not log when it lifts.
@@ -21,6 +22,7 @@ function createLatch() {
 
 export function useLongPress(onLongPress) {
   const [{ isHeld, hold, release }] = useState(createLatch);
+  const { coverSpot } = useDoubleTapGuard();
   const gesture = Gesture.LongPress()
     .minDuration(HOLD_MS)
     .maxDistance(DRIFT)
@@ -32,6 +34,9 @@ export function useLongPress(onLongPress) {
       tick();
       onLongPress();
     })
-    .onEnd(() => setTimeout(release, RELEASE_MS));
+    .onEnd(({ absoluteX, absoluteY }) => {
+      coverSpot(absoluteX, absoluteY);
+      setTimeout(release, RELEASE_MS);
+    });
   return { gesture, isHeld };
 }

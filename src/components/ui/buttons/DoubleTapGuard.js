@@ -22,17 +22,21 @@ function createGuard(setCover) {
     if (style) timer = setTimeout(() => cover(null), GUARD_MS);
   }
 
+  const coverSpot = (x, y) => cover([styles.spot, { left: x - RADIUS, top: y - RADIUS }], { x, y });
+
   return {
-    /** Says whether a press may act. */
+    /** Says whether a press may act, and covers its spot if so. */
     admit(event) {
       const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
       // Keyboards and screen readers press without a finger.
       if (!x && !y) return true;
       // A busy phone can take the second tap before it has drawn the cover.
       if (spot && Math.hypot(x - spot.x, y - spot.y) <= RADIUS) return false;
-      cover([styles.spot, { left: x - RADIUS, top: y - RADIUS }], { x, y });
+      coverSpot(x, y);
       return true;
     },
+
+    coverSpot,
 
     /** For a press in one of the system's dialogs, which does not say where it landed. */
     coverScreen: () => cover(StyleSheet.absoluteFill),
@@ -40,14 +44,24 @@ function createGuard(setCover) {
 }
 
 export function DoubleTapGuard({ children }) {
-  const [cover, setCover] = useState(null);
-  const [guard] = useState(() => createGuard(setCover));
+  const [timed, setTimed] = useState(null);
+  const [guard] = useState(() => createGuard(setTimed));
+  // A cover stays until the finger on it lifts, or a slow second tap would end on what lies beneath.
+  const [touched, setTouched] = useState(null);
+  const cover = timed ?? touched;
+
   return (
     <GuardContext value={guard}>
       {children}
       {cover && (
         <View style={[StyleSheet.absoluteFill, styles.window]}>
-          <TouchBlocker testID="double-tap-guard" style={cover} />
+          <TouchBlocker
+            testID="double-tap-guard"
+            onResponderGrant={() => setTouched(cover)}
+            onResponderRelease={() => setTouched(null)}
+            onResponderTerminate={() => setTouched(null)}
+            style={cover}
+          />
         </View>
       )}
     </GuardContext>

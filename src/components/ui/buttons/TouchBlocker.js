@@ -2,13 +2,12 @@
 import { StyleSheet, View } from 'react-native';
 import { swallowClick } from '../../../lib/swallowClick';
 
-export function TouchBlocker({ onPress, testID, style = StyleSheet.absoluteFill }) {
+export function TouchBlocker({ style = StyleSheet.absoluteFill, ...props }) {
   return (
     <View
-      testID={testID}
+      {...props}
       collapsable={false}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
       onTouchEnd={swallowClick}
       style={style}
     />

@@ -33,7 +33,7 @@ export function Overlay({ entrance, style, containerStyle, onDismiss, children }
         isLeaving={isLeaving}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
-        <TouchBlocker testID="backdrop" onPress={pressBackdrop} />
+        <TouchBlocker testID="backdrop" onResponderRelease={pressBackdrop} />
       </Entrance>
       <KeyboardAvoider style={[styles.container, containerStyle]}>
         <Entrance type={entrance} isLeaving={isLeaving} style={style}>
