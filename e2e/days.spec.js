@@ -86,6 +86,27 @@ test('a long day mounts only some rows, and keeps Add a drink in sight', async (
   expect(await app.get('drink-row').count()).toBeLessThan(300);
 });
 
+test('a drink added at the end of a long day comes into view', async ({ app }) => {
+  await app.open({ drinks: Array.from({ length: 25 }, () => aDrink(TODAY)) });
+  await app.tap('today-last', 'add-drink');
+  await app.enter({ 'drink-count': '21' });
+  await app.tap('drink-fewer', 'drink-save');
+  await expect(app.get('drink-row').nth(25)).toBeInViewport({ ratio: 0.9 });
+  expect(await app.drinks()).toHaveLength(45);
+});
+
+test("Today's week leads to the top of the weeks, however long they run", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const drinks = ['01', '08', '15', '22'].map((day) =>
+    aDrink(`2027-01-${day}`, { currency: 'THB' }),
+  );
+  await app.open({ drinks }, { time: '2027-01-29T20:00:00Z' });
+  await app.tap('open-weeks');
+  await expect(app.get('month-summary')).not.toBeInViewport();
+  await page.waitForTimeout(500);
+  await expect(app.get('week-row-2027-01-25')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a sheet is dragged away by its title, unless it holds typed text', async ({ app, page }) => {
   await app.open({});
   const title = page.getByRole('heading', { name: 'Add a drink' });

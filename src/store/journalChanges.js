@@ -62,11 +62,12 @@ export function withDrinksChangedAt(journal, key, change) {
 
 /** It searches newest first, for Undo's sake. */
 export function withDrinkChanged(journal, id, change) {
-  const isIt = (drink) => drink.id === id;
-  const key = DRINK_KEYS.findLast((each) => journal[each].findLast(isIt));
-  return key
-    ? withDrinksChangedAt(journal, key, (drink) => (isIt(drink) ? change(drink) : drink))
-    : journal;
+  for (const key of [...DRINK_KEYS].reverse()) {
+    const drink = journal[key].findLast((each) => each.id === id);
+    if (drink)
+      return withDrinksChangedAt(journal, key, (each) => (each === drink ? change(each) : each));
+  }
+  return journal;
 }
 
 export const withoutDrink = (journal, id) => withDrinkChanged(journal, id, () => null);

@@ -15,6 +15,7 @@ import { MonthGrid } from './MonthGrid';
 const SWIPE = 48;
 
 export function MonthCard({
+  ref,
   month,
   onPrevious,
   onNext,
@@ -40,7 +41,7 @@ export function MonthCard({
   const openIfStill = (dayKey) => drag.get() === 0 && onOpenDay(dayKey);
 
   return (
-    <Card style={styles.card}>
+    <Card ref={ref} style={styles.card}>
       <ArrowStepper
         testIDPrefix="month"
         noun="month"

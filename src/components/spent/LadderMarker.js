@@ -21,8 +21,9 @@ export function LadderMarker({ spend, isBelowAll }) {
       <AppText kind="strong" color="brandLabel" style={styles.words}>
         {isBelowAll ? 'You are here, below a bus ticket' : 'You are here'}
       </AppText>
+      {/* An amount that leaves a currency out stands only beside its warning, above the ladder. */}
       <FittedText kind="strong" color="brandLabel" tabular>
-        {format.spend(spend)}
+        {spend.missing.length === 0 && format.spend(spend)}
       </FittedText>
     </View>
   );

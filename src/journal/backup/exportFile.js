@@ -92,10 +92,12 @@ function readRecords(file, settings) {
   return readValues({ settings, rates, ...Object.fromEntries(drinksByKey(file)) }, { version });
 }
 
-function readRaw({ raw, spare }) {
+function readRaw({ raw, unreadable, spare }) {
   // The texts are parsed in their turn, and escapes could have hidden their punctuation until now.
   refuseCrowded(KEYS.map((key) => (typeof raw[key] === 'string' ? raw[key] : '')).join(''));
   const reading = readTexts(raw);
+  if (unreadable.length > 0)
+    reading.cause ??= 'Part of the journal had not loaded when it was made.';
   if (!isObject(spare)) return reading;
   // Its settings are there only if the journal's own were lost.
   const fromSpare = readRecords(spare, spare.settings ?? undefined).parts;

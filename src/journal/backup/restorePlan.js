@@ -25,15 +25,16 @@ function newestByPair(rates) {
 }
 
 function compareRates(held, offered) {
-  const byPair = newestByPair([...held, ...offered.map((rate) => ownFields(rate, EXCHANGE_RATE))]);
-  const [rates, heldRates] = [[...byPair.values()], new Set(held)];
-  return {
-    rates,
-    newRateCount: rates.filter((rate) => !heldRates.has(rate)).length,
-    hasOlderRates: offered.some(
-      (rate) => !isSameRecord(rate, byPair.get(pairOf(rate)), EXCHANGE_RATE),
-    ),
-  };
+  const heldByPair = newestByPair(held);
+  const plan = { newRates: [], differingRates: [], hasOlderRates: false };
+  for (const [pair, rate] of newestByPair(offered)) {
+    const own = heldByPair.get(pair);
+    if (!own || isNewer(rate, own)) plan.newRates.push(ownFields(rate, EXCHANGE_RATE));
+    else if (isNewer(own, rate)) plan.hasOlderRates = true;
+    else if (!isSameRecord(own, rate, EXCHANGE_RATE))
+      plan.differingRates.push(ownFields(rate, EXCHANGE_RATE));
+  }
+  return plan;
 }
 
 function differingSettings(held, offered) {
@@ -43,8 +44,8 @@ function differingSettings(held, offered) {
 }
 
 /**
- * Compares two `{ drinks, settings, rates }`. New drinks and the merged rates are always taken.
- * `differingDrinks` and `settings` are the file's versions of what the journal holds otherwise.
+ * Compares two `{ drinks, settings, rates }`. New drinks and newer rates are always taken. The differing
+ * ones and `settings` are the file's versions of what the journal holds otherwise.
  */
 export const planRestore = (held, offered) => ({
   ...compareDrinks(held.drinks, offered.drinks),

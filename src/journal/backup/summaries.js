@@ -21,9 +21,15 @@ export function nothingToRestoreText(summary) {
 }
 
 /** What the journal holds in another version than the file does, or '' for nothing. */
-export const conflictsIn = ({ differingDrinkCount, hasOtherSettings, isSetUp }) =>
+export const conflictsIn = ({
+  differingDrinkCount,
+  differingRateCount,
+  hasOtherSettings,
+  isSetUp,
+}) =>
   [
     differingDrinkCount > 0 && pluralise(differingDrinkCount, 'drink'),
+    differingRateCount > 0 && pluralise(differingRateCount, 'exchange rate'),
     hasOtherSettings && isSetUp && 'the settings',
   ]
     .filter(Boolean)
@@ -61,6 +67,7 @@ export function recoveryText({
     isPartlyUnloaded &&
       'One part did not load at all. It is left as it is, and tried again at the next launch.',
     hasSpareSettings && "The settings are the spare copy's, so check your usual price.",
-    needsSetup && 'The settings are lost, so Setup comes next.',
+    needsSetup &&
+      'The settings are lost, so the app asks its first questions again. Your drinks will be there afterwards.',
   );
 }

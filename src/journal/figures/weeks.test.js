@@ -36,6 +36,12 @@ test('a week before the first drink is left out, and one to come unless it has d
   ]);
 });
 
+test('the last month of the calendar has an end', () => {
+  expect(starts(journalOn('9999-12-20', '9999-12-31'), '9999-12', '2027-01-10')).toContain(
+    '9999-12-20',
+  );
+});
+
 test('7 usual pints in 3 weeks average 2.3 drinks, 6.6 units and £12.83', () => {
   const journal = journalOn(...Array(6).fill('2026-12-14'), '2027-01-03', '2027-01-04');
   const { weekCount, count, total, spend } = averageWeek(journal, '2027-01-08');

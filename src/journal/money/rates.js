@@ -13,7 +13,10 @@ export const pairOf = (rate) => [rate.currency, rate.displayCurrency].sort().joi
 
 export const withoutRate = (rates, rate) => rates.filter((each) => pairOf(each) !== pairOf(rate));
 
-export const withRate = (rates, rate) => [...withoutRate(rates, rate), rate];
+/** Each of the `others` takes the place of its pair's record. */
+export const mergeRates = (rates, others) => [
+  ...new Map([...rates, ...others].map((rate) => [pairOf(rate), rate])).values(),
+];
 
 export const isNewer = (a, b) => instantOf(a.updatedAt) > instantOf(b.updatedAt);
 

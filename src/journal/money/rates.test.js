@@ -1,12 +1,12 @@
 import { aRate } from '../../../test/journals';
-import { findLink, isStale, withRate } from './rates';
+import { findLink, isStale, mergeRates } from './rates';
 
 const BAHT = aRate('THB', 'GBP', 0.022, '2026-12-01');
 const DOLLAR = aRate('USD', 'GBP', 0.8, '2027-01-01');
 
 test("saving a rate replaces the pair's record in either direction", () => {
   const inverse = aRate('GBP', 'THB', 45);
-  expect(withRate([BAHT, DOLLAR], inverse)).toEqual([DOLLAR, inverse]);
+  expect(mergeRates([BAHT, DOLLAR], [inverse])).toEqual([inverse, DOLLAR]);
 });
 
 test('a direct rate beats a fresher path', () => {

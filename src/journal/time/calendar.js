@@ -42,29 +42,34 @@ export const monthRange = (month) => ({
 
 export const yearOf = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
 
-export const yearRange = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+const monthKey = (year, month) =>
+  `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}`;
+
+export const yearRange = (year) => ({
+  from: `${monthKey(year, 1)}-01`,
+  to: `${monthKey(year, 12)}-31`,
+});
 
 export const monthsOfYear = (year) =>
-  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+  Array.from({ length: 12 }, (_, index) => monthKey(year, index + 1));
 
 /** The months that a range touches. */
-export const eachMonth = ({ from, to }) =>
-  Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index)
-    .flatMap(monthsOfYear)
-    .filter((month) => month >= monthOf(from) && month <= monthOf(to));
+export function eachMonth({ from, to }) {
+  const [first, last] = [from, to].map((day) => 12 * yearOf(day) + Number(day.slice(5, 7)) - 1);
+  return Array.from({ length: last - first + 1 }, (_, index) =>
+    monthKey(Math.floor((first + index) / 12), ((first + index) % 12) + 1),
+  );
+}
 
 export const last365Days = (today) => ({ from: addDays(today, -364), to: today });
 
 /** The weeks that a range touches, with the first and last cut to fit it. */
 export function eachWeek({ from, to }, weekStart) {
-  const weeks = [];
-  let start = from;
-  let end = weekRange(from, weekStart).to;
-  while (start <= to) {
-    weeks.push({ from: start, to: end < to ? end : to });
-    [start, end] = [addDays(end, 1), addDays(end, 7)];
-  }
-  return weeks;
+  const [lead, last] = [placeInWeek(from, weekStart), daysApart(from, to)];
+  return Array.from({ length: Math.floor((lead + last) / 7) + 1 }, (_, week) => ({
+    from: addDays(from, Math.max(0, 7 * week - lead)),
+    to: addDays(from, Math.min(last, 7 * week - lead + 6)),
+  }));
 }
 
 /** A month as rows of seven day keys, with `null` where a cell belongs to another month. */

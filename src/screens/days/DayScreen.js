@@ -1,12 +1,11 @@
 // One day's drinks, to add to, edit and delete.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DrinkRow } from '../../components/days/DrinkRow';
+import { DrinkList } from '../../components/days/DrinkList';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { useBottomInset } from '../../components/ui/layout/useBottomInset';
-import { CardList } from '../../components/ui/lists/CardList';
 import { AppText } from '../../components/ui/text/AppText';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { inTimeOrder } from '../../journal/drinks/drinks';
@@ -53,17 +52,16 @@ export function DayScreen({ navigation, route }) {
 
   return (
     <ScreenFrame header={header}>
-      <CardList
-        data={inTimeOrder(drinksOn(journal.days, dayKey))}
-        emptyText="No drinks on this day"
-        renderRow={(drink) => (
-          <DrinkRow drink={drink} unit={unit} onEdit={setEditing} onDelete={setDeleting} />
-        )}
+      <DrinkList
+        drinks={inTimeOrder(drinksOn(journal.days, dayKey))}
+        unit={unit}
+        onEdit={setEditing}
+        onDelete={setDeleting}
       />
       <View style={[styles.footer, { paddingBottom }]}>
         {dayKey > today ? (
           <AppText kind="note" color="tertiaryLabel" centred>
-            This day is still ahead where you are, so nothing can be added to it yet.
+            {`Your day is still ${dayLabel(today, today)}, so nothing can be added to this one yet.`}
           </AppText>
         ) : (
           <ActionButton

@@ -24,6 +24,7 @@ export function DaysScreen({ navigation, route: { params } }) {
   const [isYearOpen, setYearOpen] = useState(false);
 
   const scroller = useRef(null);
+  const calendar = useRef(null);
   useScrollToTop(scroller);
 
   // While it is null the calendar follows today into a new month.
@@ -40,7 +41,9 @@ export function DaysScreen({ navigation, route: { params } }) {
     if (params?.showsWeeks) setTurnedTo(null);
   }
   useEffect(() => {
-    if (params?.showsWeeks) requestAnimationFrame(() => scroller.current?.scrollToEnd());
+    if (!params?.showsWeeks) return;
+    const scrollPast = (_x, _y, _width, height) => scroller.current?.scrollTo({ y: height });
+    requestAnimationFrame(() => calendar.current?.measure(scrollPast));
   }, [params]);
 
   function openRates() {
@@ -59,6 +62,7 @@ export function DaysScreen({ navigation, route: { params } }) {
     >
       <ScrollBody ref={scroller}>
         <MonthCard
+          ref={calendar}
           month={month}
           days={days}
           today={today}

@@ -1,7 +1,7 @@
 // Changes made in a form. Each shows once it is saved and resolves to whether it was, so that a
 // form can stay open, with what was typed, when a write fails.
 import { editedDrink, newDrink } from '../../journal/drinks/drinks';
-import { withoutRate, withRate } from '../../journal/money/rates';
+import { mergeRates, withoutRate } from '../../journal/money/rates';
 import { instantOf } from '../../journal/time/timestamps';
 import { withDrinkChanged, withDrinks, withoutDrink, withRates } from '../journalChanges';
 
@@ -47,7 +47,7 @@ export function createEditActions({ get, clock, newId, persistence, queue, toast
 
     saveRates(records) {
       const dated = records.map((record) => ({ ...record, updatedAt: clock.now() }));
-      return saveRateList('save that rate', (rates) => dated.reduce(withRate, rates));
+      return saveRateList('save that rate', (rates) => mergeRates(rates, dated));
     },
 
     removeRate: (rate) => saveRateList('remove that rate', (rates) => withoutRate(rates, rate)),

@@ -49,6 +49,12 @@ test('a day is listed by its wall clocks, then as entered, with the small hours 
   );
 });
 
+test('deleting takes one drink, even of two that share an id', async () => {
+  const app = await openStore({ drinks: [drink, drink] });
+  await app.deleteDrink(drink.id);
+  expect(app.onDisk()).toEqual([drink]);
+});
+
 test('a drink moved to another day is on that day alone', async () => {
   const app = await openStore({ drinks: [drink] });
   await app.editDrink(drink.id, aDrink('2026-12-31'));

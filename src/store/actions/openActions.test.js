@@ -55,6 +55,15 @@ describe('of 12,000 drinks', () => {
   });
 });
 
+test('a long garbled stretch counts as the drinks that it took', async () => {
+  const drinks = Array.from({ length: 100 }, () => aDrink(DAY));
+  const app = await damaged(await openStore({ drinks }), (keys) => {
+    keys.drinks = keys.drinks.slice(0, 3000) + '\0'.repeat(15_000) + keys.drinks.slice(18_000);
+  });
+  const { drinkCount, unreadCount } = await app.offerRecovery();
+  expect([drinkCount < 40, drinkCount + unreadCount]).toEqual([true, 100]);
+});
+
 test('any damage leaves every record that was still whole, and invents none', async () => {
   const AWKWARD = ['{', '}', '"},{"id":', '\\'].map((id) => aDrink(DAY, { id }));
   const journal = { ...wholeJournal(0), drinks: [...years(5), ...AWKWARD, ...years(4)] };

@@ -2,6 +2,8 @@
 import { checkFileSize, readExport } from '../../journal/backup/exportFile';
 import { planRestore } from '../../journal/backup/restorePlan';
 import { nothingToRestoreText } from '../../journal/backup/summaries';
+import { UserError } from '../../journal/errors';
+import { mergeRates } from '../../journal/money/rates';
 import { DRINK_KEYS, recordsOf } from '../../journal/records/storageKeys';
 import {
   isSetUp,
@@ -16,7 +18,8 @@ import { notLoaded } from '../storage/keyReader';
 function changesFor(held, plan, prefersExport) {
   // What a key that did not load holds is unknown, so it could be added twice.
   if (held.unloadedKeys.length > 0) throw notLoaded();
-  const { rates } = withRates(held, plan.rates);
+  const takenRates = plan.newRates.concat(prefersExport ? plan.differingRates : []);
+  const { rates } = withRates(held, mergeRates(held.rates, takenRates));
   const settings = prefersExport || !isSetUp(held) ? plan.settings : null;
   const versions = new Map(
     prefersExport ? plan.differingDrinks.map((drink) => [drink.id, drink]) : [],
@@ -26,7 +29,7 @@ function changesFor(held, plan, prefersExport) {
   // Settings go first: once there are drinks, a second run would no longer take them unasked.
   return [
     (journal) => (settings ? { ...journal, settings } : journal),
-    (journal) => (plan.newRateCount > 0 ? { ...journal, rates } : journal),
+    (journal) => (takenRates.length > 0 ? { ...journal, rates } : journal),
     ...DRINK_KEYS.map((key) => (journal) => withDrinksChangedAt(journal, key, takeVersion)),
     ...placesFor(held, plan.newDrinks).map((place) => (journal) => withDrinksAt(journal, ...place)),
   ];
@@ -44,10 +47,14 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
     if (text === null) return null;
     const { parts, unreadCount, cause } = readExport(text);
     const records = recordsOf(parts);
+    if (!records.settings && records.drinks.length + records.rates.length === 0) {
+      throw new UserError(`That file holds nothing that can be restored. ${cause ?? ''}`.trim());
+    }
     const { held, plan } = await queue.run(async () => planAgainstSaved(records, true));
     const summary = {
       newDrinkCount: plan.newDrinks.length,
-      newRateCount: plan.newRateCount,
+      newRateCount: plan.newRates.length,
+      differingRateCount: plan.differingRates.length,
       differingDrinkCount: plan.differingDrinks.length,
       hasOtherSettings: Boolean(plan.settings),
       hasOlderRates: plan.hasOlderRates,
@@ -56,8 +63,8 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
       unreadCount,
       cause,
     };
-    const changeCount = summary.newDrinkCount + summary.newRateCount + summary.differingDrinkCount;
-    if (changeCount > 0 || plan.settings) return { records, summary };
+    if (plan.settings || Object.values(plan).some((changes) => changes?.length > 0))
+      return { records, summary };
     toasts.inform(nothingToRestoreText(summary));
     return null;
   }

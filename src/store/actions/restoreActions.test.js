@@ -179,6 +179,24 @@ test('of a pair, the rate that is later in time stays, in either direction', asy
   expect(app.state().toast.text).toMatch(/nothing to add.*more recent/);
 });
 
+test("a rate that was corrected without a new date is one of the export's versions", async () => {
+  const corrected = [aRate('THB', 'GBP', 0.025)];
+  const app = await openStore({ rates: [aRate('THB', 'GBP', 0.022)] });
+  const { records, summary } = await app.pick(exportOf({ rates: corrected }));
+  expect(restoreText(summary)).toMatch('differs from this phone in 1 exchange rate.');
+  await app.restore(records, true);
+  expect(app.records().rates).toEqual(corrected);
+});
+
+test.each([
+  [{}, /nothing that can be restored.*had not loaded/],
+  [storedKeys(), /nothing to add.*had not loaded/],
+])('raw text %# says that its drinks had not loaded', async (raw, message) => {
+  const app = await openStore();
+  await app.pick({ raw, unreadable: ['drinks'] });
+  expect(app.state().toast.text).toMatch(message);
+});
+
 test('bad records are left out and counted, with the first cause', async () => {
   const file = exportOf({ drinks: [first, { ...second, price: '550' }, null] });
   const app = await openStore();
