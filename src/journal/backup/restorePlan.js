@@ -3,12 +3,13 @@ import { isNewer, pairOf } from '../money/rates';
 import { DRINK, EXCHANGE_RATE, isSameRecord, ownFields, SETTINGS } from '../records/checks';
 
 function compareDrinks(held, offered) {
-  const heldById = new Map(held.map((drink) => [drink.id, drink]));
-  const [newDrinks, differingDrinks, seen] = [[], [], new Set()];
+  // An id that the file has already given is set to null.
+  const byId = new Map(held.map((drink) => [drink.id, drink]));
+  const [newDrinks, differingDrinks] = [[], []];
   for (const drink of offered) {
-    if (seen.has(drink.id)) continue;
-    seen.add(drink.id);
-    const own = heldById.get(drink.id);
+    const own = byId.get(drink.id);
+    if (own === null) continue;
+    byId.set(drink.id, null);
     if (!own) newDrinks.push(ownFields(drink, DRINK));
     else if (!isSameRecord(own, drink, DRINK)) differingDrinks.push(ownFields(drink, DRINK));
   }
