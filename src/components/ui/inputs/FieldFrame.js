@@ -23,5 +23,5 @@ export function FieldFrame({ label, hint, error, children }) {
 const styles = StyleSheet.create({
   field: { gap: space[4] },
   // The line is kept when it is empty, so that a form does not jump as it is typed in.
-  message: { minHeight: 16, marginBottom: -space[4] },
+  message: { minHeight: 16 },
 });
