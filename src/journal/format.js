@@ -3,7 +3,7 @@ import { alcoholIn, volumeIn } from './drinks/measures';
 import { decimalsOf } from './money/currencies';
 import { toMajor } from './money/minorUnits';
 
-import { wallTime } from './time/timestamps';
+import { hourOf, wallTime } from './time/timestamps';
 
 export const SHARED_LABEL = 'Shared · free';
 
@@ -24,7 +24,7 @@ export const pluralise = (count, one, many) => `${grouped(count)} ${nounFor(coun
 export const rateWarningText = (missing) => `Rate missing for ${missing.join(', ')} — excluded`;
 
 function twelveHour(time) {
-  const hour = Number(time.slice(0, 2));
+  const hour = hourOf(time);
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
 }
 

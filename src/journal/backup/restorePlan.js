@@ -53,3 +53,7 @@ export const planRestore = (held, offered) => ({
   ...compareRates(held.rates, offered.rates),
   settings: differingSettings(held.settings, offered.settings),
 });
+
+export const hasChanges = ({ settings, newDrinks, differingDrinks, newRates, differingRates }) =>
+  Boolean(settings) ||
+  [newDrinks, differingDrinks, newRates, differingRates].some((list) => list.length > 0);

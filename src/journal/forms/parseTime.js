@@ -1,12 +1,12 @@
 // Reads a time of day as people type it: 21:30, 21.30, 2130, 9:30 pm or 9pm.
-import { clockText } from '../time/timestamps';
+import { clockText, hourOf } from '../time/timestamps';
 import { plainText } from './parseNumber';
 
 const TIME = /^(\d{1,2}?)(?:[:.,٫h ]?(\d{2}))?\s?(?:([ap])\.?\s?m?\.?)?$/i;
 
 /** "09:30" for "21:30", and the reverse. */
 export const otherHalfOfDay = (time) =>
-  clockText(((Number(time.slice(0, 2)) + 12) % 24) * 60 + Number(time.slice(3)));
+  clockText(((hourOf(time) + 12) % 24) * 60 + Number(time.slice(3)));
 
 /** Returns `{ value }` as "HH:mm", or `{ error }`. */
 export function parseTime(typed) {

@@ -1,6 +1,7 @@
 // Arithmetic on day keys (YYYY-MM-DD) and month keys (YYYY-MM). It runs in UTC, where no day is
 // longer than another. A range is `{ from, to }`, both days included.
 import moment from 'moment';
+import { twoDigits } from './timestamps';
 
 const FIRST_WEEKDAY = { sun: 0, mon: 1 };
 
@@ -42,8 +43,7 @@ export const monthRange = (month) => ({
 
 export const yearOf = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
 
-const monthKey = (year, month) =>
-  `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}`;
+const monthKey = (year, month) => `${String(year).padStart(4, '0')}-${twoDigits(month)}`;
 
 export const yearRange = (year) => ({
   from: `${monthKey(year, 1)}-01`,

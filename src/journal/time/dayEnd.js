@@ -1,12 +1,12 @@
 // Which day a moment belongs to. A day ends at the hour `dayEndsAt` on the wall clock, so a night
 // that runs past midnight can stay on the day when it began.
 import { addDays } from './calendar';
-import { wallDay, wallTime } from './timestamps';
+import { hourOf, wallDay, wallTime } from './timestamps';
 
 const NIGHT_ENDS_AT = 5;
 
 /** `time` is "HH:mm". */
-export const isBeforeHour = (time, hour) => Number(time.slice(0, 2)) < hour;
+export const isBeforeHour = (time, hour) => hourOf(time) < hour;
 
 export function dayOf(timestamp, dayEndsAt) {
   const date = wallDay(timestamp);

@@ -5,11 +5,14 @@ import moment from 'moment';
 export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+export const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** 1290 minutes is "21:30". */
 export const clockText = (minutes) =>
   `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+
+/** "21:30" is 21. */
+export const hourOf = (time) => Number(time.slice(0, 2));
 
 export function timestampOf(instant, offset) {
   const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, -1);

@@ -1,6 +1,6 @@
 // Restoring an export: first an offer that says what would change, then the writes.
 import { checkFileSize, readExport } from '../../journal/backup/exportFile';
-import { planRestore } from '../../journal/backup/restorePlan';
+import { hasChanges, planRestore } from '../../journal/backup/restorePlan';
 import { nothingToRestoreText } from '../../journal/backup/summaries';
 import { UserError } from '../../journal/errors';
 import { mergeRates } from '../../journal/money/rates';
@@ -63,8 +63,7 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
       unreadCount,
       cause,
     };
-    if (plan.settings || Object.values(plan).some((changes) => changes?.length > 0))
-      return { records, summary };
+    if (hasChanges(plan)) return { records, summary };
     toasts.inform(nothingToRestoreText(summary));
     return null;
   }
