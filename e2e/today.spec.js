@@ -1,5 +1,5 @@
 // The tap, Undo, free drinks and the week, from a fresh install on.
-const { aDrink, FREE } = require('../test/journals');
+const { aDrink, SHARED } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
 const { hold } = require('./gestures');
 
@@ -39,7 +39,7 @@ test('a shared drink counts, costs nothing and resets the chip', async ({ app })
   await app.tap('free-chip', 'log-glass');
   await app.shows({ 'today-count': '2', 'week-spend': '£5.50' });
   await expect(app.get('free-chip')).not.toBeChecked();
-  await expect.poll(app.drinks).toMatchObject([{}, FREE]);
+  await expect.poll(app.drinks).toMatchObject([{}, SHARED]);
 });
 
 test('another region asks for a price, and brings its own measures', async ({ app }) => {

@@ -3,7 +3,7 @@ const {
   aDrink,
   aRate,
   exportOf,
-  FREE,
+  SHARED,
   storedKeys,
   TRAVEL_RATES,
   travelDrinks,
@@ -18,7 +18,7 @@ const TRAVELLER = {
   drinks: [
     ...travelDrinks({ count: 2400, days: 1826, today: '2027-01-04', seed: 7 }),
     at('19:40'),
-    at('20:25', FREE),
+    at('20:25', SHARED),
     at('21:10', { volumeMl: 330, price: 480 }),
     aDrink(TODAY),
   ],
@@ -140,7 +140,7 @@ async function oddJournals({ app }, visit) {
   await app.open({ drinks: [aDrink(TODAY)] });
   await visitPeriods(app, visit, 'one-drink');
   await app.open({
-    drinks: [aDrink('2020-01-01'), aDrink('2027-01-05', FREE), aDrink(TODAY, FREE)],
+    drinks: [aDrink('2020-01-01'), aDrink('2027-01-05', SHARED), aDrink(TODAY, SHARED)],
   });
   await visitPeriods(app, visit, 'free');
 

@@ -34,7 +34,7 @@ function aDrink(dayKey, changes = {}) {
   };
 }
 
-const FREE = { price: 0, shared: true };
+const SHARED = { price: 0, shared: true };
 
 const aRate = (currency, displayCurrency, perDisplayUnit, day = '2027-01-01') => ({
   currency,
@@ -75,7 +75,7 @@ function travelDrinks({ count, days, today, seed = 1 }) {
       const trip = ago % 70 >= 58 ? TRIPS[Math.floor(ago / 70) % TRIPS.length] : {};
       const time = `${17 + Math.floor(random() * 3)}:${10 + Math.floor(random() * 50)}`;
       const loggedAt = `${dayKey}T${time}:00.000+00:00`;
-      return aDrink(dayKey, { loggedAt, ...trip, ...(random() < 0.1 && FREE) });
+      return aDrink(dayKey, { loggedAt, ...trip, ...(random() < 0.1 && SHARED) });
     });
 }
 
@@ -109,8 +109,8 @@ module.exports = {
   aDrink,
   aRate,
   exportOf,
-  FREE,
   ratesAmong,
+  SHARED,
   storedDrinks,
   storedKeys,
   TRAVEL_RATES,

@@ -74,9 +74,9 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
   /** "HH:mm" on the phone's 12- or 24-hour clock. */
   const clockTime = (time) => (uses24HourClock ? time : twelveHour(time));
 
-  function alcohol(figures, settings, over) {
+  function alcohol(figures, settings, divisor) {
     const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard drinks';
-    return `${number(alcoholIn(figures, settings, { over }), 1, 1)} ${measure}`;
+    return `${number(alcoholIn(figures, settings, { divisor }), 1, 1)} ${measure}`;
   }
 
   return {

@@ -20,7 +20,7 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     today: null,
     // Yesterday, through the small hours.
     lastNight: null,
-    isNextFree: false,
+    isNextShared: false,
     pendingUndo: null,
     toast: null,
   }));
@@ -50,7 +50,7 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     },
     leaveForeground() {
       queue.hurry();
-      return toasts.attempt(
+      return toasts.runOrShowError(
         () => queue.run(spareCopy.update),
         "Couldn't update the spare copy of your journal.",
       );

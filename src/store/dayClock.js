@@ -8,12 +8,12 @@ export function createDayClock({ get, set, clock }) {
 
   /** There is no today until there are settings to say when it ends. */
   function dayAt(now, settings) {
-    if (!settings) return { today: null, lastNight: null, isNextFree: false };
+    if (!settings) return { today: null, lastNight: null, isNextShared: false };
     const today = dayOf(now, settings.dayEndsAt);
     return {
       today,
       lastNight: isSmallHours(now, settings.dayEndsAt) ? addDays(today, -1) : null,
-      isNextFree: get().isNextFree && today === get().today,
+      isNextShared: get().isNextShared && today === get().today,
     };
   }
 

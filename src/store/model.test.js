@@ -57,7 +57,7 @@ async function play(evening) {
     tap({ free, write: plan }) {
       storage.plan('setItem', plan);
       app.enterForeground();
-      if (app.state().isNextFree !== free) app.toggleFree();
+      if (app.state().isNextShared !== free) app.toggleShared();
       app.logDrink();
       const drink = { dayKey: dayIn(clock.zone), shared: free, price: free ? 0 : 550 };
       if (!plan.fails) drinks.push(drink);

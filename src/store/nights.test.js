@@ -69,7 +69,7 @@ async function play(start, first, series) {
       expect(app.storage.keys.drinks).toBe(before);
     } else {
       jest.setSystemTime(Date.now() + hours * HOUR);
-      if (shared) app.toggleFree();
+      if (shared) app.toggleShared();
       drinks.push({ dayKey: dayIn(app.clock.zone, current.dayEndsAt), shared });
       app.logDrink();
       await settle();

@@ -25,7 +25,7 @@ export function createToasts({ get, set, reportError }) {
   }
 
   /** Resolves to whether the work succeeded. Its toast goes once work with the same `failure` does. */
-  async function attempt(work, failure) {
+  async function runOrShowError(work, failure) {
     // Only a toast that was up beforehand: a tap that was already under way is no retry.
     const earlier = get().toast;
     try {
@@ -39,12 +39,18 @@ export function createToasts({ get, set, reportError }) {
   }
 
   /** Works out what a dialog will offer, with no older toast left over it. A failure gives `null`. */
-  async function prepare(work, failure) {
+  async function getOrShowError(work, failure) {
     let offer = null;
     dismiss();
-    await attempt(async () => (offer = await work()), failure);
+    await runOrShowError(async () => (offer = await work()), failure);
     return offer;
   }
 
-  return { attempt, prepare, explain, dismiss, inform: (text) => show({ kind: 'info', text }) };
+  return {
+    runOrShowError,
+    getOrShowError,
+    explain,
+    dismiss,
+    inform: (text) => show({ kind: 'info', text }),
+  };
 }

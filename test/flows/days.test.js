@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { expectTexts, expectTyped, launch, press, type } from '../app';
-import { aDrink, FREE, storedDrinks, storedKeys } from '../journals';
+import { aDrink, SHARED, storedDrinks, storedKeys } from '../journals';
 import { FAILS } from '../memoryStorage';
 import { phone } from '../phone';
 import { withFakeTime } from '../stores';
@@ -65,7 +65,7 @@ test('an edit outlasts a failed write, and changes only what was edited', async 
   await press('drink-save');
   expectTexts({ 'drink-row': /21:30.*330 ml · 5%.*Shared · free/ });
   expect(storedDrinks(phone.storage.keys)).toEqual([
-    { ...drink, ...FREE, volumeMl: 330, loggedAt: `${THURSDAY}T21:30:00.000+00:00` },
+    { ...drink, ...SHARED, volumeMl: 330, loggedAt: `${THURSDAY}T21:30:00.000+00:00` },
   ]);
 });
 

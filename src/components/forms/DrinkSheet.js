@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { FormSheet } from './FormSheet';
-import { FreeChip } from './FreeChip';
 import { PriceFields } from './PriceFields';
+import { SharedChip } from './SharedChip';
 import { SizeFields } from './SizeFields';
 
 export function DrinkSheet({ form, journal, children, ...props }) {
@@ -15,7 +15,7 @@ export function DrinkSheet({ form, journal, children, ...props }) {
       {children}
       <PriceFields form={form} journal={journal} label="Price" testIDPrefix="drink" />
       <SizeFields form={form} settings={journal.settings} testIDPrefix="drink" />
-      <FreeChip
+      <SharedChip
         testID="drink-shared"
         isOn={shared}
         onPress={() => form.change({ shared: !shared })}

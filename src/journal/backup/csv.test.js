@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
 import { csvText } from './csv';
 
@@ -6,7 +6,7 @@ const pint = aDrink('2027-01-08', { loggedAt: '2027-01-08T21:40:12.000+00:00' })
 
 test('drinks are listed oldest first, with their wall time and a price in its own decimals', () => {
   const drinks = [
-    aDrink('2027-01-08', { ...FREE, loggedAt: '2027-01-09T00:30:00.000+07:00' }),
+    aDrink('2027-01-08', { ...SHARED, loggedAt: '2027-01-09T00:30:00.000+07:00' }),
     pint,
     aDrink('2026-12-31', { volumeMl: 354.882, abvPct: 4.5, price: 1250, currency: 'KWD' }),
     aDrink('2026-12-01', { volumeMl: 330, price: 650, currency: 'JPY' }),

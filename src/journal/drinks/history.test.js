@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
 import { commonestPrice, currenciesUsed, hasPaidDrink, recentDrinks } from './history';
 
@@ -13,7 +13,7 @@ test('of prices paid equally often, the latest by time wins, whenever it was ent
     baht('2025-03-01', 8000),
   ];
   const { days } = aJournal({
-    drinks: [...drinks, baht('2027-01-02', 0, FREE), aDrink('2027-01-03')],
+    drinks: [...drinks, baht('2027-01-02', 0, SHARED), aDrink('2027-01-03')],
   });
   expect(commonestPrice(days, 'THB')).toBe(14000);
   expect(commonestPrice(days, 'EUR')).toBeNull();
@@ -21,7 +21,7 @@ test('of prices paid equally often, the latest by time wins, whenever it was ent
 
 test('free drinks use a currency without paying in it', () => {
   const { days } = aJournal({
-    drinks: [baht('2027-01-02', 0, FREE), aDrink('2027-01-02', { price: 0 })],
+    drinks: [baht('2027-01-02', 0, SHARED), aDrink('2027-01-02', { price: 0 })],
   });
   expect(currenciesUsed(days)).toEqual(['GBP', 'THB']);
   expect(hasPaidDrink(days)).toBe(false);
@@ -54,9 +54,9 @@ describe('recent drinks', () => {
   });
 
   test('leave out the usual drink and shared ones', () => {
-    expect(recent(aDrink('2027-01-08'), aDrink('2027-01-08', { ...FREE, volumeMl: 330 }))).toEqual(
-      [],
-    );
+    expect(
+      recent(aDrink('2027-01-08'), aDrink('2027-01-08', { ...SHARED, volumeMl: 330 })),
+    ).toEqual([]);
   });
 
   test('are from today and the 89 days before', () => {

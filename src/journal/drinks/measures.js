@@ -30,15 +30,15 @@ export function measuresOf(drinks) {
   };
 }
 
-/** Pure alcohol as units or the region's standard drinks, divided by `over` and then rounded. */
+/** Pure alcohol as units or the region's standard drinks, divided by `divisor` and then rounded. */
 export function alcoholIn(
   { ethanolMl },
   { alcoholMeasure, region },
-  { over = 1, places = 1 } = {},
+  { divisor = 1, places = 1 } = {},
 ) {
   const [amount, perMeasure] =
     alcoholMeasure === 'units'
       ? [ethanolMl, ETHANOL_ML_PER_UNIT]
       : [ethanolMl.times(ETHANOL_GRAMS_PER_ML), REGIONS[region].gramsPerStandard];
-  return divideRounded(amount, Big(perMeasure).times(over), places);
+  return divideRounded(amount, Big(perMeasure).times(divisor), places);
 }

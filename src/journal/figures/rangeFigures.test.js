@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aJournal, weekFigures } from '../../../test/rules';
 
 import { rangeFigures } from './rangeFigures';
@@ -21,7 +21,7 @@ test('a fresh install on a Thursday has three quiet days', () => {
 });
 
 test('a free drink on Tuesday counts, costs nothing and ends a quiet day', () => {
-  expect(figures([aDrink('2027-01-05', FREE)])).toMatchObject({
+  expect(figures([aDrink('2027-01-05', SHARED)])).toMatchObject({
     count: 1,
     quietDays: 2,
     spend: { minor: 0 },

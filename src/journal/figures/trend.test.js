@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
 import { periodAround } from './periods';
 import { axisFor, trendOf } from './trend';
@@ -15,7 +15,7 @@ const trend = (...args) => chart(...args).points;
 const summary = (points) => points.map(({ spend, fill }) => [spend.minor, fill]);
 
 test('a week plots its days so far, each glass against the busiest', () => {
-  const points = trend([...times(4, '2027-01-04'), ...times(1, '2027-01-06', FREE)], 'week');
+  const points = trend([...times(4, '2027-01-04'), ...times(1, '2027-01-06', SHARED)], 'week');
   expect(summary(points)).toEqual([
     [2200, 1],
     [0, 0],

@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aJournal, british } from '../../../test/rules';
 import { averageWeek, weeksOfMonth } from './weeks';
 
@@ -7,7 +7,7 @@ const starts = (...args) => weeksOfMonth(...args).map((week) => week.from);
 
 test('a month lists the whole weeks that touch it, newest first', () => {
   const journal = aJournal({
-    drinks: [aDrink('2026-11-30'), aDrink('2026-12-01', FREE), aDrink('2027-01-03')],
+    drinks: [aDrink('2026-11-30'), aDrink('2026-12-01', SHARED), aDrink('2027-01-03')],
   });
   const weeks = weeksOfMonth(journal, '2026-12', '2027-01-08');
   expect(

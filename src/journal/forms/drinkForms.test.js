@@ -1,4 +1,4 @@
-import { aDrink, FREE } from '../../../test/journals';
+import { aDrink, SHARED } from '../../../test/journals';
 import { aClock, aJournal, british, fillIn, submit } from '../../../test/rules';
 import { addDrinkForm, editDrinkForm, quickDrinkForm } from './drinkForms';
 import { sizeValues } from './fields';
@@ -58,8 +58,8 @@ test('an edit checks for the future only if the time was changed', () => {
 });
 
 test('a shared drink is free whatever its price field holds, and unshares to the usual price', () => {
-  expect(submit(adding('2027-01-07'), { shared: true, price: '' }).result).toMatchObject(FREE);
-  expect(submit(editing(aDrink('2027-01-07', FREE)), { shared: false }).result.price).toBe(550);
+  expect(submit(adding('2027-01-07'), { shared: true, price: '' }).result).toMatchObject(SHARED);
+  expect(submit(editing(aDrink('2027-01-07', SHARED)), { shared: false }).result.price).toBe(550);
 });
 
 test('a restored ABV with three decimals survives an edit of the price', () => {

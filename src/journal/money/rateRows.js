@@ -16,11 +16,13 @@ export function quoteOf({ currency: own, displayCurrency: display, link }, isSwa
   const [currency, displayCurrency] = isSwapped ? [display, own] : [own, display];
   if (!link) return { currency, displayCurrency };
   const [record, secondRecord] = link.path;
-  const [times, over] = isSwapped ? [link.over, link.times] : [link.times, link.over];
+  const [dividend, divisor] = isSwapped
+    ? [link.denominator, link.numerator]
+    : [link.numerator, link.denominator];
   const isAsTyped = !secondRecord && record.currency === currency;
   const perDisplayUnit = isAsTyped
     ? record.perDisplayUnit
-    : divideToDigits(times, over, WORKED_OUT_DIGITS);
+    : divideToDigits(dividend, divisor, WORKED_OUT_DIGITS);
   return { currency, displayCurrency, perDisplayUnit };
 }
 

@@ -63,16 +63,16 @@ function findPath(records, from, to) {
   return best;
 }
 
-// A link is a rate as an undivided fraction, `times / over`, with the `path` of records that it comes from.
-const SAME_CURRENCY = { times: Big(1), over: Big(1), path: [] };
+// A link is a rate as an undivided fraction, `numerator / denominator`, with the `path` of records that it comes from.
+const SAME_CURRENCY = { numerator: Big(1), denominator: Big(1), path: [] };
 
 function linkAlong(path, from) {
-  let [{ times, over }, at] = [SAME_CURRENCY, from];
+  let [{ numerator, denominator }, at] = [SAME_CURRENCY, from];
   for (const { currency, displayCurrency, perDisplayUnit } of path) {
-    if (at === currency) [times, at] = [times.times(perDisplayUnit), displayCurrency];
-    else [over, at] = [over.times(perDisplayUnit), currency];
+    if (at === currency) [numerator, at] = [numerator.times(perDisplayUnit), displayCurrency];
+    else [denominator, at] = [denominator.times(perDisplayUnit), currency];
   }
-  return { times, over, path, updatedAt: olderOf(path).updatedAt };
+  return { numerator, denominator, path, updatedAt: olderOf(path).updatedAt };
 }
 
 export function findLink(rates, from, to) {
@@ -90,11 +90,11 @@ export function findLink(rates, from, to) {
  * minor units of `to`.
  */
 export function convert(amounts, to, divisor = 1) {
-  let [sum, over] = [Big(0), Big(1)];
+  let [sum, denominator] = [Big(0), Big(1)];
   for (const { minor, currency, link } of amounts) {
-    const amount = toMajor(minor, currency).times(link.times);
-    sum = sum.times(link.over).plus(amount.times(over));
-    over = over.times(link.over);
+    const amount = toMajor(minor, currency).times(link.numerator);
+    sum = sum.times(link.denominator).plus(amount.times(denominator));
+    denominator = denominator.times(link.denominator);
   }
-  return divideRounded(timesTenTo(sum, decimalsOf(to)), over.times(divisor));
+  return divideRounded(timesTenTo(sum, decimalsOf(to)), denominator.times(divisor));
 }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { aDrink, aRate, FREE } from '../../../test/journals';
+import { aDrink, aRate, SHARED } from '../../../test/journals';
 import { aJournal, british, submit } from '../../../test/rules';
 import { periodAround } from '../figures/periods';
 import { rangeFigures } from '../figures/rangeFigures';
@@ -42,15 +42,17 @@ describe('with £5.50, ฿120 and a rate from THB to GBP', () => {
 });
 
 test('a currency with only free drinks is counted, and needs no rate', () => {
-  expect(spend([aDrink('2027-01-08', { ...FREE, currency: 'THB' }), paid(0, 'JPY')], [])).toEqual({
-    totals: [
-      { currency: 'JPY', count: 1, minor: 0 },
-      { currency: 'THB', count: 1, minor: 0 },
-    ],
-    missing: [],
-    currency: 'GBP',
-    minor: 0,
-  });
+  expect(spend([aDrink('2027-01-08', { ...SHARED, currency: 'THB' }), paid(0, 'JPY')], [])).toEqual(
+    {
+      totals: [
+        { currency: 'JPY', count: 1, minor: 0 },
+        { currency: 'THB', count: 1, minor: 0 },
+      ],
+      missing: [],
+      currency: 'GBP',
+      minor: 0,
+    },
+  );
 });
 
 test('each earlier period equals exact fractions, with rates typed in either direction', () => {

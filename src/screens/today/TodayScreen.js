@@ -1,9 +1,9 @@
-// Today: the count, the glass, the free chip and the week so far. The parts that a tap changes each
+// Today: the count, the glass, the shared chip and the week so far. The parts that a tap changes each
 // listen to the store for themselves, so it does not redraw the frame around them.
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FreeChip } from '../../components/forms/FreeChip';
+import { SharedChip } from '../../components/forms/SharedChip';
 import { GlassButton } from '../../components/today/GlassButton';
 import { NextDrink } from '../../components/today/NextDrink';
 import { useTodayLayout } from '../../components/today/useTodayLayout';
@@ -23,8 +23,8 @@ import { TodayGlass } from './TodayGlass';
 export function TodayScreen({ navigation }) {
   const today = useJournalStore((state) => state.today);
   const settings = useJournalStore((state) => state.journal.settings);
-  const isNextFree = useJournalStore((state) => state.isNextFree);
-  const { logDrink, toggleFree } = useActions();
+  const isNextShared = useJournalStore((state) => state.isNextShared);
+  const { logDrink, toggleShared } = useActions();
   const { isCompact, largestGlass } = useTodayLayout();
   const [isEditing, setEditing] = useState(false);
 
@@ -32,7 +32,7 @@ export function TodayScreen({ navigation }) {
   useScrollToTop(scroller);
 
   const edit = () => setEditing(true);
-  const next = format.drink(usualDetails(settings, isNextFree), settings.volumeUnit);
+  const next = format.drink(usualDetails(settings, isNextShared), settings.volumeUnit);
   const header = (
     <TitleBar title="Today" onSettings={() => navigation.navigate('Settings')}>
       <TodayDate />
@@ -77,7 +77,7 @@ export function TodayScreen({ navigation }) {
         )}
         <View style={styles.choices}>
           <NextDrink next={next} onPress={edit} />
-          <FreeChip testID="free-chip" isOn={isNextFree} onPress={toggleFree} />
+          <SharedChip testID="free-chip" isOn={isNextShared} onPress={toggleShared} />
         </View>
         <ThisWeek
           isCompact={isCompact}
@@ -86,7 +86,7 @@ export function TodayScreen({ navigation }) {
         />
       </ScrollView>
       <PendingUndo />
-      {isEditing && <QuickEditor shared={isNextFree} onClose={() => setEditing(false)} />}
+      {isEditing && <QuickEditor shared={isNextShared} onClose={() => setEditing(false)} />}
     </ScreenFrame>
   );
 }

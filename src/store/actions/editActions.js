@@ -7,7 +7,7 @@ import { withDrinkChanged, withDrinks, withoutDrink, withRates } from '../journa
 
 export function createEditActions({ get, clock, newId, persistence, queue, toasts, endUndo }) {
   const save = (what, change) =>
-    toasts.attempt(
+    toasts.runOrShowError(
       () => queue.run(() => persistence.save(change)),
       `Couldn't ${what}, so nothing has changed.`,
     );

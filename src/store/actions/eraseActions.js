@@ -5,7 +5,10 @@ const NOT_ERASED = "Couldn't delete everything. Some of your journal is still on
 
 export function createEraseActions({ set, files, spareFile, persistence, queue, toasts, endUndo }) {
   const clearCopies = () =>
-    toasts.attempt(() => files.clearCopies(), "Couldn't delete a temporary copy of your journal.");
+    toasts.runOrShowError(
+      () => files.clearCopies(),
+      "Couldn't delete a temporary copy of your journal.",
+    );
 
   // The spare goes first, or an erase that was cut short would offer to recover it.
   async function erase() {
@@ -21,7 +24,7 @@ export function createEraseActions({ set, files, spareFile, persistence, queue, 
     clearCopies,
 
     async eraseAll() {
-      const isErased = await toasts.attempt(() => queue.run(erase), NOT_ERASED);
+      const isErased = await toasts.runOrShowError(() => queue.run(erase), NOT_ERASED);
       if (isErased) set({ readFailure: null });
       endUndo();
       await clearCopies();

@@ -10,13 +10,13 @@ const years = (count) => travelDrinks({ count, days: 3650, today: '2027-01-08' }
 test('erasing waits its turn, is one removal, and clears the chip, Undo and the cache', async () => {
   const app = await openStore({ drinks: years(5001) });
   app.logDrink();
-  app.toggleFree();
+  app.toggleShared();
   app.eraseAll();
   await settle();
   expect(app.storage.keys).toEqual({});
   expect(app.storage.multiRemove).toHaveBeenCalledTimes(1);
   expect(app.state()).toMatchObject({
-    isNextFree: false,
+    isNextShared: false,
     pendingUndo: null,
     journal: { settings: null },
   });

@@ -6,7 +6,7 @@ import { wallDay, wallTime } from '../../journal/time/timestamps';
 
 export function createExportActions({ get, clock, files, persistence, spareCopy, queue, toasts }) {
   const exportWith = (deliver, makeText, { title = 'drink-journal', type = 'json' } = {}) =>
-    toasts.attempt(async () => {
+    toasts.runOrShowError(async () => {
       const text = await queue.run(makeText);
       const now = clock.now();
       const name = `${title}-${wallDay(now)}-${wallTime(now).replace(':', '')}.${type}`;

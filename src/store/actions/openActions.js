@@ -31,19 +31,19 @@ export function createOpenActions({ set, persistence, spareCopy, queue, toasts }
     read,
 
     retry: () =>
-      toasts.attempt(async () => {
+      toasts.runOrShowError(async () => {
         if (!(await read())) throw new UserError(STILL_UNREAD);
       }, STILL_UNREAD),
 
     /** Resolves to a summary of what a recovery would keep, or to `null` if there can be none. */
     offerRecovery: () =>
-      toasts.prepare(
+      toasts.getOrShowError(
         async () => (await queue.run(plan)).summary,
         "Couldn't look through your journal.",
       ),
 
     recover: () =>
-      toasts.attempt(async () => {
+      toasts.runOrShowError(async () => {
         await queue.run(async () => persistence.repair(await plan()));
         set({ readFailure: null });
       }, "Couldn't finish recovering. It is safe to try again."),

@@ -70,10 +70,10 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
 
   return {
     /** Resolves to a picked file's `{ records, summary }`, or to `null` if there is nothing to ask. */
-    offerRestore: () => toasts.prepare(offer, "Couldn't read that file."),
+    offerRestore: () => toasts.getOrShowError(offer, "Couldn't read that file."),
 
     restore: (records, prefersExport) =>
-      toasts.attempt(async () => {
+      toasts.runOrShowError(async () => {
         endUndo();
         await queue.run(async () => {
           const { held, changes } = planAgainstSaved(records, prefersExport);

@@ -1,4 +1,4 @@
-// The tap, the free chip and Undo.
+// The tap, the shared chip and Undo.
 import { newDrink, usualDetails } from '../../journal/drinks/drinks';
 import { instantOf } from '../../journal/time/timestamps';
 import { withDrinks, withoutDrink } from '../journalChanges';
@@ -28,23 +28,23 @@ export function createTapActions({ get, set, clock, newId, queue, toasts, dayClo
   /** Logs a drink now: the usual one, or one with the quick editor's details. */
   async function logDrink(details) {
     // The chip counts as the person saw it, even if this tap is the first to find that the day has ended.
-    const { journal, isNextFree } = get();
+    const { journal, isNextShared } = get();
     const now = dayClock.refresh();
-    const chosen = details ?? usualDetails(journal.settings, isNextFree);
+    const chosen = details ?? usualDetails(journal.settings, isNextShared);
     const drink = newDrink(
       { ...chosen, loggedAt: now, dayKey: get().today },
       { id: newId(), createdAt: instantOf(now) },
     );
 
-    const isSaved = await toasts.attempt(() => {
+    const isSaved = await toasts.runOrShowError(() => {
       const saving = queue.showThenSave((each) => withDrinks(each, [drink]));
-      if (isNextFree) set({ isNextFree: false });
+      if (isNextShared) set({ isNextShared: false });
       offerUndo(drink, now);
       return saving;
     }, "Couldn't save that drink, so it isn't logged.");
 
     if (!isSaved && get().pendingUndo?.drinkId === drink.id) endUndo();
-    if (!isSaved && isNextFree && drink.dayKey === get().today) set({ isNextFree: true });
+    if (!isSaved && isNextShared && drink.dayKey === get().today) set({ isNextShared: true });
     return isSaved;
   }
 
@@ -53,13 +53,13 @@ export function createTapActions({ get, set, clock, newId, queue, toasts, dayClo
     const { pendingUndo } = get();
     if (!pendingUndo) return false;
     endUndo();
-    return toasts.attempt(
+    return toasts.runOrShowError(
       () => queue.showThenSave((journal) => withoutDrink(journal, pendingUndo.drinkId)),
       "Couldn't undo, so that drink is still logged. You can delete it in Days.",
     );
   }
 
-  const toggleFree = () => set({ isNextFree: !get().isNextFree });
+  const toggleShared = () => set({ isNextShared: !get().isNextShared });
 
-  return { logDrink, undo, toggleFree, expireUndo, endUndo };
+  return { logDrink, undo, toggleShared, expireUndo, endUndo };
 }

@@ -1,4 +1,4 @@
-import { FREE, UK_SETTINGS } from '../../../test/journals';
+import { SHARED, UK_SETTINGS } from '../../../test/journals';
 import { FAILS } from '../../../test/memoryStorage';
 import { openStore, pass, settle, withFakeTime } from '../../../test/stores';
 import { usualDetails } from '../../journal/drinks/drinks';
@@ -76,13 +76,13 @@ test('coming back to the app drops an old Undo and moves the day on', () => {
 });
 
 test('midnight moves the day on and resets the chip; the small hours end at 05:00', async () => {
-  app.toggleFree();
+  app.toggleShared();
   await pass(4 * 3600_000 - 1);
-  expect(app.state()).toMatchObject({ today: '2027-01-08', isNextFree: true, lastNight: null });
+  expect(app.state()).toMatchObject({ today: '2027-01-08', isNextShared: true, lastNight: null });
   await pass(1);
   expect(app.state()).toMatchObject({
     today: '2027-01-09',
-    isNextFree: false,
+    isNextShared: false,
     lastNight: '2027-01-08',
   });
   await pass(5 * 3600_000);
@@ -90,11 +90,11 @@ test('midnight moves the day on and resets the chip; the small hours end at 05:0
 });
 
 test('the chip makes one drink free, and undoing it leaves the chip off', () => {
-  app.toggleFree();
+  app.toggleShared();
   app.logDrink();
-  expect(app.inMemory()).toMatchObject([FREE]);
+  expect(app.inMemory()).toMatchObject([SHARED]);
   app.undo();
-  expect(app.state().isNextFree).toBe(false);
+  expect(app.state().isNextShared).toBe(false);
 });
 
 test("the quick editor's drink has its own Undo, and leaves the settings alone", () => {
@@ -118,20 +118,20 @@ test('if tap A fails and tap B succeeds, B stands alone with its Undo and there 
 
 test('a failed free tap turns the chip back on and offers no Undo', async () => {
   app.storage.plan('setItem', FAILS);
-  app.toggleFree();
+  app.toggleShared();
   app.logDrink();
   await settle();
-  expect(app.state()).toMatchObject({ isNextFree: true, pendingUndo: null });
+  expect(app.state()).toMatchObject({ isNextShared: true, pendingUndo: null });
 });
 
 test.each([true, false])(
   'a failed log with Shared %s in the editor leaves the chip as it was',
   async (shared) => {
-    if (!shared) app.toggleFree();
+    if (!shared) app.toggleShared();
     app.storage.plan('setItem', FAILS);
     app.logDrink(usualDetails(UK_SETTINGS, shared));
     await settle();
-    expect(app.state().isNextFree).toBe(!shared);
+    expect(app.state().isNextShared).toBe(!shared);
   },
 );
 
@@ -150,11 +150,11 @@ test("a free tap that fails after midnight does not turn on the new day's chip",
   jest.setSystemTime(new Date('2027-01-08T23:59:59Z'));
   app.enterForeground();
   app.storage.plan('setItem', { ...FAILS, delay: 2000 });
-  app.toggleFree();
+  app.toggleShared();
   app.logDrink();
   await pass(2100);
   expect(app.errors()).toHaveLength(1);
-  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextFree: false });
+  expect(app.state()).toMatchObject({ today: '2027-01-09', isNextShared: false });
 });
 
 describe('when the day ends at 04:00', () => {
@@ -177,13 +177,13 @@ describe('when the day ends at 04:00', () => {
 
   test('the chip outlasts midnight, and the small hours run from 04:00', async () => {
     await openAt('2027-01-08T23:00:00Z');
-    app.toggleFree();
+    app.toggleShared();
     await pass(5 * 3600_000 - 1);
-    expect(app.state()).toMatchObject({ isNextFree: true, lastNight: null });
+    expect(app.state()).toMatchObject({ isNextShared: true, lastNight: null });
     await pass(1);
     expect(app.state()).toMatchObject({
       today: '2027-01-09',
-      isNextFree: false,
+      isNextShared: false,
       lastNight: '2027-01-08',
     });
   });

@@ -37,6 +37,6 @@ export function createKeyReader(storage) {
 
     markFailed: (keys) => keys.forEach((key) => failedKeys.add(key)),
 
-    forgive: (keys) => keys.forEach((key) => failedKeys.delete(key)),
+    clearFailures: (keys) => keys.forEach((key) => failedKeys.delete(key)),
   };
 }

@@ -79,7 +79,7 @@ export function createPersistence({ storage, spareFile }) {
     async repair({ parts, keysToWrite, unloadedKeys }) {
       for (const key of SETTINGS_LAST.filter((each) => keysToWrite.includes(each))) {
         await (parts[key] ? write(key, parts[key]) : writing(() => storage.multiRemove([key])));
-        reader.forgive([key]);
+        reader.clearFailures([key]);
       }
       lastText = {};
       saved = journalOf(parts, unloadedKeys);
@@ -93,7 +93,7 @@ export function createPersistence({ storage, spareFile }) {
         if (saved) saved = await survivors();
         throw error;
       }
-      reader.forgive(KEYS);
+      reader.clearFailures(KEYS);
       saved = journalOf(emptyParts());
     },
   };

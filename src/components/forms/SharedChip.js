@@ -2,6 +2,6 @@
 import { SHARED_LABEL } from '../../journal/format';
 import { ToggleChip } from '../ui/buttons/ToggleChip';
 
-export function FreeChip(props) {
+export function SharedChip(props) {
   return <ToggleChip {...props} role="switch" icon="people" label={SHARED_LABEL} />;
 }
