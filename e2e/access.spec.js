@@ -1,7 +1,7 @@
 // Every screen, on the phones that strain it most. Each leaves a screenshot in test-results/.
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('./app');
-const { TOURS } = require('./tour');
+const { TOURS } = require('./areas');
 
 const SMALL = { width: 320, height: 568 };
 const PHONES = {

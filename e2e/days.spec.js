@@ -1,4 +1,4 @@
-// The calendar and a day's drinks.
+// A day's drinks.
 const { aDrink } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
 const { dragWithMouse, swipe } = require('./gestures');
@@ -69,16 +69,6 @@ test('a drag with a mouse turns a month and reveals Delete, and opens nothing', 
   await expect.poll(app.drinks).toEqual([]);
 });
 
-test('a swipe turns the month, and a drink dated tomorrow can be opened', async ({ app }) => {
-  await app.open({ drinks: [aDrink('2027-01-09')] });
-  await app.tap('tab-days');
-  await swipe(app.get('day-2027-01-06'), 120);
-  await swipe(app.get('day-2026-12-10'), -120);
-  await app.tap('day-2027-01-09');
-  await expect(app.get('drink-row')).toBeVisible();
-  await expect(app.get('add-drink')).toHaveCount(0);
-});
-
 test('a long day mounts only some rows, and keeps Add a drink in sight', async ({ app }) => {
   await app.open({ drinks: Array.from({ length: 600 }, () => aDrink(TODAY)) });
   await app.tap('today-last');
@@ -93,18 +83,6 @@ test('a drink added at the end of a long day comes into view', async ({ app }) =
   await app.tap('drink-fewer', 'drink-save');
   await expect(app.get('drink-row').nth(25)).toBeInViewport({ ratio: 0.9 });
   expect(await app.drinks()).toHaveLength(45);
-});
-
-test("Today's week leads to the top of the weeks, however long they run", async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  const drinks = ['01', '08', '15', '22'].map((day) =>
-    aDrink(`2027-01-${day}`, { currency: 'THB' }),
-  );
-  await app.open({ drinks }, { time: '2027-01-29T20:00:00Z' });
-  await app.tap('open-weeks');
-  await expect(app.get('month-summary')).not.toBeInViewport();
-  await page.waitForTimeout(500);
-  await expect(app.get('week-row-2027-01-25')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a sheet is dragged away by its title, unless it holds typed text', async ({ app, page }) => {

@@ -1,8 +1,9 @@
 // Walks every control that opens or closes something, once with single taps and once with double taps.
 // After each step, both walks must have the same storage and the same controls in reach.
-const { aDrink, aRate, exportOf, storedKeys } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
-const { centreOf, swipe, touchDown } = require('./gestures');
+const { WALKS } = require('./areas');
+const { KEYS } = require('./areas/shared');
+const { centreOf, touchDown } = require('./gestures');
 
 const PHONES = [
   { width: 320, height: 568, gap: 150 },
@@ -10,70 +11,6 @@ const PHONES = [
   { width: 390, height: 844, gap: 60 },
   { width: 430, height: 932, gap: 250 },
 ];
-
-const times = (count, dayKey) => Array.from({ length: count }, () => aDrink(dayKey));
-const KEYS = storedKeys({
-  drinks: [
-    ...times(12, '2027-01-05'),
-    ...times(8, '2027-01-06'),
-    aDrink(TODAY, { currency: 'VND' }),
-  ],
-  rates: ['AUD', 'CAD', 'EUR', 'JPY', 'PHP', 'THB', 'USD'].map((code) =>
-    aRate(code, 'GBP', 0.5, '2026-01-01'),
-  ),
-});
-const EXPORT = Buffer.from(JSON.stringify(exportOf({ drinks: [aDrink('2026-06-01')] })));
-
-const words = (text) => text.split(' ');
-const enter = (values) => ({ before: (app) => app.enter(values) });
-const SETTINGS = words('region price size units week day-end').flatMap((row) => [
-  `setting-${row}`,
-  'setting-save',
-]);
-
-// A step is the testID to tap, or says what to do `before` the next, or finds its own `target`.
-const WALKS = {
-  Today: [
-    'next-drink',
-    enter({ 'drink-price': '7' }),
-    ...words('sheet-cancel cancel sheet-cancel confirm next-drink'),
-    { target: (app) => app.get('backdrop'), isAboveSheet: true },
-    ...words(
-      'next-drink drink-save undo next-drink recent-drink rate-warning back today-last back open-weeks',
-    ),
-    ...words('month-title sheet-cancel month-title month-2027-01 tab-spent tab-today'),
-  ],
-  Days: [
-    ...words(
-      'tab-days day-2027-01-05 add-drink drink-save back day-2027-01-07 add-drink sheet-cancel back',
-    ),
-    'day-2027-01-06',
-    { before: (app) => swipe(app.get('drink-row').nth(5), -120) },
-    ...words('drink-delete confirm back'),
-    ...words(
-      `day-${TODAY} drink-row drink-save drink-row drink-form-delete cancel drink-form-delete confirm`,
-    ),
-  ],
-  Settings: [
-    'open-settings',
-    ...SETTINGS,
-    ...words('setting-intention intention-on sheet-cancel confirm'),
-    ...words(
-      'open-rates rate-row-USD rate-save rate-row-THB rate-remove rate-row-PHP sheet-cancel back',
-    ),
-    ...words('open-setup setup-save'),
-  ],
-  'the whole journal': [
-    ...words(
-      'open-settings export export-csv restore confirm info-toast wipe cancel wipe confirm confirm age-decline',
-    ),
-    { target: (app) => app.text('Go back') },
-    ...words('age-confirm back age-confirm restore cancel'),
-    enter({ 'setup-price': '5' }),
-    'setup-save',
-  ],
-  recovery: words('retry error-toast recover cancel wipe cancel recover confirm'),
-};
 
 function controlsInReach() {
   return [...document.querySelectorAll('[data-testid]:not([aria-hidden="true"] *)')]
@@ -83,20 +20,21 @@ function controlsInReach() {
 
 /** The app's clock is stopped, so that a slow machine cannot stretch the gap between two taps. */
 async function walk({ app, page }, name, { taps, gap }) {
+  const { steps, keys = KEYS, file } = WALKS[name];
   const opened = [];
   page.removeAllListeners('download').on('download', () => opened.push('download'));
   page.removeAllListeners('filechooser').on('filechooser', (chooser) => {
     opened.push('picker');
-    return chooser.setFiles({ name: 'journal.json', mimeType: 'application/json', buffer: EXPORT });
+    return chooser.setFiles({ name: 'picked', mimeType: 'text/plain', buffer: Buffer.from(file) });
   });
   const pass = (ms) => Promise.all([page.clock.runFor(ms), page.waitForTimeout(ms)]);
 
-  await app.open(null, { raw: name === 'recovery' ? { ...KEYS, rates: '[{' } : KEYS });
+  await app.open(null, { raw: keys });
   await page.getByRole('button').first().waitFor();
   await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
 
   const states = [];
-  for (const step of WALKS[name]) {
+  for (const step of steps) {
     if (step.before) await step.before(app);
     else {
       const target = step.target?.(app) ?? app.get(step).first();
