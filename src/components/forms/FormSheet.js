@@ -1,59 +1,46 @@
-// A form in a sheet. It closes once `onSave` resolves to true, so a failed write loses nothing typed.
+// A form in a sheet. It closes once `onSave` resolves to true, so a failed write loses nothing typed,
+// and it cannot be left meanwhile, since the write could not be called back.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/metrics';
-import { ActionButton } from '../ui/buttons/ActionButton';
 import { BottomSheet } from '../ui/overlays/BottomSheet';
+import { SheetButtons } from '../ui/overlays/SheetButtons';
 import { DiscardDialog } from './DiscardDialog';
 
 export function FormSheet({
   form,
-  title,
   saveLabel = 'Save',
   saveTestID,
+  deleteButton,
   onSave,
   onClose,
-  footer,
-  children,
+  ...props
 }) {
   const [isAsking, setAsking] = useState(false);
 
-  const leave = () => (form.isDirty ? setAsking(true) : onClose());
+  function leave() {
+    if (form.isSubmitting) return;
+    if (form.isDirty) setAsking(true);
+    else onClose();
+  }
 
   async function save(result) {
     if (await onSave(result)) onClose();
   }
 
+  const buttons = (
+    <SheetButtons
+      testID={saveTestID}
+      label={saveLabel}
+      deleteButton={deleteButton}
+      isBusy={form.isSubmitting}
+      onPress={form.submitTo(save)}
+      onCancel={leave}
+    />
+  );
+
   return (
     <>
-      <BottomSheet title={title} onDismiss={leave}>
-        {children}
-
-        <View style={styles.answers}>
-          <ActionButton
-            testID="sheet-cancel"
-            label="Cancel"
-            kind="secondary"
-            onPress={leave}
-            style={styles.cancel}
-          />
-          <ActionButton
-            style={styles.save}
-            testID={saveTestID}
-            label={saveLabel}
-            isBusy={form.isSubmitting}
-            onPress={form.submitTo(save)}
-          />
-        </View>
-        {footer}
-      </BottomSheet>
+      <BottomSheet {...props} footer={buttons} onDismiss={leave} />
       {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
-  cancel: { flexGrow: 1 },
-  save: { flexGrow: 3 },
-});

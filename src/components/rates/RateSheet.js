@@ -37,7 +37,6 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
       form={form}
       title={`${row.currency} and ${row.displayCurrency}`}
       saveTestID="rate-save"
-      footer={removeButtons}
       onSave={onSave}
       onClose={onClose}
     >
@@ -61,6 +60,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
         onPress={() => form.change({ isSwapped: !isSwapped })}
         style={styles.swap}
       />
+      {removeButtons}
     </FormSheet>
   );
 }

@@ -3,7 +3,6 @@ import { DayField } from '../../components/forms/DayField';
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { TimeField } from '../../components/forms/TimeField';
 import { useJournalForm } from '../../components/forms/useJournalForm';
-import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { editDrinkForm } from '../../journal/forms/drinkForms';
 import { laterOf } from '../../journal/time/calendar';
 import { clock } from '../../lib/clock';
@@ -19,14 +18,7 @@ export function EditDrink({ drink, onDelete, onClose }) {
       title="Edit drink"
       form={form}
       journal={journal}
-      footer={
-        <ActionButton
-          testID="drink-form-delete"
-          label="Delete this drink"
-          kind="secondary"
-          onPress={onDelete}
-        />
-      }
+      deleteButton={{ testID: 'drink-form-delete', label: 'Delete this drink', onPress: onDelete }}
       onSave={(fields) => editDrink(drink.id, fields)}
       onClose={onClose}
     >

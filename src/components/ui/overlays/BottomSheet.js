@@ -12,7 +12,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { ScrollBody } from '../layout/ScrollBody';
+import { useTabBarOffset } from '../layout/useBottomInset';
 import { EXIT_MS } from '../motion/Entrance';
+import { AppText } from '../text/AppText';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 
@@ -20,10 +22,11 @@ const DRAG_TO_DISMISS = 100;
 // A flick counts as the drag that it would become in this many seconds.
 const FLICK_SECONDS = 0.15;
 
-/** `renderHeader` can put controls around the title that it is given. */
-export function BottomSheet({ title, renderHeader, onDismiss, children }) {
+/** `renderHeader` can put controls around the title that it is given. The `footer` never scrolls away. */
+export function BottomSheet({ title, subtitle, renderHeader, footer, onDismiss, children }) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + space[16];
+  const paddingBottom = useTabBarOffset() + space[8];
 
   const drag = useSharedValue(0);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateY: drag.get() }] }));
@@ -55,9 +58,15 @@ export function BottomSheet({ title, renderHeader, onDismiss, children }) {
           <View collapsable={false} style={styles.head}>
             <View style={styles.grip} />
             {renderHeader ? renderHeader(heading) : heading}
+            {subtitle && (
+              <AppText color="secondaryLabel" centred maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </AppText>
+            )}
           </View>
         </GestureDetector>
         <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
       </Animated.View>
     </Overlay>
   );
@@ -72,13 +81,15 @@ const useStyles = paletteStyles((palette) => ({
     borderTopRightRadius: radii.large,
     backgroundColor: palette.card,
   },
-  head: { gap: space[8], padding: space[8], userSelect: 'none' },
+  head: { gap: space[4], padding: space[8], userSelect: 'none' },
   grip: {
     alignSelf: 'center',
     width: 40,
     height: 4,
+    marginBottom: space[4],
     borderRadius: radii.round,
     backgroundColor: palette.outline,
   },
-  body: { gap: space[8], paddingTop: space[8] },
+  body: { gap: space[12], paddingBottom: space[4] },
+  footer: { paddingHorizontal: space[16], paddingTop: space[8] },
 }));
