@@ -18,11 +18,14 @@ const parsedBy = (schema, parse) =>
     .transform((_, text) => parse(text).value ?? NaN)
     .typeError(({ originalValue }) => parse(originalValue).error);
 
-/** A field can open on a rounded number: while its text is `shown.text`, it keeps `shown.value`. */
-const typedNumber = ({ shown, convert = Number, ...options }, { decimalMark }) =>
+/**
+ * A field can open on a rounded number: while its text is `shown.text`, it keeps `shown.value`.
+ * `faultOf` can refuse the exact number that was typed, before `convert` makes it the one to store.
+ */
+const typedNumber = ({ shown, faultOf, convert = Number, ...options }, { decimalMark }) =>
   parsedBy(number(), (text) => {
     if (text === shown?.text) return shown;
-    const { value, error } = parseNumber(text, { ...options, decimalMark });
+    const { value, error = faultOf?.(value) } = parseNumber(text, { ...options, decimalMark });
     return error ? { error } : { value: convert(value) };
   });
 
@@ -83,18 +86,17 @@ export function abvField(openedPct, format) {
 export const countField = (range, format) =>
   within(typedNumber({ decimals: 0 }, format), range, `Choose a number ${span(range)}.`);
 
-export function rateField(shown, { decimalMark }) {
-  const rate = parsedBy(number(), (text) => {
-    if (text === shown?.text) return shown;
-    const { value, error } = parseNumber(text, { decimals: Infinity, decimalMark });
-    if (error) return { error };
-    if (value.eq(0)) return { error: 'A rate must be above 0.' };
-    return value.prec(RATE_DIGITS).eq(value)
-      ? { value: value.toNumber() }
-      : { error: `Use at most ${RATE_DIGITS} significant digits.` };
-  });
-  return within(rate, RATE, 'A rate runs from a trillionth to a trillion.');
+function faultOfRate(rate) {
+  if (rate.eq(0)) return 'A rate must be above 0.';
+  return !rate.prec(RATE_DIGITS).eq(rate) && `Use at most ${RATE_DIGITS} significant digits.`;
 }
+
+export const rateField = (shown, format) =>
+  within(
+    typedNumber({ decimals: Infinity, shown, faultOf: faultOfRate }, format),
+    RATE,
+    'A rate runs from a trillionth to a trillion.',
+  );
 
 /** As "HH:mm". */
 export const timeField = () => parsedBy(string(), parseTime);

@@ -2,16 +2,16 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { EraseDialogs } from '../../components/backup/EraseDialogs';
-import { RestoreDialog } from '../../components/backup/RestoreDialog';
 import { useOneAtATime } from '../../components/ui/buttons/useOneAtATime';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { ListRow } from '../../components/ui/lists/ListRow';
+import { format } from '../../lib/locale';
 import { useActions } from '../../store/hooks';
+import { useRestore } from './useRestore';
 
 export function BackupRows() {
-  const { exportJournal, exportToFolder, exportCsv, offerRestore, restore, eraseAll } =
-    useActions();
-  const [offer, setOffer] = useState(null);
+  const { exportJournal, exportToFolder, exportCsv, eraseAll } = useActions();
+  const { pickExport, restoreDialog } = useRestore();
   const [isErasing, setErasing] = useState(false);
   const task = useOneAtATime();
 
@@ -31,12 +31,12 @@ export function BackupRows() {
           />
         )}
         <ListRow
-          {...task('export-csv', exportCsv)}
+          {...task('export-csv', () => exportCsv(format))}
           icon="grid-outline"
           label="Export for a spreadsheet"
         />
         <ListRow
-          {...task('restore', async () => setOffer(await offerRestore()))}
+          {...task('restore', pickExport)}
           icon="download-outline"
           label="Restore from an export"
         />
@@ -46,7 +46,7 @@ export function BackupRows() {
           label="Delete all data"
         />
       </ListGroup>
-      {offer && <RestoreDialog offer={offer} onRestore={restore} onClose={() => setOffer(null)} />}
+      {restoreDialog}
       {isErasing && <EraseDialogs onErase={eraseAll} onClose={() => setErasing(false)} />}
     </>
   );

@@ -1,6 +1,4 @@
 // Setup at first launch. Saving it records the age confirmation too, and that opens Today.
-import { useState } from 'react';
-import { RestoreDialog } from '../../components/backup/RestoreDialog';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
@@ -9,11 +7,12 @@ import { setupForm } from '../../journal/forms/settingsForms';
 import { startingSettings } from '../../journal/settings/startingSettings';
 import { format, home } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
+import { useRestore } from '../settings/useRestore';
 
 export function FirstSetupScreen({ navigation }) {
   const stored = useJournal().journal;
-  const { saveSettings, offerRestore, restore } = useActions();
-  const [offer, setOffer] = useState(null);
+  const { saveSettings } = useActions();
+  const { pickExport, restoreDialog } = useRestore();
   const task = useOneAtATime();
   const settings = { ...(stored.settings ?? startingSettings(home)), ageConfirmed: true };
   const journal = { ...stored, settings };
@@ -27,11 +26,11 @@ export function FirstSetupScreen({ navigation }) {
       onBack={navigation.goBack}
     >
       <ActionButton
-        {...task('restore', async () => setOffer(await offerRestore()))}
+        {...task('restore', pickExport)}
         label="Restore from an export"
         kind="secondary"
       />
-      {offer && <RestoreDialog offer={offer} onRestore={restore} onClose={() => setOffer(null)} />}
+      {restoreDialog}
     </SetupForm>
   );
 }
