@@ -1,19 +1,22 @@
 // Records and whole journals for the tests and the benchmark. CommonJS, so plain Node can load it.
 
 const UK_SETTINGS = {
-  formatVersion: 2,
+  formatVersion: 3,
   ageConfirmed: true,
   region: 'UK_IE',
   volumeUnit: 'ml',
   alcoholMeasure: 'units',
   usualPriceMinor: 550,
   logCurrency: 'GBP',
-  displayCurrency: 'GBP',
   defaultVolumeMl: 568,
   defaultAbvPct: 5,
+  displayCurrency: 'GBP',
   weeklyIntention: null,
   weekStart: 'mon',
   dayEndsAt: 0,
+  usualByRegion: {},
+  lastExportedAt: null,
+  lastImport: null,
 };
 
 let drinksMade = 0;
@@ -98,7 +101,7 @@ const storedDrinks = (keys) =>
     .flatMap((key) => JSON.parse(keys[key]));
 
 const exportOf = ({ drinks = [], settings = UK_SETTINGS, rates = [] } = {}) => ({
-  formatVersion: 2,
+  formatVersion: 3,
   exportedAt: '2027-01-08T20:00:00.000+00:00',
   drinks,
   settings,

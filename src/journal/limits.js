@@ -7,6 +7,7 @@ export const INTENTION = { min: 1, max: 99 };
 export const RATE = { min: 1e-12, max: 1e12 };
 export const DAY_END_HOUR = { min: 0, max: 6 };
 export const DRINKS_AT_ONCE = { min: 1, max: 20 };
+export const NAME_LENGTH = 40;
 
 // Android cannot read a stored value over about 2 MB. A chunk of drinks stays under that, as do the rates.
 export const CHUNK_SIZE = 5000;

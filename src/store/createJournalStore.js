@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createEditActions } from './actions/editActions';
 import { createEraseActions } from './actions/eraseActions';
 import { createExportActions } from './actions/exportActions';
+import { createImportActions } from './actions/importActions';
 import { createOpenActions } from './actions/openActions';
 import { createRestoreActions } from './actions/restoreActions';
 import { createTapActions } from './actions/tapActions';
@@ -61,6 +62,7 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     ...tapActions,
     ...createEditActions({ ...services, endUndo }),
     ...createExportActions(services),
+    ...createImportActions(services),
     ...createRestoreActions({ ...services, endUndo }),
   };
 

@@ -6,7 +6,7 @@ import { FORMAT_VERSION, refuseNewer } from '../records/formatVersion';
 import { isObject, parseOrNull } from '../records/json';
 import { readTexts, readValues } from '../records/readJournal';
 import { DRINK_KEYS, joinParts, KEYS, recordsOf } from '../records/storageKeys';
-import { isCsvExport } from './csv';
+import { isCsvExport } from '../spreadsheet/csv';
 
 const MAX_MEGABYTES = 40;
 

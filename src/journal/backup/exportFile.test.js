@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { aDrink, aRate, exportOf, UK_SETTINGS } from '../../../test/journals';
 import { aJournal } from '../../../test/rules';
 import { recordsOf } from '../records/storageKeys';
-import { csvText } from './csv';
+import { csvText } from '../spreadsheet/csv';
 import { checkFileSize, readExport } from './exportFile';
 
 const records = {

@@ -1,4 +1,4 @@
-// Makes and changes Drink records. Their "details" are the five fields that a person chooses.
+// Makes and changes Drink records. Their "details" are the fields that a person chooses.
 import { instantOf, wallMinute } from '../time/timestamps';
 
 export const usualDetails = (settings, shared) => ({
@@ -13,24 +13,28 @@ export const usualDetails = (settings, shared) => ({
 export const kindOf = ({ volumeMl, abvPct, price, currency, shared }) =>
   `${volumeMl} ${abvPct} ${price} ${currency} ${shared}`;
 
-const storedFields = ({ loggedAt, dayKey, volumeMl, abvPct, price, currency, shared }) => ({
-  loggedAt,
-  dayKey,
-  volumeMl,
-  abvPct,
-  price: shared ? 0 : price,
-  currency,
-  shared,
-});
+function recordOf({ id, createdAt }, fields) {
+  const { loggedAt, dayKey, volumeMl, abvPct, currency, shared, name } = fields;
+  const price = paidFor(fields);
+  return {
+    id,
+    loggedAt,
+    dayKey,
+    volumeMl,
+    abvPct,
+    price,
+    currency,
+    shared,
+    createdAt,
+    ...(name && { name }),
+  };
+}
 
 /** `fields` are the details with `loggedAt` and `dayKey`; `createdAt` is an instant. */
-export const newDrink = (fields, { id, createdAt }) => ({
-  id,
-  ...storedFields(fields),
-  createdAt: new Date(createdAt).toISOString(),
-});
+export const newDrink = (fields, { id, createdAt }) =>
+  recordOf({ id, createdAt: new Date(createdAt).toISOString() }, fields);
 
-export const editedDrink = (drink, fields) => ({ ...drink, ...storedFields(fields) });
+export const editedDrink = (drink, changes) => recordOf(drink, { ...drink, ...changes });
 
 export const paidFor = (drink) => (drink.shared ? 0 : drink.price);
 

@@ -1,5 +1,6 @@
 // What makes each stored record valid. These are plain checks because they run on every drink at
 // launch, where a schema library takes seconds on a long journal.
+import { cleanName } from '../drinks/names';
 import {
   ABV_PCT,
   DAY_END_HOUR,
@@ -29,6 +30,8 @@ const ID = /^[ -~]{1,64}$/;
 const matches = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
 const isDayKey = matches(DAY_KEY);
 const isTimestamp = matches(TIMESTAMP);
+const isId = matches(ID);
+const isName = (name) => typeof name === 'string' && name !== '' && name === cleanName(name);
 const isBoolean = (value) => typeof value === 'boolean';
 const isOneOf = (values) => (value) => values.includes(value);
 const isNumberIn = (range) => (value) => typeof value === 'number' && isWithin(value, range);
@@ -48,7 +51,7 @@ const recordType = (describe, fields) => ({
 export const DRINK = recordType(
   (drink) => (isDayKey(drink?.dayKey) ? `A drink on ${dateLabel(drink.dayKey)}` : 'A drink'),
   {
-    id: ['identifier', matches(ID)],
+    id: ['identifier', isId],
     loggedAt: ['time', isTimestamp],
     dayKey: ['day', isDayKey],
     volumeMl: ['size', isNumberIn(VOLUME_ML)],
@@ -57,6 +60,7 @@ export const DRINK = recordType(
     currency: ['currency', isCurrencyCode],
     shared: ['mark for shared or paid', isBoolean],
     createdAt: ['time of entry', isTimestamp],
+    name: ['name', (name) => name === undefined || isName(name)],
   },
 );
 
@@ -67,20 +71,42 @@ export const EXCHANGE_RATE = recordType(() => 'An exchange rate', {
   updatedAt: ['date', isTimestamp],
 });
 
+const USUAL_DRINK = {
+  volumeUnit: ['unit of volume', isOneOf(['ml', 'oz'])],
+  alcoholMeasure: ['measure of alcohol', isOneOf(['units', 'standard'])],
+  usualPriceMinor: ['usual price', (price, usual) => isPrice(price, usual.logCurrency)],
+  logCurrency: ['currency', isCurrencyCode],
+  defaultVolumeMl: ['usual size', isNumberIn(VOLUME_ML)],
+  defaultAbvPct: ['usual ABV', isNumberIn(ABV_PCT)],
+};
+
+const isRegion = isOneOf(Object.keys(REGIONS));
+
+/** For a record inside the settings, which must hold nothing that goes unchecked. */
+const hasJust = (fields) => (record) =>
+  isObject(record) &&
+  Object.keys(record).length === Object.keys(fields).length &&
+  Object.entries(fields).every(([key, [, isValid]]) => isValid(record[key], record));
+
+const isUsualByRegion = (usuals) =>
+  isObject(usuals) &&
+  Object.keys(usuals).every(isRegion) &&
+  Object.values(usuals).every(hasJust(USUAL_DRINK));
+
+const isImport = hasJust({ idPrefix: ['identifier', isId], checksum: ['checksum', isId] });
+
 export const SETTINGS = recordType(() => 'The setup', {
   formatVersion: ['version', (version) => version === FORMAT_VERSION],
   ageConfirmed: ['age confirmation', isBoolean],
-  region: ['region', isOneOf(Object.keys(REGIONS))],
-  volumeUnit: ['unit of volume', isOneOf(['ml', 'oz'])],
-  alcoholMeasure: ['measure of alcohol', isOneOf(['units', 'standard'])],
-  usualPriceMinor: ['usual price', (price, settings) => isPrice(price, settings.logCurrency)],
-  logCurrency: ['currency', isCurrencyCode],
+  region: ['region', isRegion],
+  ...USUAL_DRINK,
   displayCurrency: ['currency for totals', isCurrencyCode],
-  defaultVolumeMl: ['usual size', isNumberIn(VOLUME_ML)],
-  defaultAbvPct: ['usual ABV', isNumberIn(ABV_PCT)],
   weeklyIntention: ['weekly intention', (count) => count === null || isWholeIn(INTENTION, count)],
   weekStart: ['start of the week', isOneOf(['mon', 'sun'])],
   dayEndsAt: ['end of the day', (hour) => isWholeIn(DAY_END_HOUR, hour)],
+  usualByRegion: ['usual drink of another region', isUsualByRegion],
+  lastExportedAt: ['date of the last export', (time) => time === null || isTimestamp(time)],
+  lastImport: ['note of the last import', (note) => note === null || isImport(note)],
 });
 
 /** The first check that a record fails, as a sentence for the person, or `null`. */
@@ -99,4 +125,10 @@ export function ownFields(record, { fields }) {
   return isTidy ? record : Object.fromEntries(fields.map(({ key }) => [key, record[key]]));
 }
 
-export const isSameRecord = (a, b, { fields }) => fields.every(({ key }) => a[key] === b[key]);
+const isSame = (a, b) =>
+  a === b ||
+  (isObject(a) &&
+    isObject(b) &&
+    Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key])));
+
+export const isSameRecord = (a, b, { fields }) => fields.every(({ key }) => isSame(a[key], b[key]));

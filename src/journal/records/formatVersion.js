@@ -2,12 +2,15 @@
 import { NewerVersionError } from '../errors';
 import { isObject } from './json';
 
+const withNewSettings = (formatVersion, added) => (parts) =>
+  isObject(parts.settings)
+    ? { ...parts, settings: { ...added, ...parts.settings, formatVersion } }
+    : parts;
+
 /** The first takes format 1 to 2. They run before the checks, so a record may hold anything. */
 const UPGRADES = [
-  (parts) =>
-    isObject(parts.settings)
-      ? { ...parts, settings: { dayEndsAt: 0, ...parts.settings, formatVersion: 2 } }
-      : parts,
+  withNewSettings(2, { dayEndsAt: 0 }),
+  withNewSettings(3, { usualByRegion: {}, lastExportedAt: null, lastImport: null }),
 ];
 
 export const FORMAT_VERSION = UPGRADES.length + 1;

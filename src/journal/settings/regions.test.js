@@ -13,7 +13,10 @@ test.each([
   [null, 'EU', 500, 'EUR', 'ml', 'standard', 'mon'],
 ])('a phone in %s starts in %s', (country, region, ml, currency, unit, measure, weekStart) => {
   expect(startingSettings({ country, currency: null })).toEqual({
-    formatVersion: 2,
+    formatVersion: 3,
+    usualByRegion: {},
+    lastExportedAt: null,
+    lastImport: null,
     dayEndsAt: 0,
     ageConfirmed: true,
     region,

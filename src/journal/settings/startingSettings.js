@@ -19,5 +19,8 @@ export function startingSettings({ country, currency }) {
     defaultAbvPct: DEFAULT_ABV_PCT,
     weeklyIntention: null,
     dayEndsAt: 0,
+    usualByRegion: {},
+    lastExportedAt: null,
+    lastImport: null,
   };
 }

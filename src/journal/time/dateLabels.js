@@ -7,6 +7,10 @@ const isSameYear = (a, b) => yearOf(a) === yearOf(b);
 export const dayLabel = (dayKey, today) =>
   dateOf(dayKey).format(isSameYear(dayKey, today) ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
 
+/** "Fri 8 Jan", likewise. */
+export const shortDayLabel = (dayKey, today) =>
+  dateOf(dayKey).format(isSameYear(dayKey, today) ? 'ddd D MMM' : 'ddd D MMM YYYY');
+
 export const dateLabel = (dayKey) => dateOf(dayKey).format('D MMM YYYY');
 
 export const monthLabel = (month) => dateOf(`${month}-01`).format('MMMM YYYY');

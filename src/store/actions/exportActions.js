@@ -1,7 +1,7 @@
 // The journal on its way out of the app. Each export waits for the taps that are still being written.
-import { csvText } from '../../journal/backup/csv';
 import { exportText, rawText } from '../../journal/backup/exportFile';
 import { planRecovery } from '../../journal/backup/recoveryPlan';
+import { csvText } from '../../journal/spreadsheet/csv';
 import { wallDay, wallTime } from '../../journal/time/timestamps';
 
 export function createExportActions({ get, clock, files, persistence, spareCopy, queue, toasts }) {
@@ -31,8 +31,8 @@ export function createExportActions({ get, clock, files, persistence, spareCopy,
   return {
     exportJournal: () => exportWith(files.share, whole),
     exportToFolder: () => exportWith(saveToFolder, whole),
-    exportCsv: () =>
-      exportWith(files.share, async () => csvText(persistence.saved()), { type: 'csv' }),
+    exportCsv: (format) =>
+      exportWith(files.share, async () => csvText(persistence.saved(), format), { type: 'csv' }),
     exportRawText: () => exportWith(files.share, raw, { title: 'drink-journal-raw' }),
   };
 }

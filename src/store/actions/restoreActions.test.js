@@ -31,7 +31,7 @@ test('an export waits for taps that are still being written, and is named for it
   await settle();
   expect(app.shared().name).toBe('drink-journal-2027-01-08-2000.json');
   expect(JSON.parse(app.shared().text)).toEqual({
-    formatVersion: 2,
+    formatVersion: 3,
     exportedAt: expect.any(String),
     ...app.records(),
   });

@@ -1,0 +1,3 @@
+// Importing a spreadsheet, and undoing the last import.
+
+export const createImportActions = () => ({});
