@@ -1,6 +1,6 @@
 // A real store on stand-ins, under jest's fake timers.
 import { randomUUID } from 'node:crypto';
-import { recordsOf } from '../src/journal/records/storageKeys';
+import { allDrinks } from '../src/journal/records/storageKeys';
 import { createJournalStore } from '../src/store/createJournalStore';
 import { storedDrinks, storedKeys } from './journals';
 import { createMemorySpare, createMemoryStorage } from './memoryStorage';
@@ -18,6 +18,13 @@ export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 /** Lets every write that is not scripted to be slow finish. */
 export const settle = () => pass(100);
 
+/** Records with all their drinks in one list, as an export has them. */
+export const flatten = (records) => ({
+  drinks: allDrinks(records),
+  settings: records.settings,
+  rates: records.rates,
+});
+
 export async function openStore(
   journal,
   {
@@ -33,7 +40,7 @@ export async function openStore(
 
   const toasts = new Set();
   store.subscribe(({ toast }) => toast && toasts.add(toast));
-  const records = () => recordsOf(store.getState().journal);
+  const records = () => flatten(store.getState().journal);
   return {
     ...store.actions,
     ...phone,

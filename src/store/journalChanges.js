@@ -1,4 +1,4 @@
-// The journal in memory, and the changes to its drinks. It is its parts by storage key, with `days`
+// The journal in memory, and the changes to its drinks. It is its records by storage key, with `days`
 // to index the drinks by date, and the `unloadedKeys` that could not be read and must not be written.
 import { indexDrinks, NO_DAYS, reindexDrinks } from '../journal/drinks/dayIndex';
 import { UserError } from '../journal/errors';
@@ -6,10 +6,10 @@ import { grouped } from '../journal/format';
 import { CHUNK_SIZE, MAX_DRINKS, MAX_RATES } from '../journal/limits';
 import { DRINK_KEYS } from '../journal/records/storageKeys';
 
-export const journalOf = (parts, unloadedKeys = []) => ({
-  ...parts,
+export const journalOf = (records, unloadedKeys = []) => ({
+  ...records,
   unloadedKeys,
-  days: DRINK_KEYS.reduce((days, key) => indexDrinks(days, parts[key]), NO_DAYS),
+  days: DRINK_KEYS.reduce((days, key) => indexDrinks(days, records[key]), NO_DAYS),
 });
 
 export const isSetUp = (journal) => Boolean(journal?.settings?.ageConfirmed);

@@ -4,8 +4,8 @@ import { MAX_DRINKS, MAX_RATES } from '../limits';
 import { DRINK, EXCHANGE_RATE } from '../records/checks';
 import { FORMAT_VERSION, refuseNewer } from '../records/formatVersion';
 import { isObject, parseOrNull } from '../records/json';
-import { readTexts, readValues } from '../records/readJournal';
-import { DRINK_KEYS, joinParts, KEYS, recordsOf } from '../records/storageKeys';
+import { readTexts, readValues } from '../records/readRecords';
+import { allDrinks, DRINK_KEYS, joinRecords, KEYS } from '../records/storageKeys';
 import { isCsvExport } from '../spreadsheet/csv';
 
 const MAX_MEGABYTES = 40;
@@ -21,14 +21,16 @@ const MAX_MARKS = {
 
 const NOT_AN_EXPORT = "That file isn't an export from this app.";
 
-const exportOf = (parts, exportedAt) => ({
+const exportOf = (records, exportedAt) => ({
   formatVersion: FORMAT_VERSION,
   exportedAt,
-  ...recordsOf(parts),
+  drinks: allDrinks(records),
+  settings: records.settings,
+  rates: records.rates,
 });
 
-export const exportText = (parts, exportedAt, more) =>
-  JSON.stringify({ ...exportOf(parts, exportedAt), ...more });
+export const exportText = (records, exportedAt, more) =>
+  JSON.stringify({ ...exportOf(records, exportedAt), ...more });
 
 /** The keys' text as it stands, with an export of whatever only the spare copy still holds. */
 export const rawText = ({ texts, unloadedKeys }, fromSpare) =>
@@ -84,7 +86,7 @@ function drinksByKey({ drinks, drinksPerKey }) {
   });
 }
 
-function readRecords(file, settings) {
+function readExported(file, settings) {
   const { formatVersion: version, rates, drinks } = file;
   if (!Number.isInteger(version) || version < 1) throw new UserError(NOT_AN_EXPORT);
   refuseNewer(version);
@@ -100,8 +102,8 @@ function readRaw({ raw, unreadable, spare }) {
     reading.cause ??= 'Part of the journal had not loaded when it was made.';
   if (!isObject(spare)) return reading;
   // Its settings are there only if the journal's own were lost.
-  const fromSpare = readRecords(spare, spare.settings ?? undefined).parts;
-  return { ...reading, parts: joinParts(reading.parts, fromSpare) };
+  const fromSpare = readExported(spare, spare.settings ?? undefined).records;
+  return { ...reading, records: joinRecords(reading.records, fromSpare) };
 }
 
 /** Returns what the reader makes of a file's text, or refuses the file whole with the cause. */
@@ -110,5 +112,5 @@ export function readExport(text) {
   // Trimming also takes off a byte-order mark.
   const file = parse(text.trim());
   const isRaw = isObject(file.raw) && Array.isArray(file.unreadable);
-  return isRaw ? readRaw(file) : readRecords(file, file.settings ?? null);
+  return isRaw ? readRaw(file) : readExported(file, file.settings ?? null);
 }

@@ -1,6 +1,7 @@
 // What restoring an export would change.
 import { isNewer, pairOf } from '../money/rates';
 import { DRINK, EXCHANGE_RATE, isSameRecord, ownFields, SETTINGS } from '../records/checks';
+import { allDrinks } from '../records/storageKeys';
 
 function compareDrinks(held, offered) {
   // An id that the file has already given is set to null.
@@ -45,11 +46,11 @@ function differingSettings(held, offered) {
 }
 
 /**
- * Compares two `{ drinks, settings, rates }`. New drinks and newer rates are always taken. The differing
+ * Compares two sets of records. New drinks and newer rates are always taken. The differing
  * ones and `settings` are the file's versions of what the journal holds otherwise.
  */
 export const planRestore = (held, offered) => ({
-  ...compareDrinks(held.drinks, offered.drinks),
+  ...compareDrinks(allDrinks(held), allDrinks(offered)),
   ...compareRates(held.rates, offered.rates),
   settings: differingSettings(held.settings, offered.settings),
 });

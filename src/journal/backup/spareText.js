@@ -2,17 +2,17 @@
 // can be mended from it.
 import { NewerVersionError } from '../errors';
 import { CHUNK_SIZE } from '../limits';
-import { salvageList } from '../records/json';
-import { readValues } from '../records/readJournal';
+import { parseOrNull, salvageList } from '../records/json';
+import { readValues } from '../records/readRecords';
 import { DRINK_KEYS } from '../records/storageKeys';
 import { exportText, readExport } from './exportFile';
 
-export const spareText = (parts, exportedAt) =>
-  exportText(parts, exportedAt, { drinksPerKey: DRINK_KEYS.map((key) => parts[key].length) });
+export const spareText = (records, exportedAt) =>
+  exportText(records, exportedAt, { drinksPerKey: DRINK_KEYS.map((key) => records[key].length) });
 
 const afterItsTime = (text) => text.slice(text.indexOf('"drinks"'));
 
-export const isSpareOf = (parts, text) => afterItsTime(text) === afterItsTime(spareText(parts));
+export const isSpareOf = (records, text) => afterItsTime(text) === afterItsTime(spareText(records));
 
 function salvage(text) {
   const entries = salvageList(text);
@@ -23,18 +23,18 @@ function salvage(text) {
     drinks.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
   ]);
   return readValues({
-    settings: having('region')[0],
+    settings: parseOrNull(/"settings":(.*),"rates"/.exec(text)?.[1]),
     rates: having('perDisplayUnit'),
     ...Object.fromEntries(chunks),
   });
 }
 
-/** Its parts. It may be all that is left, so one that is damaged too still gives its whole records. */
+/** Its records. It may be all that is left, so one that is damaged too still gives its whole records. */
 export function readSpare(text) {
   try {
-    return readExport(text).parts;
+    return readExport(text).records;
   } catch (error) {
     if (error instanceof NewerVersionError) throw error;
-    return salvage(text).parts;
+    return salvage(text).records;
   }
 }

@@ -2,10 +2,10 @@
 import { NewerVersionError } from '../errors';
 import { isObject } from './json';
 
-const withNewSettings = (formatVersion, added) => (parts) =>
-  isObject(parts.settings)
-    ? { ...parts, settings: { ...added, ...parts.settings, formatVersion } }
-    : parts;
+const withNewSettings = (formatVersion, added) => (records) =>
+  isObject(records.settings)
+    ? { ...records, settings: { ...added, ...records.settings, formatVersion } }
+    : records;
 
 /** The first takes format 1 to 2. They run before the checks, so a record may hold anything. */
 const UPGRADES = [
@@ -19,9 +19,9 @@ export function refuseNewer(version) {
   if (version > FORMAT_VERSION) throw new NewerVersionError();
 }
 
-/** `parts` are a journal's settings and lists, by key. Settings that name no version are format 1. */
-export function upgrade(parts, version = parts.settings?.formatVersion ?? 1) {
-  if (!Number.isInteger(version)) return parts;
+/** `records` are a journal's settings and lists, by key. Settings that name no version are format 1. */
+export function upgrade(records, version = records.settings?.formatVersion ?? 1) {
+  if (!Number.isInteger(version)) return records;
   refuseNewer(version);
-  return UPGRADES.slice(version - 1).reduce((older, step) => step(older), parts);
+  return UPGRADES.slice(version - 1).reduce((older, step) => step(older), records);
 }

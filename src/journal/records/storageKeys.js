@@ -1,4 +1,4 @@
-// The storage keys. A journal's "parts" are an object of its settings and lists under these keys.
+// The storage keys. "Records" are what is stored: an object of the settings and lists under these keys.
 import { CHUNK_COUNT } from '../limits';
 import { DRINK, EXCHANGE_RATE, SETTINGS } from './checks';
 
@@ -13,13 +13,9 @@ export const KEYS = ['settings', ...LIST_KEYS];
 export const recordTypeAt = (key) => ({ settings: SETTINGS, rates: EXCHANGE_RATE })[key] ?? DRINK;
 
 /** The first's settings if it has any, and each list of the first followed by the second's. */
-export const joinParts = (first, second) => ({
+export const joinRecords = (first, second) => ({
   settings: first.settings ?? second.settings,
   ...Object.fromEntries(LIST_KEYS.map((key) => [key, first[key].concat(second[key])])),
 });
 
-export const recordsOf = (parts) => ({
-  drinks: DRINK_KEYS.flatMap((key) => parts[key]),
-  settings: parts.settings,
-  rates: parts.rates,
-});
+export const allDrinks = (records) => DRINK_KEYS.flatMap((key) => records[key]);

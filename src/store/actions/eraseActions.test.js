@@ -1,7 +1,6 @@
 import { storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
-import { recordsOf } from '../../journal/records/storageKeys';
 
 withFakeTime();
 
@@ -33,7 +32,7 @@ test('a failed erase shows what is still stored, and keeps the settings', async 
     throw new Error('cut short');
   });
   expect(await app.eraseAll()).toBe(false);
-  expect(recordsOf(app.state().journal)).toEqual({
+  expect(app.records()).toEqual({
     drinks: drinks.slice(5000),
     settings: UK_SETTINGS,
     rates: [],

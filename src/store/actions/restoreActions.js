@@ -4,7 +4,7 @@ import { hasChanges, planRestore } from '../../journal/backup/restorePlan';
 import { nothingToRestoreText } from '../../journal/backup/summaries';
 import { UserError } from '../../journal/errors';
 import { mergeRates } from '../../journal/money/rates';
-import { DRINK_KEYS, recordsOf } from '../../journal/records/storageKeys';
+import { DRINK_KEYS } from '../../journal/records/storageKeys';
 import {
   isSetUp,
   placesFor,
@@ -38,15 +38,14 @@ function changesFor(held, plan, prefersExport) {
 export function createRestoreActions({ files, persistence, queue, toasts, endUndo }) {
   function planAgainstSaved(records, prefersExport) {
     const held = persistence.saved();
-    const plan = planRestore(recordsOf(held), records);
+    const plan = planRestore(held, records);
     return { held, plan, changes: changesFor(held, plan, prefersExport) };
   }
 
   async function offer() {
     const text = await files.pickText(checkFileSize);
     if (text === null) return null;
-    const { parts, unreadCount, cause } = readExport(text);
-    const records = recordsOf(parts);
+    const { records, unreadCount, cause } = readExport(text);
     if (!records.settings && records.drinks.length + records.rates.length === 0) {
       throw new UserError(`That file holds nothing that can be restored. ${cause ?? ''}`.trim());
     }

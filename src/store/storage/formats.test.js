@@ -8,11 +8,18 @@ withFakeTime();
 
 const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
 
+const ADDED_SINCE_FORMAT_1 = {
+  dayEndsAt: 0,
+  usualByRegion: {},
+  lastExportedAt: null,
+  lastImport: null,
+};
+
 describe.each(VERSIONS)('format %d', (version) => {
   const stored = require(`../../../test/fixtures/journal-${version}.json`);
   const exported = require(`../../../test/fixtures/export-${version}.json`);
   const { drinks, rates } = exported;
-  const settings = { dayEndsAt: 0, ...exported.settings, formatVersion: FORMAT_VERSION };
+  const settings = { ...ADDED_SINCE_FORMAT_1, ...exported.settings, formatVersion: FORMAT_VERSION };
 
   test('opens whole, and is not rewritten until it is changed', async () => {
     const app = await openStore(null, { storage: createMemoryStorage(stored) });

@@ -1,7 +1,7 @@
 // Opens, saves, repairs and erases the stored journal, and remembers it as last saved. That is never
 // read back, because iOS goes on returning a value whose write failed.
 import { UserError, writing } from '../../journal/errors';
-import { readTexts } from '../../journal/records/readJournal';
+import { readTexts } from '../../journal/records/readRecords';
 import { KEYS, LIST_KEYS } from '../../journal/records/storageKeys';
 import { journalOf, keyWithRoom } from '../journalChanges';
 import { createKeyReader, notLoaded } from './keyReader';
@@ -10,7 +10,7 @@ import { listText, settingsText } from './serialise';
 // Work on all the keys does the settings last, so that being cut short never looks like a new install.
 const SETTINGS_LAST = [...KEYS].reverse();
 
-const emptyParts = () => readTexts({}).parts;
+const emptyRecords = () => readTexts({}).records;
 
 export function createPersistence({ storage, spareFile }) {
   const reader = createKeyReader(storage);
@@ -46,13 +46,13 @@ export function createPersistence({ storage, spareFile }) {
     async open() {
       saved = null;
       const texts = await reader.readAll();
-      const { parts, damagedKeys, cause } = readTexts(texts);
+      const { records, damagedKeys, cause } = readTexts(texts);
       reader.markFailed(damagedKeys);
       if (cause) throw new UserError(cause);
       if (lostKeysOf(texts).length > 0) {
         throw new UserError("The phone's storage has lost it, whole or in part.");
       }
-      saved = journalOf(parts);
+      saved = journalOf(records);
       const tapKey = keyWithRoom(saved, 1);
       lastText = { [tapKey]: texts[tapKey] };
     },
@@ -76,13 +76,13 @@ export function createPersistence({ storage, spareFile }) {
     },
 
     /** Carries out a recovery plan. Each key only gains by its write, so any of them can be the last. */
-    async repair({ parts, keysToWrite, unloadedKeys }) {
+    async repair({ records, keysToWrite, unloadedKeys }) {
       for (const key of SETTINGS_LAST.filter((each) => keysToWrite.includes(each))) {
-        await (parts[key] ? write(key, parts[key]) : writing(() => storage.multiRemove([key])));
+        await (records[key] ? write(key, records[key]) : writing(() => storage.multiRemove([key])));
         reader.clearFailures([key]);
       }
       lastText = {};
-      saved = journalOf(parts, unloadedKeys);
+      saved = journalOf(records, unloadedKeys);
     },
 
     async erase() {
@@ -94,7 +94,7 @@ export function createPersistence({ storage, spareFile }) {
         throw error;
       }
       reader.clearFailures(KEYS);
-      saved = journalOf(emptyParts());
+      saved = journalOf(emptyRecords());
     },
   };
 }

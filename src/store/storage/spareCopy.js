@@ -28,7 +28,7 @@ export function createSpareCopy({ spareFile, persistence, clock }) {
       copied = journal;
     },
 
-    /** Its parts, or `null` if there is none. */
+    /** Its records, or `null` if there is none. */
     async read() {
       const text = await readText();
       return text === null ? null : readSpare(text);

@@ -1,5 +1,5 @@
 // The one reader, for launch, restore and recovery. It upgrades a journal, keeps every record that
-// passes its checks, and returns `{ parts, damagedKeys, unreadCount, cause }`.
+// passes its checks, and returns `{ records, damagedKeys, unreadCount, cause }`.
 import { faultIn, ownFields, SETTINGS } from './checks';
 import { upgrade } from './formatVersion';
 import { parseOrNull, salvageList } from './json';
@@ -27,11 +27,11 @@ export function readValues(values, { version, brokenKeys = [] } = {}) {
 
   const [settings] =
     upgraded.settings === undefined ? [] : validAt('settings', [upgraded.settings]);
-  const parts = { settings: settings ? ownFields(settings, SETTINGS) : null };
-  for (const key of LIST_KEYS) parts[key] = validAt(key, upgraded[key] ?? []);
+  const records = { settings: settings ? ownFields(settings, SETTINGS) : null };
+  for (const key of LIST_KEYS) records[key] = validAt(key, upgraded[key] ?? []);
 
   const [cause = null] = causes.values();
-  return { parts, damagedKeys: [...causes.keys()], unreadCount, cause };
+  return { records, damagedKeys: [...causes.keys()], unreadCount, cause };
 }
 
 /** Reads the text of each storage key. Only a key that has none is empty. */
