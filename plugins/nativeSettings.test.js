@@ -42,6 +42,29 @@ test('an Android release keeps no permission, its own or a library’s', () => {
   expect(tags.map(nameOf)).toEqual(expect.arrayContaining(merged));
 });
 
+test('an Android release is signed with the owner’s key, and only a debug build with the public one', () => {
+  const gradle = read('android/app/build.gradle');
+  const keys = [...gradle.matchAll(/(\w+) \{[^{}]*signingConfig signingConfigs\.(\w+)/g)];
+  expect(keys.map(([, build, key]) => [build, key])).toEqual([
+    ['debug', 'debug'],
+    ['release', 'release'],
+  ]);
+  expect(gradle).toMatch(/:app:packageRelease'.*missingSigning.*throw new GradleException/s);
+
+  const propertiesIn = (text) => new Set(text.match(/DRINK_TRACKER_\w+/g));
+  expect(propertiesIn(gradle).size).toBe(4);
+  expect(propertiesIn(read(path.join(root, 'docs/phones.md')))).toEqual(propertiesIn(gradle));
+});
+
+test('both phones get a build number that rises with the version', () => {
+  const [major, minor, patch] = JSON.parse(read('app.json')).expo.version.split('.').map(Number);
+  const build = major * 10_000 + minor * 100 + patch;
+  expect(read('android/app/build.gradle')).toContain(`versionCode ${build}\n`);
+  expect(read('ios/DrinkTracker/Info.plist')).toMatch(
+    new RegExp(`CFBundleVersion</key>\\s*<string>${build}<`),
+  );
+});
+
 test('Android has no backup, no update service and room for a full journal', () => {
   expect(manifest('main')).toContain('android:allowBackup="false"');
   expect(manifest('main')).toContain('updates.ENABLED" android:value="false"');
