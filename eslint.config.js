@@ -23,6 +23,17 @@ const zones = [
   { target: 'src/components/**', from: 'src/store/**', message: 'Components take props.' },
 ];
 
+// Node and Chromium have these, so no test would notice one.
+const ITERATOR =
+  ':matches([object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0], ' +
+  '[object.callee.property.name=matchAll])';
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|toArray)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name=groupBy]',
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  `MemberExpression[property.name!=next]${ITERATOR}`,
+].map((selector) => ({ selector, message: 'Hermes lacks this, so it would throw on a phone.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'bench/out/', 'test-results/', 'coverage/'] },
   expo,
@@ -45,6 +56,7 @@ module.exports = defineConfig([
       'import/named': 'error',
       'no-console': 'error',
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+      'no-restricted-syntax': ['error', ...NOT_IN_HERMES],
     },
   },
   {
