@@ -17,6 +17,9 @@ const Stack = createNativeStackNavigator();
 // A browser's tab and history then show the app's name and no more.
 const KEEP_TITLE = { enabled: false };
 
+// From iOS 26 a swipe anywhere goes back, which would take the one that closes a drink's row.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStack() {
   const hasSetup = useJournalStore((state) => isSetUp(state.journal));
   const { scheme, background } = usePalette();
@@ -28,7 +31,7 @@ export function RootStack() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasSetup ? (
           <>
             <Stack.Screen name="Tabs" component={BottomTabs} />

@@ -60,7 +60,7 @@ export function DoubleTapGuard({ children }) {
             onResponderGrant={() => setTouched(cover)}
             onResponderRelease={() => setTouched(null)}
             onResponderTerminate={() => setTouched(null)}
-            style={cover}
+            style={[cover, styles.unseen]}
           />
         </View>
       )}
@@ -70,5 +70,7 @@ export function DoubleTapGuard({ children }) {
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', pointerEvents: 'box-none' },
+  // Android's gestures pass through a view that has no background, and a wholly clear one is none.
+  unseen: { backgroundColor: '#80808001' },
   spot: { position: 'absolute', width: 2 * RADIUS, height: 2 * RADIUS, borderRadius: RADIUS },
 });

@@ -4,13 +4,11 @@ import { Pressable } from 'react-native';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { usePress } from './usePress';
 
-export function PressableHighlight({ onPress, role = 'button', dims, style, ...props }) {
+export function PressableHighlight({ dims, style, ...props }) {
   const styles = useStyles();
   return (
     <Pressable
-      {...props}
-      role={role}
-      onPress={usePress(onPress)}
+      {...usePress(props)}
       style={({ pressed }) => [style, pressed && (dims ? styles.dimmed : styles.highlighted)]}
     />
   );

@@ -7,18 +7,16 @@ import { usePress } from './usePress';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
-export function PressableScale({ onPress, repeatable, style, role = 'button', ...props }) {
+export function PressableScale({ style, ...props }) {
   const [isPressed, setPressed] = useState(false);
   const spring = useMotion(styles.spring);
 
   return (
     <SpringyPressable
-      {...props}
-      role={role}
+      {...usePress(props)}
       style={[style, spring, isPressed ? styles.sunk : styles.raised]}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
-      onPress={usePress(onPress, repeatable)}
     />
   );
 }

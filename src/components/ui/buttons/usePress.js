@@ -3,11 +3,14 @@
 import { tick } from '../../../lib/haptics';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 
-export function usePress(onPress, repeatable) {
+/** Turns a control's props into those of its Pressable. */
+export function usePress({ onPress, repeatable, role = 'button', ...props }) {
   const { admit } = useDoubleTapGuard();
-  return (event) => {
-    if (!repeatable && !admit(event)) return;
+  function press(event) {
+    if (props.disabled || !(repeatable || admit(event))) return;
     tick();
     onPress();
-  };
+  }
+  // Left to itself VoiceOver touches the control's centre, where a gesture around it can take the touch.
+  return { ...props, role, onPress: press, onAccessibilityTap: press };
 }
