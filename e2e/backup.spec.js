@@ -3,8 +3,14 @@ const fs = require('node:fs');
 const { aDrink, storedKeys, TRAVEL_RATES, travelDrinks } = require('../test/journals');
 const { expect, test, TODAY } = require('./app');
 
-test('a journal is exported, deleted and restored', async ({ app, page }) => {
-  await app.open({ drinks: [aDrink(TODAY), aDrink('2020-02-29')], rates: TRAVEL_RATES });
+test('a journal is exported, deleted, and restored from a file that lacks its end', async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    drinks: [aDrink(TODAY), aDrink('2020-02-29', { name: '"Old Tom", {cask} 🍺' })],
+    rates: TRAVEL_RATES,
+  });
   const before = await app.keys();
   const download = page.waitForEvent('download');
   await app.tap('open-settings', 'export');
@@ -14,14 +20,15 @@ test('a journal is exported, deleted and restored', async ({ app, page }) => {
   expect(await app.keys()).toEqual({});
   await app.restore(file.subarray(0, 90));
   await app.shows({ 'error-toast': /cut short/ });
-  await app.restore(file);
+  await app.restore(file.subarray(0, -1));
+  await expect(app.text(/It adds 2 drinks.*more may be missing/)).toBeVisible();
   await expect(app.get('error-toast')).toHaveCount(0, { timeout: 2000 });
   await app.tap('confirm');
   await app.shows({ 'today-count': '1' });
   expect(await app.keys()).toEqual(before);
 });
 
-test('a spreadsheet export is a download, which restore knows and refuses', async ({
+test('a spreadsheet export is a download, which restore points to Import', async ({
   app,
   page,
 }) => {
@@ -31,7 +38,7 @@ test('a spreadsheet export is a download, which restore knows and refuses', asyn
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('drink-journal-2027-01-08-2000.csv');
   await app.restore(fs.readFileSync(await download.path()));
-  await app.shows({ 'error-toast': /needs the other export/ });
+  await app.shows({ 'error-toast': /Import a spreadsheet/ });
   await app.get('back').tap({ timeout: 3000 });
   await app.tap('error-toast');
   await expect(app.get('error-toast')).toHaveCount(0, { timeout: 1000 });

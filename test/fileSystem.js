@@ -1,16 +1,15 @@
 // A stand-in for expo-file-system, written from its Kotlin and Swift: a write is not atomic, a move
 // will not overwrite unasked, and Expo Go may not touch what is outside the project's folders.
-import { phone } from './phone';
+import { isUtf8 } from 'node:buffer';
+import { Platform } from 'react-native';
+import { onDisk, phone } from './phone';
 
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
 const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
-function change(apply) {
-  phone.fileChangesLeft -= 1;
-  if (phone.fileChangesLeft < 0) throw new Error('Cut off');
-  apply();
-}
+const urisIn = (folder) =>
+  [...phone.files.keys()].filter((uri) => uri.startsWith(`${folder.uri}/`));
 
 export class File {
   constructor(...parts) {
@@ -23,28 +22,33 @@ export class File {
     return phone.files.get(this.uri)?.length ?? null;
   }
   create() {
-    change(() => phone.files.set(this.uri, ''));
+    onDisk(() => phone.files.set(this.uri, ''));
   }
   write(text) {
-    change(() => phone.files.set(this.uri, text.slice(0, text.length / 2)));
-    change(() => phone.files.set(this.uri, text));
+    onDisk(() => phone.files.set(this.uri, text.slice(0, text.length / 2)));
+    onDisk(() => phone.files.set(this.uri, text));
+  }
+  async bytes() {
+    if (this.uri.startsWith('file:///unscoped/')) throw new Error("Missing 'READ' permission");
+    return onDisk(() => Buffer.from(phone.files.get(this.uri)));
   }
   async text() {
-    if (this.uri.startsWith('file:///unscoped/')) throw new Error("Missing 'READ' permission");
-    return phone.files.get(this.uri);
+    const bytes = await this.bytes();
+    if (Platform.OS === 'ios' && !isUtf8(bytes)) throw new Error('Unknown text encoding');
+    return String(bytes);
   }
   moveSync(to, { overwrite } = {}) {
     if (to instanceof Directory && !to.exists) throw new Error('No such folder');
     const uri = to instanceof Directory ? uriOf([to, this.name]) : to.uri;
     if (phone.files.has(uri)) {
       if (!overwrite) throw new Error('The destination exists');
-      change(() => phone.files.delete(uri));
+      onDisk(() => phone.files.delete(uri));
     }
-    change(() => phone.files.set(uri, phone.files.get(this.uri)).delete(this.uri));
+    onDisk(() => phone.files.set(uri, phone.files.get(this.uri)).delete(this.uri));
     this.uri = uri;
   }
   delete() {
-    change(() => phone.files.delete(this.uri));
+    onDisk(() => phone.files.delete(this.uri));
   }
 }
 
@@ -57,11 +61,10 @@ export class Directory {
     this.uri = uriOf(parts);
   }
   get exists() {
-    return phone.folders.has(this.uri) || this.list().length > 0;
+    return phone.folders.has(this.uri) || urisIn(this).length > 0;
   }
   list() {
-    const inside = [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
-    return inside.map((uri) => new File(uri));
+    return onDisk(() => urisIn(this).map((uri) => new File(uri)));
   }
   create() {
     phone.folders.add(this.uri);

@@ -13,7 +13,11 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: (key) => mockPhone.storage.getItem(key),
   setItem: (key, text) => mockPhone.storage.setItem(key, text),
+  removeItem: (key) => mockPhone.storage.removeItem(key),
+  getAllKeys: () => mockPhone.storage.getAllKeys(),
+  multiSet: (entries) => mockPhone.storage.multiSet(entries),
   multiRemove: (keys) => mockPhone.storage.multiRemove(keys),
+  clear: () => mockPhone.storage.clear(),
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

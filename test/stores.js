@@ -56,6 +56,11 @@ export async function openStore(
       files.pickText.mockResolvedValueOnce(typeof file === 'string' ? file : JSON.stringify(file));
       return store.actions.offerRestore();
     },
+    /** Asks for a recovery, and confirms it. */
+    async recoverAsOffered() {
+      const recovery = await store.actions.offerRecovery();
+      return Boolean(recovery) && store.actions.recover(recovery);
+    },
     relaunch() {
       store.actions.stop();
       return openStore(null, phone);

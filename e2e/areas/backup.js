@@ -8,9 +8,9 @@ const DAMAGED = { ...KEYS, rates: '[{' };
 async function backup({ app }, visit) {
   await app.open(TRAVELLER);
   await app.tap('open-settings');
-  await app.restore(
-    JSON.stringify(exportOf({ drinks: [aDrink(TODAY), aDrink(TODAY, { price: -1 })] })),
-  );
+  const changed = TRAVELLER.drinks.slice(0, 5).map((drink) => ({ ...drink, abvPct: 4 }));
+  const drinks = [...changed, aDrink(TODAY), aDrink(TODAY, { price: -1 })];
+  await app.restore(JSON.stringify(exportOf({ drinks })));
   await expect(app.get('confirm')).toBeVisible();
   await visit('restore');
   await app.tap('cancel', 'wipe', 'confirm');

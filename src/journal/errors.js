@@ -9,6 +9,16 @@ export class NewerVersionError extends UserError {
   }
 }
 
+/** A key or the spare copy gave no text. It may yet, so nothing can be written meanwhile. */
+export class NotLoadedError extends UserError {
+  constructor(options) {
+    super(
+      'Part of your journal did not load. Close the app fully, then reopen it. If that never helps, export the raw text, delete all data, and restore from that file.',
+      options,
+    );
+  }
+}
+
 /** The phone would not store something, most often for lack of space. */
 export class WriteError extends Error {}
 

@@ -11,6 +11,7 @@ export const NAME_LENGTH = 40;
 
 // Android cannot read a stored value over about 2 MB. A chunk of drinks stays under that, as do the rates.
 export const CHUNK_SIZE = 5000;
+export const CHUNK_BYTES = 1_950_000;
 export const CHUNK_COUNT = 20;
 export const MAX_DRINKS = CHUNK_SIZE * CHUNK_COUNT;
 export const MAX_RATES = 15_000;

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { Platform } from 'react-native';
 import { phone, resetPhone } from '../../test/phone';
 import { files } from './files';
@@ -21,6 +22,7 @@ test('an export is shared from the cache, and cleared from it later', async () =
 test('an export says so when sharing is unavailable', async () => {
   phone.canShare = false;
   await expect(files.share(EXPORT)).rejects.toThrow(/sharing isn't available/);
+  expect(phone.files.size).toBe(0);
 });
 
 test('a picked file stays as it was and leaves no copy, whether or not it is read', async () => {
@@ -35,10 +37,15 @@ test('a picked file stays as it was and leaves no copy, whether or not it is rea
 });
 
 test('a copy that the app was cut off from deleting goes at the next launch', async () => {
-  Object.assign(phone, { picked: 'text', fileChangesLeft: 1 });
+  Object.assign(phone, { picked: 'text', fault: { kind: 'from then on', callsLeft: 1 } });
   await Promise.allSettled([files.pickText(() => {})]);
   expect(phone.files.size).toBe(1);
-  phone.fileChangesLeft = Infinity;
+  phone.fault = null;
   await files.clearCopies();
   expect([...phone.files]).toEqual(THEIR_FILES);
+});
+
+test('bytes that are not UTF-8 are marked in the text, for its reader to name the cause', async () => {
+  phone.picked = Buffer.from('Kölsch;£5', 'latin1');
+  expect(await files.pickText(() => {})).toBe('K\uFFFDlsch;\uFFFD5');
 });

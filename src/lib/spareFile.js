@@ -34,7 +34,11 @@ function replace(text, keys) {
 export const spareFile = {
   keys: () => newest()?.name.split('_').slice(1) ?? [],
 
-  read: async () => newest()?.text() ?? null,
+  // On iOS, `text()` would throw for a single garbled byte.
+  async read() {
+    const bytes = await newest()?.bytes();
+    return bytes ? new TextDecoder().decode(bytes) : null;
+  },
 
   async replace(makeText, keys) {
     const text = makeText();

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { Platform } from 'react-native';
 import { phone, resetPhone } from '../../test/phone';
 import { spareFile } from './spareFile';
@@ -20,25 +21,35 @@ test('the spare copy is one file, where no backup reaches', async () => {
   expect([...phone.files.keys()]).toEqual([expect.stringMatching(folder)]);
 });
 
+const cutOffAfter = (callsLeft) => (phone.fault = { kind: 'from then on', callsLeft });
+
 test.each([
   [0, OLD],
-  [1, OLD],
   [2, OLD],
   [3, OLD],
-  [4, NEW],
-])('cut off after %d changes, a replacement leaves a whole copy', async (changes, copy) => {
+  [4, OLD],
+  [5, NEW],
+])('cut off after %d calls, a replacement leaves a whole copy', async (calls, copy) => {
   await replaceWith(OLD);
-  phone.fileChangesLeft = changes;
+  cutOffAfter(calls);
   await expect(replaceWith(NEW)).rejects.toThrow();
+  phone.fault = null;
   expect(await held()).toEqual(copy);
 
-  phone.fileChangesLeft = Infinity;
   spareFile.remove();
   expect(phone.files.size).toBe(0);
 });
 
 test('half of a first copy is no copy', async () => {
-  phone.fileChangesLeft = 2;
+  cutOffAfter(2);
   await expect(replaceWith(NEW)).rejects.toThrow();
+  phone.fault = null;
   expect(await held()).toEqual([null, []]);
+});
+
+test('a copy that ends in the middle of a character still gives its text', async () => {
+  await replaceWith(OLD);
+  const [uri] = phone.files.keys();
+  phone.files.set(uri, Buffer.from('Stout 🍺').subarray(0, -1));
+  expect(await spareFile.read()).toBe('Stout \uFFFD');
 });

@@ -28,15 +28,15 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
   const { getState: get, setState: set } = store;
 
   const dayClock = createDayClock({ get, set, clock });
-  const persistence = createPersistence({ storage, spareFile });
-  const spareCopy = createSpareCopy({ spareFile, persistence, clock });
+  const spareCopy = createSpareCopy({ spareFile, clock });
+  const persistence = createPersistence({ storage, spareCopy });
   const queue = createWriteQueue({ persistence, show: dayClock.showJournal });
   const toasts = createToasts({ get, set, reportError });
   const services = { get, set, clock, newId, files, persistence, spareCopy, queue, toasts };
 
   const { endUndo, expireUndo, ...tapActions } = createTapActions({ ...services, dayClock });
-  const { clearCopies, eraseAll } = createEraseActions({ ...services, spareFile, endUndo });
-  const openActions = createOpenActions(services);
+  const { open, ...openActions } = createOpenActions(services);
+  const { clearCopies, eraseAll } = createEraseActions({ ...services, open, endUndo });
 
   const actions = {
     async start() {
@@ -52,7 +52,7 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     leaveForeground() {
       queue.hurry();
       return toasts.runOrShowError(
-        () => queue.run(spareCopy.update),
+        () => queue.run(() => spareCopy.update(persistence.saved())),
         "Couldn't update the spare copy of your journal.",
       );
     },

@@ -1,5 +1,6 @@
 // The spare copy, recovery, export and restore, through the screens.
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { describeOn, expectTexts, launch, press, relaunch } from '../app';
 import { aDrink, exportOf, storedDrinks, storedKeys, UK_SETTINGS } from '../journals';
 import { FAILS } from '../memoryStorage';
@@ -64,10 +65,32 @@ test("the switch starts off in a journal with drinks, and takes the export's ver
   await launch(storedKeys({ drinks: [drink] }));
   phone.picked = JSON.stringify(exportOf({ drinks: [{ ...drink, price: 720 }] }));
   await press('open-settings', 'restore');
-  expect(screen.getByText(/differs from this phone in 1 drink\./)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/differs from this phone in 1 drink \(price on 8 Jan 2027\)/),
+  ).toBeOnTheScreen();
   expect(screen.getByTestId('restore-prefer-export')).not.toBeChecked();
   await press('restore-prefer-export', 'confirm');
   expect(storedDrinks(phone.storage.keys)).toEqual([{ ...drink, price: 720 }]);
+});
+
+test('the switch starts on in a journal with no drinks', async () => {
+  await launch(storedKeys({ settings: { usualPriceMinor: 100 } }));
+  phone.picked = JSON.stringify(exportOf({ drinks: [drink] }));
+  await press('open-settings', 'restore');
+  expect(screen.getByTestId('restore-prefer-export')).toBeChecked();
+  await press('confirm');
+  expect(JSON.parse(phone.storage.keys.settings)).toEqual(UK_SETTINGS);
+});
+
+test('coming back to the app moves Today on, although no timer has run meanwhile', async () => {
+  await launch(storedKeys({ drinks: [drink] }));
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  jest.setSystemTime(new Date('2027-01-09T09:00:00Z'));
+  expectTexts({ 'today-count': '1' });
+  await act(async () => onChange('active'));
+  expectTexts({ 'today-count': '0' });
 });
 
 describeOn('android', 'an export to a folder', () => {

@@ -1,6 +1,6 @@
 // Says what a restore will do, and asks first.
 import { useState } from 'react';
-import { conflictsIn, restoreText } from '../../journal/backup/summaries';
+import { differencesIn, restoreText } from '../../journal/backup/summaries';
 import { SwitchRow } from '../ui/inputs/SwitchRow';
 import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 
@@ -21,7 +21,7 @@ export function RestoreDialog({ offer: { records, summary }, onRestore, onClose 
       onConfirm={restore}
       onCancel={onClose}
     >
-      {conflictsIn(summary) !== '' && (
+      {differencesIn(summary) !== '' && (
         <SwitchRow
           testID="restore-prefer-export"
           label="Use the export's versions"

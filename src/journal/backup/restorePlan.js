@@ -1,18 +1,20 @@
 // What restoring an export would change.
 import { isNewer, pairOf } from '../money/rates';
-import { DRINK, EXCHANGE_RATE, isSameRecord, ownFields, SETTINGS } from '../records/checks';
+import { differingFields, DRINK, EXCHANGE_RATE, ownFields, SETTINGS } from '../records/checks';
 import { allDrinks } from '../records/storageKeys';
 
 function compareDrinks(held, offered) {
   // An id that the file has already given is set to null.
   const byId = new Map(held.map((drink) => [drink.id, drink]));
   const [newDrinks, differingDrinks] = [[], []];
-  for (const drink of offered) {
-    const own = byId.get(drink.id);
+  for (const each of offered) {
+    const own = byId.get(each.id);
     if (own === null) continue;
-    byId.set(drink.id, null);
-    if (!own) newDrinks.push(ownFields(drink, DRINK));
-    else if (!isSameRecord(own, drink, DRINK)) differingDrinks.push(ownFields(drink, DRINK));
+    byId.set(each.id, null);
+    const drink = ownFields(each, DRINK);
+    const field = own && differingFields(own, drink, DRINK)[0];
+    if (!own) newDrinks.push(drink);
+    else if (field) differingDrinks.push({ drink, field });
   }
   return { newDrinks, differingDrinks };
 }
@@ -29,30 +31,32 @@ function newestByPair(rates) {
 function compareRates(held, offered) {
   const heldByPair = newestByPair(held);
   const plan = { newRates: [], differingRates: [], hasOlderRates: false };
-  for (const [pair, rate] of newestByPair(offered)) {
-    const own = heldByPair.get(pair);
-    if (!own || isNewer(rate, own)) plan.newRates.push(ownFields(rate, EXCHANGE_RATE));
+  for (const [pair, each] of newestByPair(offered)) {
+    const [own, rate] = [heldByPair.get(pair), ownFields(each, EXCHANGE_RATE)];
+    if (!own || isNewer(rate, own)) plan.newRates.push(rate);
     else if (isNewer(own, rate)) plan.hasOlderRates = true;
-    else if (!isSameRecord(own, rate, EXCHANGE_RATE))
-      plan.differingRates.push(ownFields(rate, EXCHANGE_RATE));
+    else if (differingFields(own, rate, EXCHANGE_RATE).length > 0) plan.differingRates.push(rate);
   }
   return plan;
 }
 
-function differingSettings(held, offered) {
-  // Age was confirmed on this phone, whatever the file says.
-  const settings = offered && { ...offered, ageConfirmed: true };
-  return held && settings && isSameRecord(held, settings, SETTINGS) ? null : settings;
+function compareSettings(held, offered) {
+  if (!offered) return { settings: null, differingSettings: [] };
+  // These three are about this phone, whatever the file says.
+  const { lastExportedAt = null, lastImport = null } = held ?? {};
+  const settings = { ...offered, ageConfirmed: true, lastExportedAt, lastImport };
+  const differingSettings = differingFields(held ?? {}, settings, SETTINGS);
+  return { settings: differingSettings.length > 0 ? settings : null, differingSettings };
 }
 
 /**
- * Compares two sets of records. New drinks and newer rates are always taken. The differing
- * ones and `settings` are the file's versions of what the journal holds otherwise.
+ * Compares two sets of records. New drinks and newer rates are always taken. The differing ones and
+ * `settings` are the file's versions of what the journal holds otherwise.
  */
 export const planRestore = (held, offered) => ({
   ...compareDrinks(allDrinks(held), allDrinks(offered)),
   ...compareRates(held.rates, offered.rates),
-  settings: differingSettings(held.settings, offered.settings),
+  ...compareSettings(held.settings, offered.settings),
 });
 
 export const hasChanges = ({ settings, newDrinks, differingDrinks, newRates, differingRates }) =>

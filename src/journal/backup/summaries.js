@@ -1,73 +1,98 @@
-// What a restore or a recovery will do, in words.
-import { pluralise } from '../format';
+// What a restore or a recovery will do, and what a raw text lacks, in words.
+import { grouped, pluralise } from '../format';
+import { pairOf } from '../money/rates';
+import { contentsOf } from '../records/storageKeys';
+import { dateLabel } from '../time/dateLabels';
 
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
-
-const entries = (count) => pluralise(count, 'entry', 'entries');
-
-const leftOut = ({ unreadCount, cause }) =>
-  sentences(
-    unreadCount > 0 && `${entries(unreadCount)} can't be read, and will be left out.`,
-    cause,
-  );
-
+const MOST_NAMED = 3;
 const OLDER_RATES = "Where this phone's exchange rate is the more recent, it stays.";
 
-export function nothingToRestoreText(summary) {
-  const differences = sentences(summary.hasOlderRates && OLDER_RATES, leftOut(summary));
-  return differences
-    ? `That export has nothing to add. ${differences}`
+const sentences = (...each) => each.filter(Boolean).join(' ');
+
+/** "a, b and c", or '' for none. */
+function listed(...each) {
+  const items = each.filter(Boolean);
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+const counted = (count, noun) => count > 0 && pluralise(count, noun);
+
+const gapsText = (gaps) => listed(...gaps).replace(/^./, (first) => first.toUpperCase());
+
+/** What is wrong with a reading, in one sentence, or `null`. */
+export const damageText = ({ gaps, cause }) => (gaps.length > 0 ? `${gapsText(gaps)}.` : cause);
+
+const gapsWarning = ({ gaps }) =>
+  gaps.length > 0 &&
+  `${gapsText(gaps)}, so more may be missing. Restoring a whole export would bring them back.`;
+
+function unreadText({ unreadDrinkCount, unreadRateCount }, fate) {
+  const unread = listed(
+    counted(unreadDrinkCount, 'drink'),
+    counted(unreadRateCount, 'exchange rate'),
+  );
+  return unread && `${unread} can't be read, and will be ${fate}.`;
+}
+
+const leftOut = (summary) =>
+  sentences(
+    summary.hasOlderRates && OLDER_RATES,
+    unreadText(summary, 'left out'),
+    summary.cause,
+    gapsWarning(summary),
+  );
+
+export const nothingToRestoreText = (summary) =>
+  leftOut(summary)
+    ? `That export has nothing to add. ${leftOut(summary)}`
     : 'Your journal already has everything in that export.';
+
+function withFirstFew(subject, items, describe) {
+  const more = items.length > MOST_NAMED && `${grouped(items.length - MOST_NAMED)} more`;
+  const named = listed(...items.slice(0, MOST_NAMED).map(describe), more);
+  return named && `${subject} (${named})`;
 }
 
 /** What the journal holds in another version than the file does, or '' for nothing. */
-export const conflictsIn = ({
-  differingDrinkCount,
-  differingRateCount,
-  hasOtherSettings,
-  isSetUp,
-}) =>
-  [
-    differingDrinkCount > 0 && pluralise(differingDrinkCount, 'drink'),
-    differingRateCount > 0 && pluralise(differingRateCount, 'exchange rate'),
-    hasOtherSettings && isSetUp && 'the settings',
-  ]
-    .filter(Boolean)
-    .join(' and ');
+export const differencesIn = ({ differingDrinks, differingRates, differingSettings, isSetUp }) =>
+  listed(
+    withFirstFew(
+      pluralise(differingDrinks.length, 'drink'),
+      differingDrinks,
+      ({ drink, field }) => `${field} on ${dateLabel(drink.dayKey)}`,
+    ),
+    withFirstFew(pluralise(differingRates.length, 'exchange rate'), differingRates, pairOf),
+    isSetUp && withFirstFew('the settings', differingSettings, String),
+  );
 
 export function restoreText(summary) {
-  const { newDrinkCount, newRateCount, hasOtherSettings, isSetUp } = summary;
-  const rates =
-    newRateCount > 0 ? `, and adds or updates ${pluralise(newRateCount, 'exchange rate')}` : '';
-  const conflicts = conflictsIn(summary);
+  const { newDrinks, newRates, settings, isSetUp } = summary;
+  const rates = counted(newRates.length, 'exchange rate');
+  const differences = differencesIn(summary);
   return sentences(
-    `It adds ${pluralise(newDrinkCount, 'drink')}${rates}. No drink is removed.`,
-    !isSetUp && (hasOtherSettings ? 'Its settings are used.' : 'Setup is still needed afterwards.'),
-    summary.hasOlderRates && OLDER_RATES,
+    `It adds ${pluralise(newDrinks.length, 'drink')}${rates ? `, and adds or updates ${rates}` : ''}.`,
+    'No drink is removed.',
+    !isSetUp && (settings ? 'Its settings are used.' : 'Setup is still needed afterwards.'),
     leftOut(summary),
-    conflicts && `It differs from this phone in ${conflicts}.`,
+    differences && `It differs from this phone in ${differences}.`,
   );
 }
 
-export function recoveryText({
-  drinkCount,
-  spareDrinkCount,
-  unreadCount,
-  hasSpareSettings,
-  needsSetup,
-  isPartlyUnloaded,
-}) {
-  const spared =
-    spareDrinkCount > 0 ? `, with ${pluralise(spareDrinkCount, 'drink')} from the spare copy` : '';
+export function recoveryText(summary) {
+  const { drinkCount, spareDrinkCount, hasSpareSettings, needsSetup } = summary;
+  const spared = counted(spareDrinkCount, 'drink');
   return sentences(
-    `${pluralise(drinkCount, 'drink')} can be kept${spared}.`,
-    unreadCount > 0
-      ? `${entries(unreadCount)} can't be read, and will be removed: export the raw text first to keep a copy.`
-      : 'No entry that is still stored will be removed.',
-    isPartlyUnloaded &&
-      'One part did not load at all. It is left as it is, and tried again at the next launch.',
+    `${pluralise(drinkCount, 'drink')} can be kept${spared ? `, with ${spared} from the spare copy` : ''}.`,
+    unreadText(summary, 'removed: export the raw text first to keep a copy'),
+    gapsWarning(summary),
     hasSpareSettings && "The settings are the spare copy's, so check your usual price.",
     needsSetup &&
       'The settings are lost, so the app asks its first questions again. Your drinks will be there afterwards.',
   );
+}
+
+export function rawTextLacks(unreadable) {
+  const keys = unreadable.filter((key) => key !== 'spare');
+  const lacking = listed(...contentsOf(keys), unreadable.includes('spare') && 'the spare copy');
+  return `That file lacks what did not load: ${lacking}.`;
 }

@@ -122,7 +122,10 @@ export function faultIn(record, { describe, fields }) {
 /** A record's own fields in their usual order. One that is so already is not copied. */
 export function ownFields(record, { fields }) {
   const isTidy = Object.keys(record).every((key, index) => key === fields[index]?.key);
-  return isTidy ? record : Object.fromEntries(fields.map(({ key }) => [key, record[key]]));
+  if (isTidy) return record;
+  return Object.fromEntries(
+    fields.filter(({ key }) => key in record).map(({ key }) => [key, record[key]]),
+  );
 }
 
 const isSame = (a, b) =>
@@ -131,4 +134,6 @@ const isSame = (a, b) =>
     isObject(b) &&
     Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key])));
 
-export const isSameRecord = (a, b, { fields }) => fields.every(({ key }) => isSame(a[key], b[key]));
+/** The fields in which two records differ, by the names that a person knows. */
+export const differingFields = (a, b, { fields }) =>
+  fields.filter(({ key }) => !isSame(a[key], b[key])).map(({ name }) => name);

@@ -3,8 +3,7 @@
 // A quote inside a value is escaped, so this is found only where a record starts.
 const RECORD_START = /(?=\{\s*"\w+"\s*:)/;
 const WHOLE_RECORD = /^\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/;
-const [SHORTEST_RECORD, USUAL_RECORD, LONGEST_RECORD] = [80, 230, 2000];
-const MORE_THAN_PUNCTUATION = /[^\s,[\]]/;
+const LONGEST_RECORD = 5000;
 
 export const isObject = (value) =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -18,18 +17,10 @@ export function parseOrNull(text) {
   }
 }
 
-/**
- * The flat records of a list that is cut short or garbled. An unreadable stretch gives a `null` for each
- * record that it has room for.
- */
-export function salvageList(text) {
-  let recordLength = USUAL_RECORD;
-  return text.split(RECORD_START).flatMap((piece) => {
-    const [whole = ''] = WHOLE_RECORD.exec(piece.slice(0, LONGEST_RECORD)) ?? [];
-    const entries = whole ? [parseOrNull(whole)] : [];
-    if (whole.length >= SHORTEST_RECORD) recordLength = whole.length + 1;
-    const rest = piece.slice(whole.length);
-    if (!MORE_THAN_PUNCTUATION.test(rest)) return entries;
-    return entries.concat(Array(Math.max(1, Math.round(rest.length / recordLength))).fill(null));
-  });
-}
+/** The flat records that are still whole in text that is cut short or garbled. */
+export const wholeRecordsIn = (text) =>
+  text
+    .split(RECORD_START)
+    .map((piece) => WHOLE_RECORD.exec(piece.slice(0, LONGEST_RECORD))?.[0])
+    .map((whole) => whole && parseOrNull(whole))
+    .filter(Boolean);

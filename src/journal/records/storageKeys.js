@@ -12,10 +12,15 @@ export const KEYS = ['settings', ...LIST_KEYS];
 
 export const recordTypeAt = (key) => ({ settings: SETTINGS, rates: EXCHANGE_RATE })[key] ?? DRINK;
 
+const contentAt = (key) => ({ settings: 'settings', rates: 'exchange rates' })[key] ?? 'drinks';
+
+/** What some keys hold, in the person's words. */
+export const contentsOf = (keys) => [...new Set(keys.map(contentAt))].sort();
+
 /** The first's settings if it has any, and each list of the first followed by the second's. */
 export const joinRecords = (first, second) => ({
   settings: first.settings ?? second.settings,
-  ...Object.fromEntries(LIST_KEYS.map((key) => [key, first[key].concat(second[key])])),
+  ...Object.fromEntries(LIST_KEYS.map((key) => [key, first[key].concat(second[key] ?? [])])),
 });
 
 export const allDrinks = (records) => DRINK_KEYS.flatMap((key) => records[key]);

@@ -17,7 +17,7 @@ export function ReadFailureScreen({ cause, canRecover }) {
   const task = useOneAtATime();
 
   async function confirmRecovery() {
-    await recover();
+    await recover(recovery);
     setRecovery(null);
   }
 
@@ -54,7 +54,7 @@ export function ReadFailureScreen({ cause, canRecover }) {
       {recovery && (
         <ConfirmDialog
           title="Recover your journal?"
-          text={recoveryText(recovery)}
+          text={recoveryText(recovery.summary)}
           confirmLabel="Recover"
           kind="primary"
           onConfirm={confirmRecovery}

@@ -3,7 +3,9 @@ import { UserError } from '../../journal/errors';
 
 const NOT_ERASED = "Couldn't delete everything. Some of your journal is still on this phone.";
 
-export function createEraseActions({ set, files, spareFile, persistence, queue, toasts, endUndo }) {
+export function createEraseActions(services) {
+  const { set, files, spareCopy, persistence, queue, toasts, open, endUndo } = services;
+
   const clearCopies = () =>
     toasts.runOrShowError(
       () => files.clearCopies(),
@@ -13,9 +15,11 @@ export function createEraseActions({ set, files, spareFile, persistence, queue, 
   // The spare goes first, or an erase that was cut short would offer to recover it.
   async function erase() {
     try {
-      spareFile.remove();
+      spareCopy.remove();
       await persistence.erase();
     } catch (cause) {
+      // Only storage knows which keys went.
+      if (persistence.saved()) await open();
       throw new UserError(NOT_ERASED, { cause });
     }
   }
@@ -27,8 +31,7 @@ export function createEraseActions({ set, files, spareFile, persistence, queue, 
       const isErased = await toasts.runOrShowError(() => queue.run(erase), NOT_ERASED);
       if (isErased) set({ readFailure: null });
       endUndo();
-      await clearCopies();
-      return isErased;
+      return isErased && clearCopies();
     },
   };
 }

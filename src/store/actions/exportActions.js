@@ -1,38 +1,72 @@
 // The journal on its way out of the app. Each export waits for the taps that are still being written.
-import { exportText, rawText } from '../../journal/backup/exportFile';
+import { exportOf } from '../../journal/backup/exportFile';
 import { planRecovery } from '../../journal/backup/recoveryPlan';
+import { rawTextLacks } from '../../journal/backup/summaries';
 import { csvText } from '../../journal/spreadsheet/csv';
 import { wallDay, wallTime } from '../../journal/time/timestamps';
 
-export function createExportActions({ get, clock, files, persistence, spareCopy, queue, toasts }) {
-  const exportWith = (deliver, makeText, { title = 'drink-journal', type = 'json' } = {}) =>
-    toasts.runOrShowError(async () => {
-      const text = await queue.run(makeText);
-      const now = clock.now();
-      const name = `${title}-${wallDay(now)}-${wallTime(now).replace(':', '')}.${type}`;
-      await deliver({ name, type, text });
-      if (get().journal?.unloadedKeys.length > 0) {
-        toasts.inform('Part of your journal did not load, so that export may be incomplete.');
-      }
-    }, "Couldn't export your journal.");
+export function createExportActions({ clock, files, persistence, spareCopy, queue, toasts }) {
+  const exporting = (work) => toasts.runOrShowError(work, "Couldn't export your journal.");
 
-  async function saveToFolder(file) {
-    if (await files.saveToFolder(file)) toasts.inform(`Saved as ${file.name}`);
+  function fileOf(text, { title = 'drink-journal', type = 'json' } = {}) {
+    const now = clock.now();
+    const name = `${title}-${wallDay(now)}-${wallTime(now).replace(':', '')}.${type}`;
+    return { name, type, text };
   }
 
-  const whole = async () => exportText(persistence.saved(), clock.now());
+  const wholeJournal = async () =>
+    fileOf(JSON.stringify(exportOf(persistence.saved(), { exportedAt: clock.now() })));
 
-  async function raw() {
-    const damage = await persistence.inspect();
-    const spare = get().readFailure.canRecover && (await spareCopy.read());
-    return rawText(damage, spare && planRecovery(damage, spare).fromSpare);
+  /** The export stands whether or not its date can be saved. */
+  function noteExport() {
+    const withDate = (journal) => ({
+      ...journal,
+      settings: { ...journal.settings, lastExportedAt: clock.now() },
+    });
+    return Promise.allSettled([queue.run(() => persistence.save(withDate))]);
+  }
+
+  /** The keys' text as it stands, with an export of whatever only the spare copy still holds. */
+  async function rawContent() {
+    const { raw, unreadable } = await persistence.readWhatLoads();
+    try {
+      const spare = await spareCopy.read();
+      return {
+        raw,
+        unreadable,
+        ...(spare && { spare: exportOf(planRecovery(raw, spare).fromSpare) }),
+      };
+    } catch {
+      return { raw, unreadable: [...unreadable, 'spare'] };
+    }
   }
 
   return {
-    exportJournal: () => exportWith(files.share, whole),
-    exportToFolder: () => exportWith(saveToFolder, whole),
+    exportJournal: () =>
+      exporting(async () => {
+        await files.share(await queue.run(wholeJournal));
+        await noteExport();
+      }),
+
+    exportToFolder: () =>
+      exporting(async () => {
+        const file = await queue.run(wholeJournal);
+        if (!(await files.saveToFolder(file))) return;
+        toasts.inform(`Saved as ${file.name}`);
+        await noteExport();
+      }),
+
     exportCsv: (format) =>
-      exportWith(files.share, async () => csvText(persistence.saved(), format), { type: 'csv' }),
-    exportRawText: () => exportWith(files.share, raw, { title: 'drink-journal-raw' }),
+      exporting(async () => {
+        const text = await queue.run(async () => csvText(persistence.saved(), format));
+        await files.share(fileOf(text, { type: 'csv' }));
+      }),
+
+    exportRawText: () =>
+      exporting(async () => {
+        const content = await queue.run(rawContent);
+        await files.share(fileOf(JSON.stringify(content), { title: 'drink-journal-raw' }));
+        if (content.unreadable.length > 0) toasts.inform(rawTextLacks(content.unreadable));
+      }),
   };
 }

@@ -1,13 +1,8 @@
 import * as fc from 'fast-check';
-import {
-  aDrink,
-  storedDrinks,
-  TRAVEL_RATES,
-  travelDrinks,
-  UK_SETTINGS,
-} from '../../../test/journals';
+import { aDrink, TRAVEL_RATES, travelDrinks, UK_SETTINGS } from '../../../test/journals';
 import { FAILS, WORKS } from '../../../test/memoryStorage';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
+import { recoveryText } from '../../journal/backup/summaries';
 
 withFakeTime();
 
@@ -20,6 +15,10 @@ const wholeJournal = (count) => ({
 });
 
 const empty = (keys) => Object.keys(keys).forEach((key) => delete keys[key]);
+
+const MAY_BE_MISSING = 'so more may be missing. Restoring a whole export would bring them back.';
+
+const offered = async (app) => recoveryText((await app.offerRecovery()).summary);
 
 /** Closes the app, damages its keys, and opens it again. */
 async function damaged(app, damage, { hasSpare = false } = {}) {
@@ -36,9 +35,11 @@ describe('of 12,000 drinks', () => {
       await openStore(journal),
       (keys) => (keys.rates = keys.rates.slice(0, -1)),
     );
-    expect(await app.offerRecovery()).toMatchObject({ drinkCount: 12_000, unreadCount: 0 });
+    expect(await offered(app)).toBe(
+      `12,000 drinks can be kept. The stored exchange rates are cut short or garbled, ${MAY_BE_MISSING}`,
+    );
     expect(app.storage.setItem).not.toHaveBeenCalled();
-    await app.recover();
+    await app.recoverAsOffered();
     expect(app.storage.setItem).toHaveBeenCalledTimes(1);
     expect((await app.relaunch()).records()).toEqual(journal);
   });
@@ -48,24 +49,83 @@ describe('of 12,000 drinks', () => {
       await openStore(journal),
       (keys) => (keys['drinks.2'] = keys['drinks.2'].replace(':550,', ':"550",')),
     );
-    expect(await app.offerRecovery()).toMatchObject({ drinkCount: 11_999, unreadCount: 1 });
-    await app.recover();
+    expect(await offered(app)).toBe(
+      "11,999 drinks can be kept. 1 drink can't be read, and will be removed: export the raw text first to keep a copy.",
+    );
+    await app.recoverAsOffered();
     expect(app.state().readFailure).toBeNull();
     expect(app.onDisk()).toHaveLength(11_999);
   });
 });
 
-test('a long garbled stretch counts as the drinks that it took', async () => {
+test('drinks that were cut off are not counted: it says that more may be missing', async () => {
   const drinks = Array.from({ length: 100 }, () => aDrink(DAY));
   const app = await damaged(await openStore({ drinks }), (keys) => {
-    keys.drinks = keys.drinks.slice(0, 3000) + '\0'.repeat(15_000) + keys.drinks.slice(18_000);
+    keys.drinks = keys.drinks.slice(0, 4100);
   });
-  const { drinkCount, unreadCount } = await app.offerRecovery();
-  expect([drinkCount < 40, drinkCount + unreadCount]).toEqual([true, 100]);
+  expect(app.state().readFailure).toEqual({
+    cause: 'The stored drinks are cut short or garbled.',
+    canRecover: true,
+  });
+  expect(await offered(app)).toBe(
+    `18 drinks can be kept. The stored drinks are cut short or garbled, ${MAY_BE_MISSING}`,
+  );
 });
 
+test.each([
+  [
+    false,
+    /^1 drink can be kept\. 2 drinks and 4 exchange rates can't be read.* The settings are lost/,
+  ],
+  [
+    true,
+    /^3 drinks can be kept, with 2 drinks from the spare copy\. The settings are the spare copy's[^.]*\.$/,
+  ],
+])(
+  'records that fail their checks are lost unless there is a spare: %s',
+  async (hasSpare, text) => {
+    const drinks = ['THB', 'GBP', 'GBP'].map((currency) => aDrink(DAY, { currency }));
+    const spoil = (keys) =>
+      Object.keys(keys).forEach(
+        (key) => (keys[key] = keys[key].replace(/(Unit":|"GBP","shared":)[^,]+/g, '$1-1')),
+      );
+    const app = await damaged(await openStore({ drinks, rates: TRAVEL_RATES }), spoil, {
+      hasSpare,
+    });
+    expect(await offered(app)).toMatch(text);
+  },
+);
+
+test('a recovery keeps what it showed, or changes nothing', async () => {
+  const app = await damaged(await openStore(wholeJournal(3)), (keys) => (keys.rates = '['));
+  const recovery = await app.offerRecovery();
+  app.storage.keys.drinks = '[]';
+  expect(await app.recover(recovery)).toBe(false);
+  expect(app.errors()).toEqual([expect.stringMatching(/nothing was done/)]);
+  expect(app.storage.setItem).not.toHaveBeenCalled();
+});
+
+test.each([0, 1, 2])(
+  "the spare's drinks that a key has no more room for outlast a recovery of %d writes",
+  async (writes) => {
+    const { drinks } = wholeJournal(5000);
+    const before = await openStore({ drinks });
+    await before.leaveForeground();
+    await before.deleteDrink(drinks[0].id);
+    await before.addDrinks({ ...drinks[1], count: 1 });
+    const cutOff = await damaged(before, (keys) => (keys.drinks = keys.drinks.slice(0, -1)));
+    cutOff.storage.plan('setItem', ...Array(writes).fill(WORKS), FAILS);
+    await cutOff.recoverAsOffered();
+
+    const app = await cutOff.relaunch();
+    if (app.state().readFailure) await app.recoverAsOffered();
+    expect(app.onDisk()).toHaveLength(5001);
+    expect(JSON.parse(app.storage.keys['drinks.2'])).toEqual([drinks[0]]);
+  },
+);
+
 test('any damage leaves every record that was still whole, and invents none', async () => {
-  const AWKWARD = ['{', '}', '"},{"id":', '\\'].map((id) => aDrink(DAY, { id }));
+  const AWKWARD = ['{', '}', '"},{"id":', '\\'].map((id) => aDrink(DAY, { id, name: `🍺, ${id}` }));
   const journal = { ...wholeJournal(0), drinks: [...years(5), ...AWKWARD, ...years(4)] };
   const KINDS = {
     cut: (keys, key, at) => (keys[key] = keys[key].slice(0, at)),
@@ -94,7 +154,7 @@ test('any damage leaves every record that was still whole, and invents none', as
     const remains = Object.values(app.storage.keys).join();
     const isKept = (record) => hasSpare || remains.includes(JSON.stringify(record));
 
-    if (app.state().readFailure) expect(await app.recover()).toBe(true);
+    if (app.state().readFailure) expect(await app.recoverAsOffered()).toBe(true);
     expect((await app.relaunch()).records()).toEqual({
       drinks: expect.arrayContaining(journal.drinks.filter(isKept)),
       settings: isKept(UK_SETTINGS) ? UK_SETTINGS : null,
@@ -115,12 +175,12 @@ test.each([0, 1, 2, 3])('a recovery cut off after %d writes loses nothing', asyn
   const journal = wholeJournal(5001);
   const app = await damaged(await openStore(journal), empty, { hasSpare: true });
   app.storage.plan('setItem', ...Array(writes).fill(WORKS), FAILS);
-  expect(await app.recover()).toBe(false);
+  expect(await app.recoverAsOffered()).toBe(false);
   await app.leaveForeground();
 
   const next = await app.relaunch();
   expect(next.state().journal).toBeNull();
-  await next.recover();
+  await next.recoverAsOffered();
   expect((await next.relaunch()).records()).toEqual(journal);
 });
 
@@ -131,31 +191,28 @@ test('the spare mends only the damaged key, and never undoes a later edit', asyn
   await before.deleteDrink(drinks[0].id);
   await before.editDrink(drinks[5000].id, { ...drinks[5000], volumeMl: 1 });
   const app = await damaged(before, (keys) => (keys['drinks.2'] = keys['drinks.2'].slice(0, -9)));
-  await app.recover();
+  await app.recoverAsOffered();
   expect(app.inMemory()).toEqual(before.inMemory());
 });
 
-test('a key that gives no text is never written over, nor is the spare', async () => {
-  const { drinks } = wholeJournal(3);
-  const before = await openStore({ drinks });
-  await before.leaveForeground();
-  const { getItem, keys } = before.storage;
-  getItem.mockImplementation(async (key) =>
-    key === 'drinks' ? Promise.reject(new Error('Row too big')) : (keys[key] ?? null),
-  );
-
-  const app = await before.relaunch();
-  expect(await app.offerRecovery()).toMatchObject({ drinkCount: 3, isPartlyUnloaded: true });
-  await app.recover();
-  app.logDrink();
-  await settle();
-  expect(await app.deleteDrink(drinks[0].id)).toBe(false);
+test('while a key gives no text there is no recovery, and the raw text is the way out', async () => {
+  const journal = wholeJournal(3);
+  const tooLong = (keys) => (keys.drinks = keys.drinks.padEnd(3e6));
+  const app = await damaged(await openStore(journal), tooLong, { hasSpare: true });
+  expect(app.state().readFailure).toEqual({
+    cause: expect.stringMatching(/reopen it.*export the raw text, delete all data, and restore/),
+    canRecover: false,
+  });
+  expect(await app.offerRecovery()).toBeNull();
   await app.leaveForeground();
-  expect(app.storage.setItem.mock.calls.map(([key]) => key)).toEqual(['drinks.2']);
-  expect(storedDrinks(keys)).toEqual(app.inMemory());
-  await app.exportJournal();
-  expect(app.state().toast.text).toMatch(/may be incomplete/);
+  expect(app.storage.setItem).not.toHaveBeenCalled();
   expect(app.spareFile.replace).toHaveBeenCalledTimes(1);
+
+  await app.exportRawText();
+  expect(app.state().toast.text).toBe('That file lacks what did not load: drinks.');
+  await app.eraseAll();
+  await app.restore((await app.pick(app.shared().text)).records);
+  expect((await app.relaunch()).records()).toEqual(journal);
 });
 
 describe('once the store has emptied itself', () => {
@@ -174,22 +231,81 @@ describe('once the store has emptied itself', () => {
 
   test('a spare that is cut short still gives its whole records', async () => {
     const text = await app.spareFile.read();
-    app.spareFile.read = async () => text.slice(0, -1);
-    expect(await app.offerRecovery()).toMatchObject({
-      spareDrinkCount: 10,
-      hasSpareSettings: true,
-    });
-    await app.recover();
+    app.spareFile.read.mockResolvedValue(text.slice(0, -1));
+    expect(await offered(app)).toMatch(`The spare copy is cut short or garbled, ${MAY_BE_MISSING}`);
+    await app.recoverAsOffered();
     expect(app.records()).toEqual(journal);
+  });
+
+  test('one failed read of the spare writes nothing, and a second try keeps all', async () => {
+    app.spareFile.read.mockRejectedValueOnce(new Error('Busy'));
+    expect(await app.offerRecovery()).toBeNull();
+    expect(app.errors()).toEqual([expect.stringMatching(/reopen/)]);
+    await app.leaveForeground();
+    expect(app.storage.keys).toEqual({});
+
+    const recovery = await app.offerRecovery();
+    expect(recoveryText(recovery.summary)).toMatch(`last left the app, ${MAY_BE_MISSING}`);
+    app.spareFile.read.mockRejectedValue(new Error('Busy'));
+    await app.recover(recovery);
+    expect((await app.relaunch()).records()).toEqual(journal);
+  });
+
+  test.each(['whole', 'cut short'])('a spare from a newer version is not used: %s', async (how) => {
+    const text = (await app.spareFile.read()).replace(/\d+/, '99');
+    app.spareFile.read.mockResolvedValue(how === 'whole' ? text : text.slice(0, -900));
+    expect(await app.offerRecovery()).toBeNull();
+    expect(app.errors()).toEqual([expect.stringMatching(/Update the app/)]);
   });
 });
 
-test('a spare that cannot be read does not stop a recovery', async () => {
-  const app = await damaged(await openStore(wholeJournal(3)), (keys) => (keys.rates = '['), {
-    hasSpare: true,
+test('a spare that is cut short still knows which key held which drinks', async () => {
+  const { drinks } = wholeJournal(4);
+  const before = await damaged(await openStore(), (keys) => {
+    keys.drinks = JSON.stringify(drinks.slice(0, 1));
+    keys['drinks.2'] = JSON.stringify(drinks.slice(1));
   });
-  app.spareFile.read = () => Promise.reject(new Error('Not UTF-8'));
-  expect(await app.offerRecovery()).toMatchObject({ drinkCount: 3 });
+  const app = await damaged(before, (keys) => delete keys['drinks.2'], { hasSpare: true });
+  app.spareFile.read.mockResolvedValue((await app.spareFile.read()).slice(0, -99));
+  await app.recoverAsOffered();
+  expect(app.onDisk()).toEqual(drinks);
+});
+
+describe("when the spare's folder cannot be listed", () => {
+  async function openUnlisted(damage) {
+    const app = await openStore(wholeJournal(3));
+    app.spareFile.keys = () => {
+      throw new Error('Not permitted');
+    };
+    return damaged(app, damage);
+  }
+
+  test('a sound journal opens, but empty storage does not', async () => {
+    expect((await openUnlisted(() => {})).inMemory()).toHaveLength(3);
+    expect((await openUnlisted(empty)).state().readFailure.cause).toMatch(/reopen/);
+  });
+
+  test('there is no recovery, and the raw text says what it lacks', async () => {
+    const app = await openUnlisted((keys) => (keys.rates = '['));
+    expect(await app.offerRecovery()).toBeNull();
+    expect(await app.exportRawText()).toBe(true);
+    expect(JSON.parse(app.shared().text)).toEqual({ raw: app.storage.keys, unreadable: ['spare'] });
+    expect(app.state().toast.text).toBe('That file lacks what did not load: the spare copy.');
+  });
+});
+
+test('a spare that the phone has cleared away, or that cannot be read, is made again', async () => {
+  const first = await openStore(wholeJournal(3));
+  await first.leaveForeground();
+  await first.leaveForeground();
+  first.spareFile.remove();
+  await first.leaveForeground();
+  expect(first.spareFile.replace).toHaveBeenCalledTimes(2);
+
+  const app = await first.relaunch();
+  app.spareFile.read.mockRejectedValueOnce(new Error('Unreadable'));
+  await app.leaveForeground();
+  expect(app.spareFile.replace).toHaveBeenCalledTimes(3);
 });
 
 test('a change that missed its copy is copied after the next launch', async () => {

@@ -1,8 +1,8 @@
 // Restoring an export: first an offer that says what would change, then the writes.
-import { checkFileSize, readExport } from '../../journal/backup/exportFile';
+import { checkFileSize } from '../../journal/backup/fileLimits';
+import { readPickedFile } from '../../journal/backup/pickedFile';
 import { hasChanges, planRestore } from '../../journal/backup/restorePlan';
 import { nothingToRestoreText } from '../../journal/backup/summaries';
-import { UserError } from '../../journal/errors';
 import { mergeRates } from '../../journal/money/rates';
 import { DRINK_KEYS } from '../../journal/records/storageKeys';
 import {
@@ -12,59 +12,58 @@ import {
   withDrinksChangedAt,
   withRates,
 } from '../journalChanges';
-import { notLoaded } from '../storage/keyReader';
 
-/** The changes that a restore makes, one key each. It throws if they would not fit. */
-function changesFor(held, plan, prefersExport) {
-  // What a key that did not load holds is unknown, so it could be added twice.
-  if (held.unloadedKeys.length > 0) throw notLoaded();
-  const takenRates = plan.newRates.concat(prefersExport ? plan.differingRates : []);
-  const { rates } = withRates(held, mergeRates(held.rates, takenRates));
-  const settings = prefersExport || !isSetUp(held) ? plan.settings : null;
-  const versions = new Map(
-    prefersExport ? plan.differingDrinks.map((drink) => [drink.id, drink]) : [],
-  );
-  const takeVersion = (drink) => versions.get(drink.id) ?? drink;
+/** The journal after each of a restore's writes. It throws before any is made if they would not fit. */
+function stepsOf(held, plan, prefersExport) {
+  const steps = [held];
+  const step = (change, ...args) => steps.push(change(steps.at(-1), ...args));
 
   // Settings go first: once there are drinks, a second run would no longer take them unasked.
-  return [
-    (journal) => (settings ? { ...journal, settings } : journal),
-    (journal) => (takenRates.length > 0 ? { ...journal, rates } : journal),
-    ...DRINK_KEYS.map((key) => (journal) => withDrinksChangedAt(journal, key, takeVersion)),
-    ...placesFor(held, plan.newDrinks).map((place) => (journal) => withDrinksAt(journal, ...place)),
-  ];
+  const { settings } = plan;
+  if (settings && (prefersExport || !isSetUp(held))) steps.push({ ...held, settings });
+
+  const rates = plan.newRates.concat(prefersExport ? plan.differingRates : []);
+  if (rates.length > 0) step(withRates, mergeRates(held.rates, rates));
+
+  if (prefersExport) {
+    const versions = new Map(plan.differingDrinks.map(({ drink }) => [drink.id, drink]));
+    const takeVersion = (drink) => versions.get(drink.id) ?? drink;
+    DRINK_KEYS.forEach((key) => step(withDrinksChangedAt, key, takeVersion));
+  }
+  placesFor(steps.at(-1), plan.newDrinks).forEach((place) => step(withDrinksAt, ...place));
+  return steps;
 }
 
 export function createRestoreActions({ files, persistence, queue, toasts, endUndo }) {
-  function planAgainstSaved(records, prefersExport) {
-    const held = persistence.saved();
-    const plan = planRestore(held, records);
-    return { held, plan, changes: changesFor(held, plan, prefersExport) };
-  }
-
   async function offer() {
     const text = await files.pickText(checkFileSize);
     if (text === null) return null;
-    const { records, unreadCount, cause } = readExport(text);
-    if (!records.settings && records.drinks.length + records.rates.length === 0) {
-      throw new UserError(`That file holds nothing that can be restored. ${cause ?? ''}`.trim());
-    }
-    const { held, plan } = await queue.run(async () => planAgainstSaved(records, true));
+    const { records, rejected, cause, gaps } = readPickedFile(text);
+    const held = await queue.run(async () => persistence.saved());
+    const plan = planRestore(held, records);
+    // Each throws if there is no room.
+    withRates(held, mergeRates(held.rates, plan.newRates));
+    placesFor(held, plan.newDrinks);
+
     const summary = {
-      newDrinkCount: plan.newDrinks.length,
-      newRateCount: plan.newRates.length,
-      differingRateCount: plan.differingRates.length,
-      differingDrinkCount: plan.differingDrinks.length,
-      hasOtherSettings: Boolean(plan.settings),
-      hasOlderRates: plan.hasOlderRates,
+      ...plan,
       isSetUp: isSetUp(held),
       isEmpty: held.days.size === 0,
-      unreadCount,
+      unreadDrinkCount: rejected.drinks.length,
+      unreadRateCount: rejected.rates.length,
       cause,
+      gaps,
     };
     if (hasChanges(plan)) return { records, summary };
     toasts.inform(nothingToRestoreText(summary));
     return null;
+  }
+
+  async function restore(records, prefersExport) {
+    const held = persistence.saved();
+    const steps = stepsOf(held, planRestore(held, records), prefersExport);
+    for (const journal of steps) await persistence.save(() => journal);
+    toasts.inform(steps.at(-1) === held ? 'Nothing was changed.' : 'Your export is restored.');
   }
 
   return {
@@ -72,15 +71,9 @@ export function createRestoreActions({ files, persistence, queue, toasts, endUnd
     offerRestore: () => toasts.getOrShowError(offer, "Couldn't read that file."),
 
     restore: (records, prefersExport) =>
-      toasts.runOrShowError(async () => {
+      toasts.runOrShowError(() => {
         endUndo();
-        await queue.run(async () => {
-          const { held, changes } = planAgainstSaved(records, prefersExport);
-          for (const change of changes) await persistence.save(change);
-          toasts.inform(
-            persistence.saved() === held ? 'Nothing was changed.' : 'Your export is restored.',
-          );
-        });
+        return queue.run(() => restore(records, prefersExport));
       }, "Couldn't finish restoring. It is safe to try again."),
   };
 }

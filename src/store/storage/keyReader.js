@@ -1,20 +1,14 @@
 // Gets the text of the storage keys, and remembers the ones that have failed: iOS reports a key as
 // missing after failing to read it, until the app restarts.
-import { UserError } from '../../journal/errors';
+import { NotLoadedError } from '../../journal/errors';
 import { KEYS } from '../../journal/records/storageKeys';
-
-export const notLoaded = () =>
-  new UserError('Part of your journal did not load. Close the app fully, then reopen it.');
 
 export function createKeyReader(storage) {
   const failedKeys = new Set();
 
   async function textAt(key) {
-    const text = await storage.getItem(key).catch((cause) => {
-      failedKeys.add(key);
-      throw new UserError("The phone's storage did not answer.", { cause });
-    });
-    if (text == null && failedKeys.has(key)) throw notLoaded();
+    const text = await storage.getItem(key).catch(() => void failedKeys.add(key));
+    if (text == null && failedKeys.has(key)) throw new NotLoadedError();
     failedKeys.delete(key);
     return text ?? undefined;
   }
@@ -27,16 +21,15 @@ export function createKeyReader(storage) {
       return texts;
     },
 
-    /** The text of every key that gives one, and the `unloadedKeys` that fail to. */
-    async readWhatAnswers() {
-      const [texts, unloadedKeys] = [{}, []];
-      for (const key of KEYS)
-        texts[key] = await textAt(key).catch(() => void unloadedKeys.push(key));
-      return { texts, unloadedKeys };
+    /** The `raw` text of every key that gives one, and the `unreadable` keys that fail to. */
+    async readWhatLoads() {
+      const [raw, unreadable] = [{}, []];
+      for (const key of KEYS) raw[key] = await textAt(key).catch(() => void unreadable.push(key));
+      return { raw, unreadable };
     },
 
     markFailed: (keys) => keys.forEach((key) => failedKeys.add(key)),
 
-    clearFailures: (keys) => keys.forEach((key) => failedKeys.delete(key)),
+    clearFailures: () => failedKeys.clear(),
   };
 }

@@ -1,58 +1,58 @@
 // Opens, saves, repairs and erases the stored journal, and remembers it as last saved. That is never
 // read back, because iOS goes on returning a value whose write failed.
+import { damageText } from '../../journal/backup/summaries';
 import { UserError, writing } from '../../journal/errors';
 import { readTexts } from '../../journal/records/readRecords';
-import { KEYS, LIST_KEYS } from '../../journal/records/storageKeys';
+import { KEYS } from '../../journal/records/storageKeys';
 import { journalOf, keyWithRoom } from '../journalChanges';
-import { createKeyReader, notLoaded } from './keyReader';
-import { listText, settingsText } from './serialise';
+import { createKeyReader } from './keyReader';
+import { textOf } from './serialise';
 
 // Work on all the keys does the settings last, so that being cut short never looks like a new install.
-const SETTINGS_LAST = [...KEYS].reverse();
+export const SETTINGS_LAST = [...KEYS].reverse();
 
-const emptyRecords = () => readTexts({}).records;
-
-export function createPersistence({ storage, spareFile }) {
+export function createPersistence({ storage, spareCopy }) {
   const reader = createKeyReader(storage);
   let saved = null;
   // The text of the one key that is likeliest to be written next.
   let lastText = {};
 
-  async function write(key, part) {
-    const before = saved ? { list: saved[key], text: lastText[key] } : undefined;
-    const text = key === 'settings' ? settingsText(part) : listText(key, part, before);
-    await writing(() => storage.setItem(key, text));
-    if (key !== 'settings') lastText = { [key]: text };
+  const put = (key, text) =>
+    writing(() => (text === null ? storage.removeItem(key) : storage.setItem(key, text)));
+
+  /** iOS holds on to text that it refused, and would save it with the next write to any key. */
+  async function write(key, text, getOldText) {
+    try {
+      await put(key, text);
+    } catch (error) {
+      const isHeld = (await storage.getItem(key).catch(() => text)) === text;
+      if (isHeld) await Promise.allSettled([put(key, getOldText())]);
+      throw error;
+    }
   }
 
-  /** A list that the app empties keeps its key, so one that the spare copy knows of is never missing. */
-  const lostKeysOf = (texts) => spareFile.keys().filter((key) => texts[key] === undefined);
-
-  /** After a failed erase: the saved journal less the keys that did go. Settings are put back. */
-  async function survivors() {
-    const { texts, unloadedKeys } = await reader.readWhatAnswers();
-    const isGone = (key) => texts[key] === undefined && !unloadedKeys.includes(key);
-    if (isGone('settings') && saved.settings) {
-      await Promise.allSettled([write('settings', saved.settings)]);
-    }
-    const emptied = Object.fromEntries(LIST_KEYS.filter(isGone).map((key) => [key, []]));
-    return journalOf({ ...saved, ...emptied }, saved.unloadedKeys);
+  function startFrom(journal) {
+    reader.clearFailures();
+    lastText = {};
+    saved = journal;
   }
 
   return {
     /** `null` until a read has succeeded. */
     saved: () => saved,
 
+    readAll: reader.readAll,
+
+    readWhatLoads: reader.readWhatLoads,
+
     async open() {
       saved = null;
       const texts = await reader.readAll();
-      const { records, damagedKeys, cause } = readTexts(texts);
+      const { records, damagedKeys, ...damage } = readTexts(texts);
       reader.markFailed(damagedKeys);
-      if (cause) throw new UserError(cause);
-      if (lostKeysOf(texts).length > 0) {
-        throw new UserError("The phone's storage has lost it, whole or in part.");
-      }
-      saved = journalOf(records);
+      if (damagedKeys.length > 0) throw new UserError(damageText(damage));
+      spareCopy.checkNoneLost(texts);
+      saved = journalOf(records, texts);
       const tapKey = keyWithRoom(saved, 1);
       lastText = { [tapKey]: texts[tapKey] };
     },
@@ -63,38 +63,33 @@ export function createPersistence({ storage, spareFile }) {
       const next = change(saved);
       const [key, otherKey] = KEYS.filter((each) => next[each] !== saved[each]);
       if (otherKey) throw new Error(`One change touches both "${key}" and "${otherKey}".`);
-      if (saved.unloadedKeys.includes(key)) throw notLoaded();
-      if (key) await write(key, next[key]);
+      if (key) {
+        const text = textOf(key, next[key], { list: saved[key], text: lastText[key] });
+        await write(key, text, () => textOf(key, saved[key]));
+        if (key !== 'settings') lastText = { [key]: text };
+      }
       saved = next;
     },
 
-    /** The keys as they stand, however damaged: `{ texts, unloadedKeys, lostKeys }`. */
-    async inspect() {
-      const { texts, unloadedKeys } = await reader.readWhatAnswers();
-      const lostKeys = lostKeysOf(texts).filter((key) => !unloadedKeys.includes(key));
-      return { texts, unloadedKeys, lostKeys };
-    },
-
-    /** Carries out a recovery plan. Each key only gains by its write, so any of them can be the last. */
-    async repair({ records, keysToWrite, unloadedKeys }) {
-      for (const key of SETTINGS_LAST.filter((each) => keysToWrite.includes(each))) {
-        await (records[key] ? write(key, records[key]) : writing(() => storage.multiRemove([key])));
-        reader.clearFailures([key]);
+    /** Writes some `keys` of a mended journal, but only over the `texts` that it was mended from. */
+    async repair({ journal, keys, texts }) {
+      const current = await reader.readAll();
+      if (KEYS.some((key) => current[key] !== texts[key])) {
+        throw new UserError('Your journal changed meanwhile, so nothing was done. Try again.');
       }
-      lastText = {};
-      saved = journalOf(records, unloadedKeys);
+      for (const key of keys) await write(key, textOf(key, journal[key]), () => texts[key] ?? null);
+      startFrom(journal);
     },
 
+    /** If it fails, the settings are put back, so that whatever is left still opens. */
     async erase() {
-      lastText = {};
       try {
         await storage.multiRemove(SETTINGS_LAST);
       } catch (error) {
-        if (saved) saved = await survivors();
+        if (saved) await Promise.allSettled([put('settings', textOf('settings', saved.settings))]);
         throw error;
       }
-      reader.clearFailures(KEYS);
-      saved = journalOf(emptyRecords());
+      startFrom(journalOf(readTexts({}).records));
     },
   };
 }

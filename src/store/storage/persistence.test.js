@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { aDrink, aRate, storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
-import { createMemorySpare, createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
+import { createMemoryStorage, FAILS, WORKS } from '../../../test/memoryStorage';
 import { weekFigures } from '../../../test/rules';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
 import { createPersistence } from './persistence';
@@ -55,7 +55,7 @@ describe('reading', () => {
   test('Retry opens the journal once storage answers again', async () => {
     const app = await open(storedKeys({ drinks: [aDrink(DAY)] }), FAILS, FAILS);
     await app.read();
-    expect(app.state().readFailure.cause).toMatch(/did not answer/);
+    expect(app.state().readFailure.cause).toMatch(/did not load/);
     await app.read();
     expect(app.state().readFailure).toBeNull();
     expect(app.inMemory()).toHaveLength(1);
@@ -145,7 +145,7 @@ describe('a write', () => {
 
   test('that touches two keys is refused whole', async () => {
     const storage = createMemoryStorage(storedKeys());
-    const persistence = createPersistence({ storage, spareFile: createMemorySpare() });
+    const persistence = createPersistence({ storage, spareCopy: { checkNoneLost() {} } });
     await persistence.open();
     const saving = persistence.save((journal) => ({
       ...journal,

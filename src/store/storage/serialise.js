@@ -1,4 +1,4 @@
-// Turns a changed part of the journal into the text of its key, or throws if it fails the checks.
+// Turns the settings or a list into the text of its key, or throws if it fails the checks.
 import { faultIn } from '../../journal/records/checks';
 import { recordTypeAt } from '../../journal/records/storageKeys';
 
@@ -10,7 +10,7 @@ function check(key, records) {
   }
 }
 
-export function settingsText(settings) {
+function settingsText(settings) {
   check('settings', [settings]);
   if (Object.keys(settings).length > recordTypeAt('settings').fields.length) {
     throw new Error('Refused to write a setting that has no check.');
@@ -26,7 +26,7 @@ const endingFrom = (start, list) =>
  * `before` is the key's last `{ list, text }`. The records at the start that have not changed are
  * neither checked nor serialised again, so a tap or an Undo pays for one drink and not for 5,000.
  */
-export function listText(key, list, before = { list: [] }) {
+function listText(key, list, before = { list: [] }) {
   let same = 0;
   while (same < list.length && list[same] === before.list[same]) same += 1;
   check(key, list.slice(same));
@@ -36,3 +36,7 @@ export function listText(key, list, before = { list: [] }) {
     ? before.text.slice(0, -ending.length) + endingFrom(same, list)
     : JSON.stringify(list);
 }
+
+/** `null` for a journal that has no settings. */
+export const textOf = (key, value, before) =>
+  key === 'settings' ? value && settingsText(value) : listText(key, value, before);

@@ -1,26 +1,34 @@
 // The spare copy of the journal. AsyncStorage can empty itself: Android deletes a database that it
 // cannot open, and iOS starts afresh on a bad manifest.
-import { isSpareOf, readSpare, spareText } from '../../journal/backup/spareText';
-import { LIST_KEYS } from '../../journal/records/storageKeys';
+import { exportOf, readExport, scanExport } from '../../journal/backup/exportFile';
+import { NotLoadedError, UserError } from '../../journal/errors';
+import { parseOrNull } from '../../journal/records/json';
+import { DRINK_KEYS, LIST_KEYS } from '../../journal/records/storageKeys';
 
-export function createSpareCopy({ spareFile, persistence, clock }) {
+/** An export that also says how many drinks each key held, so that one key can be mended from it. */
+function spareText(journal, exportedAt) {
+  const drinksPerKey = DRINK_KEYS.map((key) => journal[key].length);
+  return JSON.stringify(exportOf(journal, { exportedAt, drinksPerKey }));
+}
+
+const afterItsTime = (text) => text.slice(text.indexOf('"drinksPerKey"'));
+
+export function createSpareCopy({ spareFile, clock }) {
   let copied = null;
 
-  // A copy that cannot be read must not stand in the way of a recovery, or of the next copy.
-  const readText = () => spareFile.read().catch(() => null);
+  const load = async () => ({ keys: spareFile.keys(), text: await spareFile.read() });
 
   async function isCurrent(journal) {
-    if (copied) return journal === copied;
-    // The app may have been closed between a change and its copy.
-    const text = await readText();
-    return text !== null && isSpareOf(journal, text);
+    // iOS may have cleared its cache since.
+    if (copied) return journal === copied && spareFile.keys().length > 0;
+    // The app may have been closed between a change and its copy. One that cannot be read is replaced.
+    const text = await spareFile.read().catch(() => null);
+    return text !== null && afterItsTime(text) === afterItsTime(spareText(journal));
   }
 
   return {
-    /** Only a journal that was read whole replaces the copy. */
-    async update() {
-      const journal = persistence.saved();
-      if (!journal?.settings || journal.unloadedKeys.length > 0) return;
+    async update(journal) {
+      if (!journal?.settings) return;
       if (!(await isCurrent(journal))) {
         const keys = ['settings', ...LIST_KEYS.filter((key) => journal[key].length > 0)];
         await spareFile.replace(() => spareText(journal, clock.now()), keys);
@@ -28,10 +36,32 @@ export function createSpareCopy({ spareFile, persistence, clock }) {
       copied = journal;
     },
 
-    /** Its records, or `null` if there is none. */
+    /** A list that the app empties keeps its key, so one that the copy holds is never missing. */
+    checkNoneLost(texts) {
+      let keys = [];
+      try {
+        keys = spareFile.keys();
+      } catch (cause) {
+        // Every copy holds the settings.
+        if (texts.settings === undefined) throw new NotLoadedError({ cause });
+      }
+      if (keys.some((key) => texts[key] === undefined)) {
+        throw new UserError("The phone's storage has lost it, whole or in part.");
+      }
+    },
+
+    /** Its reading and `keys`, or `null` only if there is none. A damaged one gives its whole records. */
     async read() {
-      const text = await readText();
-      return text === null ? null : readSpare(text);
+      const { text, keys } = await load().catch((cause) => {
+        throw new NotLoadedError({ cause });
+      });
+      if (text === null) return null;
+      return { ...(readExport(parseOrNull(text)) ?? scanExport(text, 'the spare copy')), keys };
+    },
+
+    remove() {
+      copied = null;
+      spareFile.remove();
     },
   };
 }
