@@ -3,6 +3,7 @@ import { Big } from 'big.js';
 import { isSpendable } from '../money/currencies';
 
 const MAX_LENGTH = 40;
+const NOT_ASCII = /[^ -~]/;
 const ANY_DIGIT = /\p{Nd}/gu;
 const FULL_WIDTH_MARKS = { '．': '.', '，': ',', '：': ':' };
 // Text copied from a right-to-left page carries these unseen.
@@ -24,12 +25,16 @@ function toLatin(digit) {
 
 /** Trimmed text with Latin digits and marks. */
 export function plainText(text) {
+  if (!NOT_ASCII.test(text)) return text.trim();
   return text
     .replace(DIRECTION_MARK, '')
     .replace(ANY_DIGIT, toLatin)
     .replace(/[．，：]/g, (mark) => FULL_WIDTH_MARKS[mark])
     .trim();
 }
+
+/** Whether its one mark could as well group thousands as start the decimals. */
+export const isUnclear = (text) => UNCLEAR.test(text);
 
 /** Splits at the decimal mark: the last mark, unless it is repeated and so groups digits. */
 function split(text) {
@@ -79,7 +84,7 @@ export function parseNumber(typed, { decimals, decimalMark, signs = [], currency
   }
 
   const [whole, fraction] = split(text);
-  if (UNCLEAR.test(text) && !text.includes(decimalMark)) {
+  if (isUnclear(text) && !text.includes(decimalMark)) {
     const thousands = whole + fraction;
     if (decimals < 3) return { value: Big(thousands) };
     const decimal = numberText(`${whole}.${fraction}`, decimalMark);

@@ -3,6 +3,8 @@
 import { REGIONS } from '../settings/regions';
 import TABLE from './currencyTable.json';
 
+export const REGION_CURRENCIES = Object.values(REGIONS).map((region) => region.defaultCurrency);
+
 export const isCurrencyCode = (code) => typeof code === 'string' && /^[A-Z]{3}$/.test(code);
 
 export const isSpendable = (code) => isCurrencyCode(code) && code in TABLE;
@@ -14,8 +16,19 @@ export const signsOf = (code) => TABLE[code]?.signs ?? [];
 
 export const currencyLabel = (code) => (code in TABLE ? `${code} · ${TABLE[code].name}` : code);
 
-/** Every code to offer: those in use, then the regions' own, then the rest by code. */
-export function currencyChoices(inUse) {
-  const presets = Object.values(REGIONS).map((region) => region.defaultCurrency);
-  return [...new Set([...inUse, ...presets, ...Object.keys(TABLE)])];
+/** The currencies that a code, a sign or a name can stand for: "usd", "$", "AU$" or "euros". */
+export function currenciesCalled(text) {
+  const word = text.toUpperCase();
+  if (isSpendable(word)) return [word];
+  return Object.keys(TABLE).filter((code) => {
+    const unit = TABLE[code].name.toUpperCase().split(' ').pop();
+    const isWritten = (sign) =>
+      word.endsWith(sign.toUpperCase()) && code.startsWith(word.slice(0, -sign.length));
+    return word === unit || word === `${unit}S` || signsOf(code).some(isWritten);
+  });
 }
+
+/** Every code to offer: those in use, then the regions' own, then the rest by code. */
+export const currencyChoices = (inUse) => [
+  ...new Set([...inUse, ...REGION_CURRENCIES, ...Object.keys(TABLE)]),
+];

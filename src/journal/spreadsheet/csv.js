@@ -1,33 +1,63 @@
-// The export for a spreadsheet. It holds no free text, so no value needs quoting.
-import { inTimeOrder, kindOf, paidFor } from '../drinks/drinks';
+// The export for a spreadsheet, in the separator and decimal mark that the phone's own one expects.
+import { unparse } from 'papaparse';
+import { inTimeOrder, paidFor } from '../drinks/drinks';
 import { alcoholIn, measuresOf } from '../drinks/measures';
+import { numberText } from '../forms/parseNumber';
 import { decimalsOf } from '../money/currencies';
 import { toMajor } from '../money/minorUnits';
 import { wallTime } from '../time/timestamps';
+import { cached, escapeFormula } from './cells';
+
+const BYTE_ORDER_MARK = '\uFEFF';
 
 /** A spreadsheet may have saved it again, with quotes or another separator. */
 export const isCsvExport = (text) => /^\W*day\W+time\W+volume_ml/i.test(text.slice(0, 100));
 
-function cellsOf(drink, settings) {
+function headerFor({ alcoholMeasure }) {
+  const measure = alcoholMeasure === 'units' ? 'units' : 'standard_drinks';
+  return `day time volume_ml abv_pct ${measure} price currency shared logged_at name`.split(' ');
+}
+
+function figuresOf(drink, settings, decimalMark) {
   const { volumeMl, abvPct, currency, shared } = drink;
-  const alcohol = alcoholIn(measuresOf([drink]), settings, { places: 2 }).toFixed(2);
-  const price = toMajor(paidFor(drink), currency).toFixed(decimalsOf(currency));
-  return [volumeMl, abvPct, alcohol, price, currency, shared].join();
+  return [
+    numberText(volumeMl, decimalMark),
+    numberText(abvPct, decimalMark),
+    numberText(alcoholIn(measuresOf([drink]), settings, { places: 2 }), decimalMark, 2),
+    numberText(toMajor(paidFor(drink), currency), decimalMark, decimalsOf(currency)),
+    currency,
+    shared,
+  ];
 }
 
 const byKey = (map) => [...map.keys()].sort().map((key) => map.get(key));
 
-export function csvText({ days, settings }) {
-  const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard_drinks';
+export function csvText({ days, settings }, { decimalMark }) {
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  const mark = decimalMark === ',' ? ',' : '.';
+
+  // Some spreadsheets split at both separators, so either one puts a name in quotes.
+  const nameCell = cached((name) =>
+    unparse([[escapeFormula(name)]], { delimiter, quotes: /[,;]/.test(name) }),
+  );
+
   // Decimal arithmetic is slow, and most drinks are like another.
-  const cells = new Map();
-  const lines = byKey(days)
-    .flatMap(byKey)
-    .flatMap(inTimeOrder)
-    .map((drink) => {
-      const kind = kindOf(drink);
-      if (!cells.has(kind)) cells.set(kind, cellsOf(drink, settings));
-      return `${drink.dayKey},${wallTime(drink.loggedAt)},${cells.get(kind)}\n`;
-    });
-  return `day,time,volume_ml,abv_pct,${measure},price,currency,shared\n${lines.join('')}`;
+  const figures = new Map();
+  function figureCells(drink) {
+    const key = `${drink.volumeMl} ${drink.abvPct} ${drink.price} ${drink.currency} ${drink.shared}`;
+    if (!figures.has(key)) {
+      figures.set(key, unparse([figuresOf(drink, settings, mark)], { delimiter }));
+    }
+    return figures.get(key);
+  }
+
+  function lineOf(drink) {
+    const { dayKey, loggedAt, name = '' } = drink;
+    return [dayKey, wallTime(loggedAt), figureCells(drink), loggedAt, nameCell(name)].join(
+      delimiter,
+    );
+  }
+
+  const lines = byKey(days).flatMap(byKey).flatMap(inTimeOrder).map(lineOf);
+  return BYTE_ORDER_MARK + [headerFor(settings).join(delimiter), ...lines, ''].join('\n');
 }

@@ -1,0 +1,122 @@
+// Chooses the column for each role: of those whose titles fit it, the first whose cells read.
+import { UserError } from '../errors';
+import {
+  amountWith,
+  BLANK,
+  decimalMarkOf,
+  readAmount,
+  readDrink,
+  readName,
+  readYesOrNo,
+  UNREADABLE,
+} from './cells';
+import { createDateReader, readTime } from './dateCells';
+import { DRINK_ROLES } from './headers';
+import { noLogText } from './importText';
+import { createPriceReader, readCurrency } from './prices';
+import { readAbv, readSize } from './sizes';
+import { notUtf8 } from './table';
+
+const NUMBER_ROLES = ['count', 'size', 'abv', 'price'];
+const ROWS_SAMPLED = 20;
+
+function createReaders() {
+  const [readDate, readPrice] = [createDateReader(), createPriceReader()];
+  return {
+    date: readDate,
+    time: readTime,
+    moment: readDate,
+    count: amountWith(/^(?:[x×]|(?:drink|beer|pint|bottle|can)s?)$/),
+    size: readSize,
+    abv: readAbv,
+    price: readPrice,
+    total: readPrice,
+    currency: readCurrency,
+    shared: readYesOrNo,
+    drink: readDrink,
+    name: readName,
+    note: readName,
+  };
+}
+
+/** A column's `texts`, what each reads as in `cells`, and the `distinct` ones that are not blank. */
+function readColumn(rows, index, read) {
+  const byText = new Map();
+  const texts = rows.map((row) => row[index] ?? '');
+  const cells = texts.map((text) => {
+    let cell = byText.get(text);
+    if (cell) return cell;
+    if (text.includes('\uFFFD')) throw notUtf8();
+    byText.set(text, (cell = read(text.trim())));
+    return cell;
+  });
+  return { texts, cells, distinct: [...byText.values()].filter((cell) => cell !== BLANK) };
+}
+
+function mostlyReads({ cells }) {
+  const lead = (sum, cell) => (cell === BLANK ? sum : sum + (cell.fault || cell.isTally ? -1 : 1));
+  return cells.reduce(lead, 0) > 0;
+}
+
+const partlyReads = ({ distinct }) => distinct.some((cell) => cell !== UNREADABLE && !cell.isTally);
+
+/** Returns the `columns` by role, and the titles that fit a role left empty but whose cells do not. */
+function takeColumns({ titles, rows }) {
+  const readers = createReaders();
+  const candidates = titles
+    .flatMap((title, index) => title.roles.map((role) => ({ ...title, ...role, index })))
+    .sort((a, b) => a.rank - b.rank || a.index - b.index);
+  const columns = {};
+  const isOpen = ({ role, index }) =>
+    !columns[role] && Object.values(columns).every((column) => column.index !== index);
+
+  for (const reads of [mostlyReads, partlyReads]) {
+    for (const candidate of candidates) {
+      if (!isOpen(candidate)) continue;
+      if (candidate.title.includes('\uFFFD')) throw notUtf8();
+      if (!candidate.cells) {
+        Object.assign(candidate, readColumn(rows, candidate.index, readers[candidate.role]));
+      }
+      if (reads(candidate)) columns[candidate.role] = candidate;
+    }
+  }
+  const unread = candidates.filter((each) => isOpen(each) && each.distinct.length > 0);
+  return { columns, unreadTitles: [...new Set(unread.map(({ title }) => title))] };
+}
+
+/** One price and one name: a price comes before a total, and is for each drink if there are both. */
+function settle({ price, total, drink, name, note, moment, ...others }) {
+  const priceFor = price ? (price.isEach || total) && 'each' : 'row';
+  const paid = price ?? total;
+  return {
+    ...others,
+    moment: others.time && moment,
+    price: paid && { ...paid, priceFor },
+    name: drink ?? name ?? note,
+  };
+}
+
+/** "1,200" goes by the decimals of its own column, or else of the file's other numbers, or else the phone's. */
+function setDecimalMarks(columns, rows, phoneMark) {
+  const others = [columns.date, columns.time, columns.name].map((column) => column?.index);
+  const sample = rows
+    .slice(0, ROWS_SAMPLED)
+    .flatMap((row) =>
+      row.filter((text, index) => !others.includes(index) && /^[\d., ]+$/.test(text)),
+    );
+  const fileMark = decimalMarkOf(sample.map(readAmount)) ?? phoneMark;
+  for (const column of NUMBER_ROLES.map((role) => columns[role])) {
+    if (column) column.decimalMark = decimalMarkOf(column.distinct) ?? fileMark;
+  }
+}
+
+/** Returns `{ columns, unreadTitles }`, or refuses a table that is no log of drinks. */
+export function chooseColumns(table, { decimalMark }) {
+  const { columns: taken, unreadTitles } = takeColumns(table);
+  if (!taken.date || !DRINK_ROLES.some((role) => taken[role])) {
+    throw new UserError(noLogText({ ...table, unreadTitles, hasDates: Boolean(taken.date) }));
+  }
+  const columns = settle(taken);
+  setDecimalMarks(columns, table.rows, decimalMark);
+  return { columns, unreadTitles };
+}

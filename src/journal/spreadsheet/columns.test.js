@@ -1,0 +1,74 @@
+import { preview } from '../../../test/spreadsheets';
+
+function titlesTaken(...lines) {
+  const columns = Object.values(preview(lines).sheet.columns).filter(Boolean);
+  return Object.fromEntries(columns.map(({ role, title }) => [role, title]));
+}
+
+describe.each([
+  ['date', '2025-03-14', 'Date|day|created_at|Timestamp|AccountedForDate|Date tasted|Time'],
+  ['time', '21:30', 'Time'],
+  ['count', '3', 'Drinks|Beers|Pints|Count|Qty|Quantity|NumberOfDrinks|# of beers|Beer'],
+  ['size', '2', 'Size|Vol|Volume (ml)|volume_ml|Ounces|Litres|VOLUMEN_L|DrinkSizeInMl|fl. oz'],
+  ['abv', '5.2', 'ABV|abv_pct|beer_abv|Strength|Alcohol%|AlcoholVolumePercentage|Vol. %'],
+  ['price', '5.50', 'Price|Cost|Price (£)|PriceForSingleDrink|cost_usd|Price per pint'],
+  ['total', '5.50', 'Spent|Total|TotalPrice|Amount (€)'],
+  ['currency', 'THB', 'Currency'],
+  ['shared', 'yes', 'Shared|Free'],
+  ['drink', 'Stout', 'Drink|Beer|beer_name|Drinks|Drink type'],
+  ['name', 'Stout', 'Name|Brand'],
+  ['note', 'At home', 'Notes'],
+])('the %s', (role, cell, titles) => {
+  const [others, cells] = role === 'date' ? ['ml', '330'] : ['Date;ABV;ml', '2025-03-14;5;330'];
+  test.each(titles.split('|'))('can be under %s, in any case and spacing', (title) => {
+    const spaced = title.replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ');
+    for (const spelling of [title, title.toUpperCase(), title.toLowerCase(), spaced]) {
+      expect(titlesTaken(` ${spelling} ;${others}`, `${cell};${cells}`)[role]).toBe(spelling);
+    }
+  });
+});
+
+test.each(
+  'Number|#|Beer #|alcohol_ml|ALCOHOL_L|beverage_ml|Total ml|standard_drinks|total_toasts|Gluten free'.split(
+    '|',
+  ),
+)('%s is not taken for anything', (title) => {
+  expect(titlesTaken(`${title},Date,Drink`, '1,2025-03-14,Stout')).toEqual({
+    date: 'Date',
+    drink: 'Drink',
+  });
+});
+
+test('of several columns that fit, the first whose cells read is taken, and a price before a total', () => {
+  expect(
+    titlesTaken(
+      'Notes,Brand,Name,Day,date,full_date,RegisteredDate,Total,Size,Volume,Cost',
+      'Good,Acme,Stout,Fri,March 14,2025-03-14,2025-03-20,11,Large,500,5.50',
+    ),
+  ).toEqual({ date: 'full_date', size: 'Volume', price: 'Cost', name: 'Name' });
+});
+
+test('the notes say which column was taken for what, and which could not be read', () => {
+  expect(preview(['Date,Pub,Pints,Size', '2025-03-14,The Bell,2,Large']).notes).toContain(
+    'It takes “Date” for the date and “Pints” for the count. Nothing under “Size” can be read. 1 other column is not used.',
+  );
+});
+
+test('a mood diary is refused, with the columns that it has and those that it needs', () => {
+  expect(() => preview(['date,time,mood,note', '2025-03-14,21:00,good,Two beers'])).toThrow(
+    'That file has no column of drinks. It has “date”, “time”, “mood” and “note”. It needs Date, and one of Count, Size, ABV, Price or Drink.',
+  );
+});
+
+test.each([
+  ["a habit tracker's numbers", 'Date,Run,No alcohol,Drink water,|2025-03-14,2,0,2,', 'drinks'],
+  ["a habit tracker's ticks", 'Date,Run,Drink|2025-03-14,✓,✓|2025-03-15,x,no', 'drinks'],
+  ['a list of people', 'Date,Name,Notes|2025-03-14,Reception,Rang back', 'drinks'],
+  ['a weekly summary', 'Week,Commencing,Drinks|2025-W11,2025-03-10,12', 'dates'],
+  ['a summary between dates', 'Start date,End date,Drinks|2025-03-10,2025-03-16,12', 'dates'],
+  ['a monthly summary', 'Date,Drinks|March 2025,40|2025-04,31', 'dates'],
+  ['a list of beers', 'Beer,ABV,Ounces|Stout,4.2,16', 'dates'],
+  ['a table with no header', '2025-03-14,3|2025-03-15,2', 'dates'],
+])('%s is refused', (_, text, lacking) => {
+  expect(() => preview(text.split('|'))).toThrow(`no column of ${lacking}`);
+});

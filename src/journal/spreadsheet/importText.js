@@ -1,0 +1,112 @@
+// What an import will do, or why it cannot, in words.
+import { grouped, inline, joinWithDots, nounFor, pluralise } from '../format';
+import { dateLabel } from '../time/dateLabels';
+import { USUAL_TIME } from './dates';
+
+const TITLES_NAMED = 8;
+const TITLE_LENGTH = 24;
+
+const PURPOSES = {
+  date: 'the date',
+  time: 'the time',
+  moment: 'the time zone',
+  count: 'the count',
+  size: 'the size',
+  abv: 'the ABV',
+  price: 'the price',
+  total: "the row's total",
+  currency: 'the currency',
+  shared: 'shared drinks',
+  drink: 'the name',
+  name: 'the name',
+  note: 'the name',
+};
+
+const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
+const listOf = (items) =>
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
+
+const quoted = (title) =>
+  `“${inline(title.length > TITLE_LENGTH ? `${title.slice(0, TITLE_LENGTH)}…` : title)}”`;
+
+function titleList(titles) {
+  const rest = titles.length - TITLES_NAMED;
+  const named = titles.slice(0, TITLES_NAMED).map(quoted);
+  return listOf(rest > 0 ? [...named, `${grouped(rest)} more`] : named);
+}
+
+const filledTitles = (titles) => titles.map(({ title }) => title).filter(Boolean);
+
+const unreadText = (titles) =>
+  titles.length > 0 && `Nothing under ${titleList(titles)} can be read.`;
+
+export function noLogText({ titles, rows, unreadTitles, hasDates }) {
+  const found = titleList(filledTitles(titles));
+  if (rows.length === 0) return `That file has no rows under ${found}.`;
+  return sentences(
+    `That file has no column of ${hasDates ? 'drinks' : 'dates like 2025-03-14'}. It has ${found}.`,
+    unreadText(unreadTitles),
+    'It needs Date, and one of Count, Size, ABV, Price or Drink.',
+  );
+}
+
+/** The first and the last day of some drinks. */
+export function datesText(drinks) {
+  const days = [...new Set(drinks.map((drink) => drink.dayKey))].sort();
+  return [...new Set([days[0], days.at(-1)])].map(dateLabel).join(' – ');
+}
+
+/** What some drinks cost in each currency, unconverted, as the file has it. */
+export function spendText(drinks, format) {
+  const totals = new Map();
+  for (const { price, currency } of drinks) {
+    if (price > 0) totals.set(currency, (totals.get(currency) ?? 0) + price);
+  }
+  const amounts = [...totals].map(([currency, minor]) => format.money(minor, currency));
+  return joinWithDots(...amounts) || format.money(0, drinks[0].currency);
+}
+
+function columnsText({ titles, columns, unreadTitles }) {
+  const taken = Object.values(columns)
+    .filter(Boolean)
+    .sort((a, b) => a.index - b.index);
+  const uses = taken.map(({ title, role }) => `${quoted(title)} for ${PURPOSES[role]}`);
+  const rest = filledTitles(titles).length - taken.length - unreadTitles.length;
+  return sentences(
+    `It takes ${listOf(uses)}.`,
+    unreadText(unreadTitles),
+    rest > 0 && `${pluralise(rest, 'other column is', 'other columns are')} not used.`,
+  );
+}
+
+function gapsText(drinks, settings, format) {
+  function gap(isGiven, what, instead) {
+    const count = drinks.reduce((sum, drink) => (drink[isGiven] ? sum : sum + 1), 0);
+    if (count === 0) return null;
+    const which = count === drinks.length ? '' : ` for ${pluralise(count, 'drink')}`;
+    return `No ${what} is given${which}, so it is ${inline(instead)}.`;
+  }
+  const size = format.volume(settings.defaultVolumeMl, settings.volumeUnit);
+  return sentences(
+    gap('hasTime', 'time', format.clockTime(USUAL_TIME)),
+    gap('hasSize', 'size', `your usual ${size}`),
+    gap('hasAbv', 'ABV', `your usual ${format.abv(settings.defaultAbvPct)}`),
+    gap('hasPrice', 'price', '0'),
+  );
+}
+
+const leftOutText = ({ cause, count, line }) =>
+  `${pluralise(count, 'row has', 'rows have')} ${cause} and ` +
+  `${nounFor(count, 'is left out,', 'are left out, the first')} on line ${grouped(line)}.`;
+
+/** Paragraphs on what is not added, which columns were taken, and what stands in for missing cells. */
+export const importNotes = (sheet, { drinks, heldCount, leftOut }, settings, format) =>
+  [
+    sentences(
+      heldCount > 0 && `${pluralise(heldCount, 'drink is', 'drinks are')} in your journal already.`,
+      ...leftOut.map(leftOutText),
+    ),
+    columnsText(sheet),
+    gapsText(drinks, settings, format),
+  ].filter(Boolean);
