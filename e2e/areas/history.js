@@ -25,9 +25,10 @@ async function history({ app }, visit) {
   await visitPeriods(app, visit, 'spent');
   await app.tap('period-month', 'period-prev');
   await visit('spent-earlier');
-  await app
-    .get('ladder-summary')
-    .evaluate((summary) => summary.scrollIntoView({ block: 'center' }));
+  await app.tap('period-year', 'spent-row-JPY');
+  await visit('currency');
+  await app.tap('sheet-cancel');
+  await app.get('ladder-marker').evaluate((marker) => marker.scrollIntoView({ block: 'center' }));
   await visit('ladder');
   await app.tap('open-settings', 'open-rates');
   await visit('rates');
@@ -64,8 +65,9 @@ async function oddJournals({ app }, visit) {
 const walks = {
   history: {
     steps:
-      words(`open-weeks month-title sheet-cancel month-title month-2027-01 tab-spent open-settings
-      open-rates rate-row-USD rate-save rate-row-THB rate-remove rate-row-PHP sheet-cancel back`),
+      words(`open-weeks month-prev month-now month-title sheet-cancel month-title month-2027-01 tab-spent
+      spent-row-VND currency-rate sheet-cancel sheet-cancel rate-warning rate-row-USD rate-save
+      rate-row-THB rate-remove confirm back`),
   },
 };
 

@@ -1,4 +1,4 @@
-// One day of the calendar, with a dot that grows with its drinks.
+// One day of the calendar. With drinks, it is a tile that holds its date and a dot that grows with them.
 import { View } from 'react-native';
 import { pluralise } from '../../journal/format';
 import { dayLabel } from '../../journal/time/dateLabels';
@@ -9,33 +9,37 @@ import { FittedText } from '../ui/text/FittedText';
 
 export const SEVENTH = `${100 / 7}%`;
 // By count. The first steps are the widest, since most days have only a few drinks.
-const DOT_SIZES = [5, 8, 11, 13, 15, 16, 17, 18];
+const DOT_SIZES = [5, 8, 10, 12, 13, 14, 15, 16];
 const LARGEST_DOT = DOT_SIZES.at(-1);
 
-function dotOf(count) {
-  const size = DOT_SIZES[count - 1] ?? LARGEST_DOT;
-  return { width: size, height: size, bottom: 2 + (LARGEST_DOT - size) / 2 };
-}
+export const dotSize = (count) => DOT_SIZES[count - 1] ?? LARGEST_DOT;
 
 export function DayCell({ dayKey, today, count, onOpen }) {
   const styles = useStyles();
   const isToday = dayKey === today;
   // A flight west can leave drinks on tomorrow, and those must stay within reach.
   const isClosed = dayKey > today && count === 0;
+  const hasTile = count > 0 || isToday;
+  const size = dotSize(count);
 
   return (
     <PressableHighlight
       testID={`day-${dayKey}`}
-
       aria-label={`${isToday ? 'Today, ' : ''}${dayLabel(dayKey, today)}, ${pluralise(count, 'drink')}`}
+      dims={hasTile}
       disabled={isClosed}
       onPress={() => onOpen(dayKey)}
-      style={[styles.cell, isToday && styles.today, isClosed && DISABLED]}
+      style={[styles.cell, isClosed && DISABLED]}
     >
+      {hasTile && <View style={[styles.tile, isToday && styles.today]} />}
       <FittedText kind={isToday ? 'strong' : 'body'} tabular maxFontSizeMultiplier={1.6}>
         {Number(dayKey.slice(8))}
       </FittedText>
-      {count > 0 && <View testID={`dot-${dayKey}`} style={[styles.dot, dotOf(count)]} />}
+      <View style={styles.dotRoom}>
+        {count > 0 && (
+          <View testID={`dot-${dayKey}`} style={[styles.dot, { width: size, height: size }]} />
+        )}
+      </View>
     </PressableHighlight>
   );
 }
@@ -46,13 +50,16 @@ const useStyles = paletteStyles((palette) => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space[4],
-    paddingBottom: LARGEST_DOT + 2,
+    padding: space[4],
     borderRadius: radii.small,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
-  today: { borderColor: palette.brandOutline, backgroundColor: palette.brandTint },
-
-  dot: { position: 'absolute', borderRadius: radii.round, backgroundColor: palette.brand },
+  tile: {
+    position: 'absolute',
+    inset: 1.5,
+    borderRadius: radii.small,
+    backgroundColor: palette.muted,
+  },
+  today: { borderWidth: 1, borderColor: palette.brand, backgroundColor: palette.brandTint },
+  dotRoom: { height: LARGEST_DOT },
+  dot: { borderRadius: radii.round, backgroundColor: palette.brand },
 }));

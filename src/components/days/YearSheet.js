@@ -1,65 +1,84 @@
-// A year and its twelve months. Its height never changes, so its arrows stay under the thumb.
+// A year, its average week and its twelve months. Each part keeps its room when it has nothing to say,
+// so the arrows stay under the thumb.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { journalRange } from '../../journal/drinks/history';
-import { rangeFigures } from '../../journal/figures/rangeFigures';
-import { monthOf, monthRange, monthsOfYear, yearOf, yearRange } from '../../journal/time/calendar';
+import { yearFigures } from '../../journal/figures/year';
+import { monthOf } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
 import { ActionButton } from '../ui/buttons/ActionButton';
 import { ArrowStepper } from '../ui/buttons/ArrowStepper';
 import { BottomSheet } from '../ui/overlays/BottomSheet';
-import { FittedText } from '../ui/text/FittedText';
+import { AppText } from '../ui/text/AppText';
+import { AverageWeek } from './AverageWeek';
 import { MonthTile } from './MonthTile';
 
 export function YearSheet({ journal, today, opensOn, onOpenMonth, onOpenRates, onClose }) {
+  const { settings } = journal;
   const [year, setYear] = useState(opensOn);
-  const { from, to } = journalRange(journal.days, today);
-  const figures = rangeFigures(journal, yearRange(year), today);
+  const { total, average, months, previous, next } = yearFigures(journal, year, today);
+  const { missing } = total.spend;
 
   const renderHeader = (title) => (
     <ArrowStepper
       testIDPrefix="year"
       noun="year"
       title={String(year)}
-      onPrevious={year > Math.min(yearOf(from), yearOf(today)) && (() => setYear(year - 1))}
-      onNext={year < yearOf(to) && (() => setYear(year + 1))}
+      onPrevious={previous !== null && (() => setYear(previous))}
+      onNext={next !== null && (() => setYear(next))}
     >
       {title}
     </ArrowStepper>
   );
 
   return (
-    <BottomSheet title={String(year)} renderHeader={renderHeader} onDismiss={onClose}>
+    <BottomSheet
+      title={String(year)}
+      renderHeader={renderHeader}
+      footer={
+        <ActionButton testID="sheet-cancel" label="Close" kind="secondary" onPress={onClose} />
+      }
+      onDismiss={onClose}
+    >
       <View>
-        <FittedText centred testID="year-total" color="secondaryLabel">
-          {format.totals(figures, journal.settings)}
-        </FittedText>
-        <RateWarning
-          missing={figures.spend.missing}
-          keepsItsPlace
-          onPress={onOpenRates}
-          style={styles.warning}
-        />
+        <AppText testID="year-total" color="secondaryLabel" centred maxFontSizeMultiplier={1.5}>
+          {format.totals(total, settings)}
+        </AppText>
+        <RateWarning missing={missing} keepsItsPlace onPress={onOpenRates} style={styles.warning} />
       </View>
+      {average ? (
+        <AverageWeek
+          testID="year-average"
+          title={`An average week, of ${average.weekCount}`}
+          average={average}
+          settings={settings}
+        >
+          {/* The warning above serves both, unless the weeks around New Year make them differ. */}
+          {average.spend.missing.join() !== missing.join() && (
+            <RateWarning missing={average.spend.missing} endsRow onPress={onOpenRates} />
+          )}
+        </AverageWeek>
+      ) : (
+        <AverageWeek title="An average needs two full weeks" settings={settings} />
+      )}
       <View style={styles.months}>
-        {monthsOfYear(year).map((month, index) => (
+        {months.map((figures, index) => (
           <MonthTile
             key={index}
-            month={month}
-            figures={rangeFigures(journal, monthRange(month), today)}
-            isAhead={month > monthOf(today)}
-            onPress={() => onOpenMonth(month)}
+            figures={figures}
+            settings={settings}
+            isAhead={figures.month > monthOf(today)}
+            onPress={() => onOpenMonth(figures.month)}
           />
         ))}
       </View>
-      <ActionButton testID="sheet-cancel" label="Close" kind="secondary" onPress={onClose} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  warning: { marginVertical: -space[8] },
+  // Its target is taller than its words.
+  warning: { marginTop: -space[8], marginBottom: -space[16] },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
 });

@@ -1,6 +1,6 @@
-// One currency in the rates editor.
+// A pair's rate, with what it makes of an amount, where it comes from and how old it is.
 import { View } from 'react-native';
-import { quoteOf } from '../../journal/money/rateRows';
+import { rateRow } from '../../journal/money/rateRows';
 import { isStale } from '../../journal/money/rates';
 import { dateLabel } from '../../journal/time/dateLabels';
 import { wallDay } from '../../journal/time/timestamps';
@@ -10,19 +10,19 @@ import { ListRow } from '../ui/lists/ListRow';
 import { AppText } from '../ui/text/AppText';
 import { equation, preview } from './rateLabels';
 
-export function RateRow({ row, today, onPress }) {
+export function RateRow({ testID, journal, pair, today, onOpen }) {
   const styles = useStyles();
-  const { currency, link, isSwapped, isWorkedOut } = row;
-  const testID = `rate-row-${currency}`;
-  if (!link)
-    return <ListRow testID={testID} label={currency} value="Add a rate" onPress={onPress} />;
+  const row = rateRow(journal, pair);
+  const { currency, link, record, quote } = row;
+  const open = () => onOpen(row);
+  if (!link) return <ListRow testID={testID} label={currency} value="Add a rate" onPress={open} />;
 
   return (
-    <ListRow testID={testID} label={equation(quoteOf(row, isSwapped))} onPress={onPress}>
+    <ListRow testID={testID} label={equation(quote)} onPress={open}>
       <AppText kind="note" color="secondaryLabel">
         {preview(row, link)}
       </AppText>
-      {isWorkedOut && (
+      {!record && (
         <AppText kind="note" color="tertiaryLabel">
           {`From ${link.path.map(equation).join(' and ')}`}
         </AppText>

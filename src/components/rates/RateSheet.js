@@ -1,68 +1,65 @@
-// Enters, edits or removes the rate of one row, whichever way round it was quoted.
-import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { rateForm, recordsToSave } from '../../journal/forms/rateForm';
-import { quoteOf } from '../../journal/money/rateRows';
-import { findLink, pairOf } from '../../journal/money/rates';
+// Enters, edits or removes the rate of one row. Typing either of its readings works out the other.
+import { useState } from 'react';
+import { rateForm, readingsOf, recordsToSave } from '../../journal/forms/rateForm';
+import { findLink } from '../../journal/money/rates';
 import { format } from '../../lib/locale';
-import { space } from '../../theme/metrics';
 import { FormSheet } from '../forms/FormSheet';
 import { InputField } from '../forms/InputField';
 import { useJournalForm } from '../forms/useJournalForm';
-import { ActionButton } from '../ui/buttons/ActionButton';
-import { ToggleChip } from '../ui/buttons/ToggleChip';
+import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 import { equation, preview } from './rateLabels';
+
+const TEST_IDS = { rate: 'rate-value', inverse: 'rate-inverse' };
 
 export function RateSheet({ row, onSave, onRemove, onClose }) {
   const form = useJournalForm(() => rateForm(row, { format }));
-  const isSwapped = useWatch({ control: form.control, name: 'isSwapped' });
-  const { currency: from, displayCurrency: to } = quoteOf(row, isSwapped);
+  const [isAsking, setAsking] = useState(false);
+  const { currency, displayCurrency, record } = row;
 
-  async function remove(record) {
+  const previewOf = (name, rate) =>
+    preview(row, findLink(recordsToSave(row, name, rate), currency, displayCurrency));
+
+  async function remove() {
     if (await onRemove(record)) onClose();
   }
 
-  const removeButtons = row.records.map((record) => (
-    <ActionButton
-      key={pairOf(record)}
-      testID="rate-remove"
-      label={row.link && !row.isWorkedOut ? 'Remove this rate' : `Remove ${equation(record)}`}
-      kind="secondary"
-      onPress={() => remove(record)}
-    />
-  ));
-
   return (
-    <FormSheet
-      form={form}
-      title={`${row.currency} and ${row.displayCurrency}`}
-      saveTestID="rate-save"
-      onSave={onSave}
-      onClose={onClose}
-    >
-      <InputField
-        testID="rate-value"
+    <>
+      <FormSheet
         form={form}
-        name="rate"
-        label={`1 ${from} =`}
-        unit={to}
-        describe={(rate) =>
-          preview(
-            row,
-            findLink(recordsToSave(row, { rate, isSwapped }), row.currency, row.displayCurrency),
-          )
+        title={`${currency} and ${displayCurrency}`}
+        saveTestID="rate-save"
+        deleteButton={
+          record && {
+            testID: 'rate-remove',
+            label: 'Remove this rate',
+            onPress: () => setAsking(true),
+          }
         }
-      />
-      <ToggleChip
-        testID="rate-swap"
-        icon="swap-horizontal"
-        label={`Swap to 1 ${to} = … ${from}`}
-        onPress={() => form.change({ isSwapped: !isSwapped })}
-        style={styles.swap}
-      />
-      {removeButtons}
-    </FormSheet>
+        onSave={onSave}
+        onClose={onClose}
+      >
+        {Object.entries(readingsOf(row)).map(([name, pair]) => (
+          <InputField
+            key={name}
+            testID={TEST_IDS[name]}
+            form={form}
+            name={name}
+            label={`1 ${pair.currency} =`}
+            unit={pair.displayCurrency}
+            describe={(rate) => rate && previewOf(name, rate)}
+          />
+        ))}
+      </FormSheet>
+      {isAsking && (
+        <ConfirmDialog
+          title="Remove this rate?"
+          text={`Totals will no longer use ${equation(record)}. Your drinks stay as they were logged.`}
+          confirmLabel="Remove"
+          onConfirm={remove}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ swap: { alignSelf: 'center', marginBottom: space[8] } });

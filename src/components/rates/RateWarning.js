@@ -7,29 +7,45 @@ import { AppIcon } from '../ui/text/AppIcon';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
 
-/** One that `keepsItsPlace` is a single line, whose room stays when there is nothing to say. */
-export function RateWarning({ missing, keepsItsPlace, onPress, style, testID = 'rate-warning' }) {
+// More codes than this would shrink one line below 11 points on the narrowest phone.
+const CODES_IN_A_LINE = 3;
+
+/**
+ * One that `keepsItsPlace` is a single line, whose room stays when there is nothing to say. One that
+ * `endsRow` is tucked under the row of a card that it speaks of.
+ */
+export function RateWarning({
+  missing,
+  keepsItsPlace,
+  endsRow,
+  onPress,
+  style,
+  testID = 'rate-warning',
+}) {
   if (missing.length === 0)
     return keepsItsPlace && <View style={[styles.fixed, styles.empty, style]} />;
   const Words = keepsItsPlace ? FittedText : AppText;
+  const isCounted = keepsItsPlace && missing.length > CODES_IN_A_LINE;
   return (
     <PressableScale
       onPress={onPress}
+      aria-label={rateWarningText(missing)}
       accessibilityHint="Opens exchange rates"
-      style={[styles.warning, keepsItsPlace && styles.fixed, style]}
+      style={[styles.warning, keepsItsPlace && styles.fixed, endsRow && styles.tucked, style]}
     >
-      <AppIcon name="swap-horizontal" size={16} color="brandLabel" />
+      <AppIcon name="swap-horizontal" size={14} color="brandLabel" />
       <Words testID={testID} kind="small" color="brandLabel" style={styles.text}>
-        {rateWarningText(missing)}
+        {rateWarningText(isCounted ? [`${missing.length} currencies`] : missing)}
       </Words>
-      <AppIcon name="chevron-forward" size={16} color="brandLabel" />
+      <AppIcon name="chevron-forward" size={14} color="brandLabel" />
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  warning: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space[8] },
+  warning: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space[4] },
   fixed: { height: MIN_TOUCH_SIZE },
   empty: { pointerEvents: 'none' },
+  tucked: { marginTop: -space[12], paddingHorizontal: space[12] },
   text: { flex: 1 },
 });

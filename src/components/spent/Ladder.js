@@ -1,19 +1,47 @@
 // The last 365 days' spend among other things with a price.
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
 import { LADDER_CURRENCY, ladderFor } from '../../journal/figures/ladder';
 import { rangeFigures } from '../../journal/figures/rangeFigures';
 import { last365Days } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
+import { SmallGlasses } from '../glass/SmallGlasses';
 import { RateWarning } from '../rates/RateWarning';
 import { ListGroup } from '../ui/lists/ListGroup';
 import { ListRow } from '../ui/lists/ListRow';
+import { AppIcon } from '../ui/text/AppIcon';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
-import { LadderMarker } from './LadderMarker';
+import { LadderRung } from './LadderRung';
 
 const TITLE = 'A year of beer';
+
+const ICONS = {
+  bus: 'bus',
+  cinema: 'film',
+  pizza: 'pizza',
+  trainers: 'footsteps',
+  bicycle: 'bicycle',
+  camping: 'bonfire',
+  subscriptions: 'musical-notes',
+  console: 'game-controller',
+  gym: 'barbell',
+  espresso: 'cafe',
+  tokyo: 'airplane',
+  scooter: 'speedometer',
+  world: 'earth',
+  sailboat: 'boat',
+  car: 'car',
+  space: 'rocket',
+};
+
+const MARKER_GLASS = (
+  <Svg width={20} height={20}>
+    <SmallGlasses glasses={[{ x: 10, y: 10, fill: 0.8 }]} scale={0.85} />
+  </Svg>
+);
 
 export function Ladder({ journal, today, onOpenRates }) {
   const styles = useStyles();
@@ -32,21 +60,29 @@ export function Ladder({ journal, today, onOpenRates }) {
     );
   }
 
-  const rows = ladder.items.map(({ id, label, minor }) => (
-    <ListRow
+  const rungs = ladder.items.map(({ id, label, minor, decimals }) => (
+    <LadderRung
       key={id}
-      testID="ladder-item"
+      picture={<AppIcon name={`${ICONS[id]}-outline`} size={17} />}
       label={label}
-      value={format.money(minor, spend.currency)}
+      amount={format.money(minor, spend.currency, decimals)}
     />
   ));
-  if (ladder.reached !== null) {
-    const marker = <LadderMarker key="marker" spend={spend} isBelowAll={ladder.reached === 0} />;
-    rows.splice(ladder.reached, 0, marker);
-  }
+  const marker = (
+    <LadderRung
+      key="marker"
+      isMarker
+      picture={MARKER_GLASS}
+      label={ladder.reached === 0 ? 'You are here, below a bus ticket' : 'You are here'}
+      // An amount that leaves a currency out stands only beside its warning, above the ladder.
+      amount={spend.missing.length === 0 && format.spend(spend)}
+    />
+  );
+  if (ladder.reached !== null) rungs.splice(ladder.reached, 0, marker);
+  const conversion = spend.currency === LADDER_CURRENCY ? '' : ', converted at your dollar rate';
 
   return (
-    <ListGroup title={TITLE} note="These are rough prices, converted at your dollar rate.">
+    <ListGroup title={TITLE} note={`These are rough prices${conversion}.`}>
       <View style={styles.summary}>
         <View testID="ladder-summary" accessible>
           <View style={styles.headline}>
@@ -59,12 +95,12 @@ export function Ladder({ journal, today, onOpenRates }) {
         </View>
         <RateWarning testID="ladder-rate-warning" missing={spend.missing} onPress={onOpenRates} />
       </View>
-      {rows}
+      {rungs}
     </ListGroup>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space[4] },
-  summary: { padding: space[12], backgroundColor: palette.brandTint },
+  summary: { padding: space[12], borderBottomWidth: 1, borderColor: palette.outline },
 }));

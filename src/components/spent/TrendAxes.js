@@ -1,27 +1,16 @@
 // The labels beside and beneath the trend chart.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { toMajor } from '../../journal/money/minorUnits';
+import { axisLabels } from '../../journal/figures/trend';
 import { format } from '../../lib/locale';
 import { typography } from '../../theme/typography';
 import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
 import { PLOT_HEIGHT, PLOT_INSET } from './TrendPlot';
 
-/** Large amounts drop their currency and their zeros, which would crowd out the plot. */
-function amountLabels(amounts, currency) {
-  const majors = amounts.map((minor) => toMajor(minor, currency).toNumber());
-  if (majors.at(-1) < 10_000) {
-    const decimals = majors.every(Number.isInteger) ? 0 : undefined;
-    return amounts.map((minor) => format.money(minor, currency, decimals));
-  }
-  const [size, letter] = majors.at(-1) < 1e6 ? [1e3, 'k'] : [1e6, 'M'];
-  return majors.map((major) => format.number(major / size, 1) + (major > 0 ? letter : ''));
-}
-
 export function AmountAxis({ amounts, currency }) {
   return (
     <View aria-hidden style={styles.amounts}>
-      {amountLabels(amounts, currency).map((label, index) => (
+      {axisLabels(amounts, currency, format).map((label, index) => (
         <View key={index} style={styles.amount}>
           <FittedText kind="note" color="tertiaryLabel" tabular maxFontSizeMultiplier={1.3}>
             {label}

@@ -1,8 +1,12 @@
 // A year's spend placed among other things that it could buy.
+import { decimalsOf } from '../money/currencies';
 import { toMinor } from '../money/minorUnits';
 import { convert, findLink } from '../money/rates';
 
 export const LADDER_CURRENCY = 'USD';
+
+// A price this large shows no decimals, which would make it look exact.
+const ROUGH_FROM_MAJOR = 100;
 
 // Cheapest first. The last column is the item within a sentence.
 const ITEMS = [
@@ -38,11 +42,12 @@ export function ladderFor(spend, rates) {
   const currency = LADDER_CURRENCY;
   const link = findLink(rates, currency, spend.currency);
   if (!link) return null;
-  const items = ITEMS.map(({ id, label, refPriceUSD }) => ({
-    id,
-    label,
-    minor: convert([{ minor: toMinor(refPriceUSD, currency), currency, link }], spend.currency),
-  }));
+  const items = ITEMS.map(({ id, label, refPriceUSD }) => {
+    const price = { minor: toMinor(refPriceUSD, currency), currency, link };
+    const minor = convert([price], spend.currency);
+    const isRough = minor >= toMinor(ROUGH_FROM_MAJOR, spend.currency);
+    return { id, label, minor, decimals: isRough ? 0 : decimalsOf(spend.currency) };
+  });
   if (spend.minor === null) return { items, reached: null, place: null };
   const reached = items.filter((item) => item.minor <= spend.minor).length;
   return { items, reached, place: placeInWords(reached) };

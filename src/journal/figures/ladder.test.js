@@ -1,4 +1,5 @@
 import { aRate } from '../../../test/journals';
+import { british } from '../../../test/rules';
 import { ladderFor } from './ladder';
 
 const inPounds = (minor) => ladderFor({ minor, currency: 'GBP' }, [aRate('USD', 'GBP', 0.8)]);
@@ -37,4 +38,12 @@ test.each([
   [90000000, 'Beyond a rideshare launch to space'],
 ])('%d pence is "%s"', (minor, words) => {
   expect(inPounds(minor).place).toBe(words);
+});
+
+test('a price of 100 or more shows no decimals', () => {
+  const { items } = ladderFor({ minor: 0, currency: 'GBP' }, [aRate('USD', 'GBP', 4)]);
+  const prices = items
+    .slice(1, 3)
+    .map(({ minor, decimals }) => british.money(minor, 'GBP', decimals));
+  expect(prices).toEqual(['£60.00', '£100']);
 });

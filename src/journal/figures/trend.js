@@ -1,4 +1,5 @@
 // The chart of a period of Spent.
+import { toMajor } from '../money/minorUnits';
 import { dayRange, eachDay, eachWeek, monthOf } from '../time/calendar';
 import { shortMonthLabel, weekdayLabel } from '../time/dateLabels';
 import { rangeFigures } from './rangeFigures';
@@ -43,12 +44,26 @@ export function trendOf(journal, period, range, today) {
   };
 }
 
-/** Round, evenly spaced amounts from 0 that cover the highest, in at most three steps. */
+// With any fewer, some amounts would not reach the top third of their axis.
+const MOST_STEPS = 4;
+
+/** Round, evenly spaced amounts from 0 that cover the highest. */
 export function axisFor(highestMinor) {
   if (highestMinor === 0) return [0];
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, highestMinor / 3)));
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, highestMinor / MOST_STEPS)));
   const step = [1, 2, 5, 10]
     .map((each) => each * magnitude)
-    .find((each) => each * 3 >= highestMinor);
+    .find((each) => each * MOST_STEPS >= highestMinor);
   return Array.from({ length: Math.ceil(highestMinor / step) + 1 }, (_, index) => index * step);
+}
+
+/** Large amounts drop their currency and their zeros, which would crowd out the plot. */
+export function axisLabels(amounts, currency, format) {
+  const majors = amounts.map((minor) => toMajor(minor, currency).toNumber());
+  if (majors.at(-1) < 10_000) {
+    const decimals = majors.every(Number.isInteger) ? 0 : undefined;
+    return amounts.map((minor) => format.money(minor, currency, decimals));
+  }
+  const [size, letter] = majors.at(-1) < 1e6 ? [1e3, 'k'] : [1e6, 'M'];
+  return majors.map((major) => format.number(major / size, 1) + (major > 0 ? letter : ''));
 }

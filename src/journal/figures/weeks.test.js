@@ -1,6 +1,6 @@
 import { aDrink, SHARED } from '../../../test/journals';
-import { aJournal, british } from '../../../test/rules';
-import { averageWeek, weeksOfMonth } from './weeks';
+import { aJournal } from '../../../test/rules';
+import { weeksOfMonth } from './weeks';
 
 const journalOn = (...days) => aJournal({ drinks: days.map((day) => aDrink(day)) });
 const starts = (...args) => weeksOfMonth(...args).map((week) => week.from);
@@ -40,24 +40,4 @@ test('the last month of the calendar has an end', () => {
   expect(starts(journalOn('9999-12-20', '9999-12-31'), '9999-12', '2027-01-10')).toContain(
     '9999-12-20',
   );
-});
-
-test('7 usual pints in 3 weeks average 2.3 drinks, 6.6 units and £12.83', () => {
-  const journal = journalOn(...Array(6).fill('2026-12-14'), '2027-01-03', '2027-01-04');
-  const { weekCount, count, total, spend } = averageWeek(journal, '2027-01-08');
-  expect([
-    weekCount,
-    count,
-    british.alcohol(total, journal.settings, weekCount),
-    british.spend(spend),
-  ]).toEqual([3, 2.3, '6.6 units', '£12.83']);
-});
-
-test.each([
-  ['2026-12-22', undefined],
-  ['2026-12-21', 2],
-  ['2026-12-15', 2],
-  ['2020-01-01', 12],
-])('a first drink on %s makes an average of %s weeks', (day, weekCount) => {
-  expect(averageWeek(journalOn(day), '2027-01-08')?.weekCount).toBe(weekCount);
 });

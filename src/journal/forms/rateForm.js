@@ -1,38 +1,48 @@
-// The form for one row of the rates editor. Its result is the records to save, without their date.
+// The form for one row of the rates editor. It holds both readings, `rate` and `inverse`, and the one
+// that was last `typed` is the one stored. Its result is the records to save, without their date.
 import { number, object } from 'yup';
-import { quoteOf } from '../money/rateRows';
-import { rateField } from './fields';
+import { workedOutRate } from '../money/rateRows';
+import { fieldValue, ignoredAs, rateField } from './fields';
 import { numberText } from './parseNumber';
 
-/** A rate that is worked out or turned over is shown rounded, so unedited it keeps its records. */
-export function recordsToSave(row, { rate, isSwapped }) {
-  const quote = quoteOf(row, isSwapped);
-  return rate === quote.perDisplayUnit ? row.link.path : [{ ...quote, perDisplayUnit: rate }];
+const OTHER = { rate: 'inverse', inverse: 'rate' };
+
+/** The pair that each of the two fields quotes. */
+export const readingsOf = ({ currency, displayCurrency }) => ({
+  rate: { currency, displayCurrency },
+  inverse: { currency: displayCurrency, displayCurrency: currency },
+});
+
+/** A worked-out rate is shown rounded, so unedited it keeps the records that it comes from. */
+export function recordsToSave(row, typed, perDisplayUnit) {
+  const pair = readingsOf(row)[typed];
+  const isUnedited =
+    pair.currency === row.quote?.currency && perDisplayUnit === row.quote.perDisplayUnit;
+  return isUnedited ? row.link.path : [{ ...pair, perDisplayUnit }];
 }
 
-/** While `isSwapped`, the field is how much of the row's currency 1 of the display currency buys. */
 export function rateForm(row, { format }) {
-  const { link } = row;
+  const { quote } = row;
+  const textOf = (value) => numberText(value, format.decimalMark);
+  const shown = quote && { value: quote.perDisplayUnit, text: textOf(quote.perDisplayUnit) };
 
-  function shownFor(isSwapped) {
-    const { perDisplayUnit: value } = quoteOf(row, isSwapped);
-    return link && { value, text: numberText(value, format.decimalMark) };
+  const field = (name) =>
+    number().when('typed', ([typed]) =>
+      typed === name ? rateField(shown, format) : ignoredAs(null),
+    );
+  const schema = object({ rate: field('rate'), inverse: field('inverse') });
+
+  function valuesFor(typed, text) {
+    const values = { typed, [typed]: text };
+    const rate = fieldValue(schema, typed, values);
+    return { ...values, [OTHER[typed]]: rate ? textOf(workedOutRate(1, rate)) : '' };
   }
 
+  const opensOn = quote?.currency === row.displayCurrency ? 'inverse' : 'rate';
   return {
-    defaultValues: { isSwapped: row.isSwapped, rate: shownFor(row.isSwapped)?.text ?? '' },
-    schema: object({
-      rate: number().when('isSwapped', ([isSwapped]) => rateField(shownFor(isSwapped), format)),
-    }),
-
-    // A typed number was meant for the way round that is chosen next. The stored one turns over.
-    followChange(values, changes) {
-      const isUnedited = values.rate === shownFor(values.isSwapped)?.text;
-      return 'isSwapped' in changes && isUnedited
-        ? { ...changes, rate: shownFor(changes.isSwapped).text }
-        : changes;
-    },
-
-    toResult: (values) => recordsToSave(row, values),
+    defaultValues: valuesFor(opensOn, shown?.text ?? ''),
+    schema,
+    followChange: (_, changes) => valuesFor(...Object.entries(changes)[0]),
+    toResult: (values) => recordsToSave(row, values.typed, values[values.typed]),
   };
 }

@@ -1,52 +1,40 @@
-// The rows of the rates editor.
+// The rows of the rates editor. A pair is `{ currency, displayCurrency }`, and a quote is a pair with
+// its `perDisplayUnit`, as in a record.
 import { divideToDigits } from '../decimal';
 import { commonestPrice, currenciesUsed } from '../drinks/history';
 import { LADDER_CURRENCY } from '../figures/ladder';
 import { toMinor } from './minorUnits';
-import { currenciesWithRates, findLink, ratesOf } from './rates';
+import { findLink, pairOf } from './rates';
 
 const WORKED_OUT_DIGITS = 6;
 const SAMPLE_MAJOR = 100;
 
-/**
- * A row's rate as the fields of a record, either way round. It is as typed if it was typed that way,
- * and rounded if not.
- */
-export function quoteOf({ currency: own, displayCurrency: display, link }, isSwapped) {
-  const [currency, displayCurrency] = isSwapped ? [display, own] : [own, display];
-  if (!link) return { currency, displayCurrency };
-  const [record, secondRecord] = link.path;
-  const [dividend, divisor] = isSwapped
-    ? [link.denominator, link.numerator]
-    : [link.numerator, link.denominator];
-  const isAsTyped = !secondRecord && record.currency === currency;
-  const perDisplayUnit = isAsTyped
-    ? record.perDisplayUnit
-    : divideToDigits(dividend, divisor, WORKED_OUT_DIGITS);
-  return { currency, displayCurrency, perDisplayUnit };
+/** A rate that nobody typed is shown rounded. */
+export const workedOutRate = (numerator, denominator) =>
+  divideToDigits(numerator, denominator, WORKED_OUT_DIGITS);
+
+/** The pairs that totals and the ladder need, and then that of every other stored rate. */
+export function ratePairs({ days, rates, settings: { logCurrency, displayCurrency } }) {
+  const toDisplay = (currency) => ({ currency, displayCurrency });
+  const needed = [...currenciesUsed(days), logCurrency, LADDER_CURRENCY].sort().map(toDisplay);
+  const stored = rates.map((rate) =>
+    rate.currency === displayCurrency ? toDisplay(rate.displayCurrency) : rate,
+  );
+  const pairs = new Map([...needed, ...stored].map((pair) => [pairOf(pair), pair]));
+  return [...pairs.values()].filter((pair) => pair.currency !== pair.displayCurrency);
 }
 
-/** `sampleMinor` is an amount to preview the rate with: one the person has paid, if there is any. */
-export function rateRows({ days, rates, settings: { logCurrency, displayCurrency } }) {
-  const codes = new Set([
-    ...currenciesUsed(days),
-    logCurrency,
-    LADDER_CURRENCY,
-    ...currenciesWithRates(rates),
-  ]);
-  codes.delete(displayCurrency);
-  return [...codes].sort().map((currency) => {
-    const link = findLink(rates, currency, displayCurrency);
-    const isWorkedOut = link?.path.length > 1;
-    return {
-      currency,
-      displayCurrency,
-      link,
-      isWorkedOut,
-      isSwapped: !isWorkedOut && link?.path[0].currency === displayCurrency,
-      // With no way to the display currency, its rates against others must still be removable.
-      records: link?.path ?? ratesOf(rates, currency),
-      sampleMinor: commonestPrice(days, currency) ?? toMinor(SAMPLE_MAJOR, currency),
-    };
-  });
+/**
+ * A pair with its `link`, its own `record` and the `quote` to show, each `null` if there is none.
+ * `sampleMinor` is an amount to preview the rate with: one the person has paid, if there is any.
+ */
+export function rateRow({ days, rates }, { currency, displayCurrency }) {
+  const pair = { currency, displayCurrency };
+  const link = findLink(rates, currency, displayCurrency);
+  const record = link?.path.length === 1 ? link.path[0] : null;
+  const quote =
+    record ??
+    (link && { ...pair, perDisplayUnit: workedOutRate(link.numerator, link.denominator) });
+  const sampleMinor = commonestPrice(days, currency) ?? toMinor(SAMPLE_MAJOR, currency);
+  return { ...pair, link, record, quote, sampleMinor };
 }

@@ -2,10 +2,9 @@
 // `displayCurrency`, and there is one record for each pair, in either direction.
 import { Big } from 'big.js';
 import { divideRounded, timesTenTo } from '../decimal';
-import { daysApart } from '../time/calendar';
+import { addDays } from '../time/calendar';
 import { instantOf, wallDay } from '../time/timestamps';
 import { decimalsOf } from './currencies';
-import { toMajor } from './minorUnits';
 
 const FRESH_DAYS = 90;
 
@@ -20,7 +19,7 @@ export const mergeRates = (rates, others) => [
 
 export const isNewer = (a, b) => instantOf(a.updatedAt) > instantOf(b.updatedAt);
 
-export const isStale = (rate, today) => daysApart(wallDay(rate.updatedAt), today) > FRESH_DAYS;
+export const isStale = (rate, today) => wallDay(rate.updatedAt) < addDays(today, -FRESH_DAYS);
 
 // A list of rates is replaced whenever it changes, so what was worked out from one stays true of it.
 const indexes = new WeakMap();
@@ -39,12 +38,6 @@ function indexOf(rates) {
   }
   return indexes.get(rates);
 }
-
-export const currenciesWithRates = (rates) => [...indexOf(rates).records.keys()];
-
-export const ratesOf = (rates, currency) => [
-  ...(indexOf(rates).records.get(currency)?.values() ?? []),
-];
 
 const olderOf = ([first, second = first]) => (isNewer(first, second) ? second : first);
 
@@ -90,11 +83,14 @@ export function findLink(rates, from, to) {
  * minor units of `to`.
  */
 export function convert(amounts, to, divisor = 1) {
+  if (divisor === 1 && amounts.every(({ currency }) => currency === to)) {
+    return amounts.reduce((sum, { minor }) => sum + minor, 0);
+  }
   let [sum, denominator] = [Big(0), Big(1)];
   for (const { minor, currency, link } of amounts) {
-    const amount = toMajor(minor, currency).times(link.numerator);
+    const amount = timesTenTo(minor, decimalsOf(to) - decimalsOf(currency)).times(link.numerator);
     sum = sum.times(link.denominator).plus(amount.times(denominator));
     denominator = denominator.times(link.denominator);
   }
-  return divideRounded(timesTenTo(sum, decimalsOf(to)), denominator.times(divisor));
+  return divideRounded(sum, denominator.times(divisor));
 }

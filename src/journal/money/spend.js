@@ -2,25 +2,30 @@
 import { paidFor } from '../drinks/drinks';
 import { convert, findLink } from './rates';
 
-function totalsByCurrency(drinks) {
+/** By code, as `{ currency, count, minor, link, converted }`. Without a rate, the last two are `null`. */
+function totalsOf(drinks, rates, displayCurrency) {
   const totals = new Map();
   for (const drink of drinks) {
-    const total = totals.get(drink.currency) ?? { currency: drink.currency, count: 0, minor: 0 };
+    const total = totals.get(drink.currency) ?? { count: 0, minor: 0 };
     total.count += 1;
     total.minor += paidFor(drink);
     totals.set(drink.currency, total);
   }
-  return [...totals.keys()].sort().map((currency) => totals.get(currency));
+  return [...totals.keys()].sort().map((currency) => {
+    const { count, minor } = totals.get(currency);
+    const link = findLink(rates, currency, displayCurrency);
+    const converted = link && convert([{ minor, currency, link }], displayCurrency);
+    return { currency, count, minor, link, converted };
+  });
 }
 
 /**
- * The converted sum of some totals, over `divisor`. `missing` names the currencies that were paid in
- * but have no rate. `minor` leaves them out, and is `null` when that leaves nothing.
+ * The `totals` in each currency, and their converted sum over `divisor`. `missing` names those that
+ * were paid in but have no rate. `minor` leaves them out, and is `null` when that leaves nothing.
  */
-export function convertTotals(totals, { rates, settings: { displayCurrency } }, divisor) {
-  const paid = totals
-    .filter((total) => total.minor > 0)
-    .map((total) => ({ ...total, link: findLink(rates, total.currency, displayCurrency) }));
+export function spendOn(drinks, { rates, settings: { displayCurrency } }, divisor) {
+  const totals = totalsOf(drinks, rates, displayCurrency);
+  const paid = totals.filter((total) => total.minor > 0);
   const known = paid.filter((total) => total.link);
   const missing = paid.filter((total) => !total.link).map((total) => total.currency);
   const isUnknown = missing.length > 0 && known.length === 0;
@@ -31,5 +36,3 @@ export function convertTotals(totals, { rates, settings: { displayCurrency } }, 
     minor: isUnknown ? null : convert(known, displayCurrency, divisor),
   };
 }
-
-export const spendOn = (drinks, journal) => convertTotals(totalsByCurrency(drinks), journal);

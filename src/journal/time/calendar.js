@@ -4,6 +4,7 @@ import moment from 'moment';
 import { twoDigits } from './timestamps';
 
 const FIRST_WEEKDAY = { sun: 0, mon: 1 };
+const DAY_MS = 86_400_000;
 
 // A day key is an ISO date. Date reads and writes those far faster than moment's format strings do.
 export const dateOf = (dayKey) => moment.utc(Date.parse(dayKey));
@@ -11,7 +12,14 @@ const keyOf = (date) => date.toISOString().slice(0, 10);
 
 export const addDays = (dayKey, days) => keyOf(dateOf(dayKey).add(days, 'days'));
 
-export const daysApart = (from, to) => dateOf(to).diff(dateOf(from), 'days');
+// Every tap asks this, and so does each day of a trip, so it makes no moment.
+export const daysApart = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The date of an instant at the offset that a timestamp carries. */
+export const dayAt = (instant, timestamp) =>
+  moment.utc(instant).utcOffset(timestamp).format('YYYY-MM-DD');
+
+export const earlierOf = (a, b) => (a < b ? a : b);
 
 export const laterOf = (a, b) => (a > b ? a : b);
 
@@ -50,9 +58,6 @@ export const yearRange = (year) => ({
   to: `${monthKey(year, 12)}-31`,
 });
 
-export const monthsOfYear = (year) =>
-  Array.from({ length: 12 }, (_, index) => monthKey(year, index + 1));
-
 /** The months that a range touches. */
 export function eachMonth({ from, to }) {
   const [first, last] = [from, to].map((day) => 12 * yearOf(day) + Number(day.slice(5, 7)) - 1);
@@ -72,10 +77,17 @@ export function eachWeek({ from, to }, weekStart) {
   }));
 }
 
+/** The same weeks, whole. */
+export const weeksTouching = (range, weekStart) =>
+  eachWeek(range, weekStart).map((week) =>
+    daysApart(week.from, week.to) < 6 ? weekRange(week.from, weekStart) : week,
+  );
+
 /** A month as rows of seven day keys, with `null` where a cell belongs to another month. */
 export function monthGrid(month, weekStart) {
-  const range = monthRange(month);
-  const cells = [...Array(placeInWeek(range.from, weekStart)).fill(null), ...eachDay(range)];
+  const length = dateOf(`${month}-01`).daysInMonth();
+  const days = Array.from({ length }, (_, index) => `${month}-${twoDigits(index + 1)}`);
+  const cells = [...Array(placeInWeek(days[0], weekStart)).fill(null), ...days];
   return Array.from({ length: Math.ceil(cells.length / 7) }, (_, row) =>
     Array.from({ length: 7 }, (__, column) => cells[row * 7 + column] ?? null),
   );

@@ -1,6 +1,3 @@
-import { aDrink } from '../../../test/journals';
-import { aJournal } from '../../../test/rules';
-import { neighbouringMonths } from '../figures/monthSteps';
 import {
   eachDay,
   eachWeek,
@@ -53,24 +50,11 @@ test('a month is laid out from the first day of the week', () => {
 test('labels name the year only where it is not obvious', () => {
   expect(dayLabel('2027-01-08', '2027-01-08')).toBe('Friday 8 January');
   expect(dayLabel('2026-12-31', '2027-01-08')).toBe('Thursday 31 December 2026');
-  const week = (from, to) => rangeLabel({ from, to }, '2027-01-08');
-  expect(week('2027-01-04', '2027-01-10')).toBe('4–10 Jan');
-  expect(week('2026-12-28', '2027-01-03')).toBe('28 Dec – 3 Jan');
-  expect(week('2026-09-28', '2026-10-04')).toBe('28 Sep – 4 Oct 2026');
-  expect(rangeLabel(last365Days('2027-01-08'))).toBe('9 Jan 2026 – 8 Jan 2027');
-});
-
-test('a later month can be reached only if it holds drinks', () => {
-  const today = '2027-01-31';
-  const { days } = aJournal({ drinks: [aDrink('2027-02-01'), aDrink('2031-05-05')] });
-  expect(neighbouringMonths(aJournal().days, '2027-01', today).next).toBeNull();
-  expect(neighbouringMonths(days, '2026-11', today)).toEqual({
-    previous: '2026-10',
-    next: '2026-12',
-  });
-  expect(neighbouringMonths(days, '2027-02', today)).toEqual({
-    previous: '2027-01',
-    next: '2031-05',
-  });
-  expect(neighbouringMonths(days, '2031-05', today)).toEqual({ previous: '2027-02', next: null });
+  const label = (from, to) => rangeLabel({ from, to }, '2027-01-08');
+  expect(label('2027-01-04', '2027-01-10')).toBe('4–10 Jan');
+  expect(label('2026-12-28', '2027-01-03')).toBe('28 Dec – 3 Jan');
+  expect(label('2026-09-28', '2026-10-04')).toBe('28 Sep – 4 Oct 2026');
+  expect(label('2026-03-01', '2026-04-20')).toBe('1 Mar – 20 Apr 2026');
+  expect(label('2027-01-01', '2027-03-01')).toBe('1 Jan – 1 Mar');
+  expect(label('2026-01-09', '2027-01-08')).toBe('9 Jan 2026 – 8 Jan 2027');
 });

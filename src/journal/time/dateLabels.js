@@ -21,7 +21,8 @@ export const weekdayLabel = (dayKey) => dateOf(dayKey).format('ddd');
 
 /** "4–10 Jan" or "28 Dec – 3 Jan", with a year unless it is plainly today's. */
 export function rangeLabel({ from, to }, today) {
-  if (daysApart(from, to) > 31) return `${dateLabel(from)} – ${dateLabel(to)}`;
+  const needsBothYears = !isSameYear(from, to) && daysApart(from, to) > 31;
+  if (needsBothYears) return `${dateLabel(from)} – ${dateLabel(to)}`;
   const end = isSameYear(to, today) ? dateOf(to).format('D MMM') : dateLabel(to);
   if (from === to) return end;
   if (monthOf(from) === monthOf(to)) return `${dateOf(from).format('D')}–${end}`;

@@ -5,18 +5,33 @@ import { RateSheet } from '../../components/rates/RateSheet';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { CardList } from '../../components/ui/lists/CardList';
-import { rateRows } from '../../journal/money/rateRows';
+import { ratePairs } from '../../journal/money/rateRows';
+import { pairOf } from '../../journal/money/rates';
 import { useActions, useJournal } from '../../store/hooks';
 
 export function RatesScreen({ navigation }) {
   const { journal, today } = useJournal();
   const { saveRates, removeRate } = useActions();
   const [openRow, setOpenRow] = useState(null);
+  const { displayCurrency } = journal.settings;
+
+  function renderRow(pair) {
+    const against = pair.displayCurrency === displayCurrency ? '' : `-${pair.displayCurrency}`;
+    return (
+      <RateRow
+        testID={`rate-row-${pair.currency}${against}`}
+        journal={journal}
+        pair={pair}
+        today={today}
+        onOpen={setOpenRow}
+      />
+    );
+  }
 
   const header = (
     <TitleBar
       title="Exchange rates"
-      subtitle={`Totals are shown in ${journal.settings.displayCurrency}`}
+      subtitle={`Totals are shown in ${displayCurrency}`}
       onBack={navigation.goBack}
     />
   );
@@ -24,9 +39,9 @@ export function RatesScreen({ navigation }) {
   return (
     <ScreenFrame header={header}>
       <CardList
-        data={rateRows(journal)}
-        keyExtractor={(row) => row.currency}
-        renderRow={(row) => <RateRow row={row} today={today} onPress={() => setOpenRow(row)} />}
+        data={ratePairs(journal)}
+        keyExtractor={pairOf}
+        renderRow={renderRow}
         emptyText="No rates are needed. A currency appears here once you log a drink in it."
         note="The app never goes online, so rates are the ones that you enter. One rate covers every drink in its currency, past ones too."
       />

@@ -1,6 +1,6 @@
 // Spent: totals in each currency and in one, how they moved, and what a year of them would buy.
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { CurrencyDropdown } from '../../components/forms/CurrencyDropdown';
 import { PintGlass } from '../../components/glass/PintGlass';
 import { Ladder } from '../../components/spent/Ladder';
@@ -12,12 +12,23 @@ import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { hasPaidDrink } from '../../journal/drinks/history';
 import { useActions, useJournal } from '../../store/hooks';
+import { usePlace } from '../usePlace';
+import { CurrencySheet } from './CurrencySheet';
 
-export function SpentScreen({ navigation }) {
+const THIS_WEEK = { period: 'week', dayKey: null };
+
+export function SpentScreen({ navigation, route: { params } }) {
   const { journal, today } = useJournal();
   const { saveSettings } = useActions();
+  const [openCurrency, setOpenCurrency] = useState(null);
   const scroller = useRef(null);
   useScrollToTop(scroller);
+
+  const arrival = params?.showsWeek && params;
+  const [place, setPlace] = usePlace(THIS_WEEK, arrival);
+  useEffect(() => {
+    if (arrival) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [arrival]);
 
   const openRates = () => navigation.navigate('Rates');
   const picker = (
@@ -37,7 +48,15 @@ export function SpentScreen({ navigation }) {
       <ScrollBody ref={scroller}>
         {hasPaidDrink(journal.days) ? (
           <>
-            <PeriodSpend journal={journal} today={today} picker={picker} onOpenRates={openRates} />
+            <PeriodSpend
+              journal={journal}
+              today={today}
+              place={place}
+              picker={picker}
+              onMove={setPlace}
+              onOpenCurrency={setOpenCurrency}
+              onOpenRates={openRates}
+            />
             <Ladder journal={journal} today={today} onOpenRates={openRates} />
           </>
         ) : (
@@ -51,6 +70,7 @@ export function SpentScreen({ navigation }) {
           </>
         )}
       </ScrollBody>
+      {openCurrency && <CurrencySheet {...openCurrency} onClose={() => setOpenCurrency(null)} />}
     </ScreenFrame>
   );
 }

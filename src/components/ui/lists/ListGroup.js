@@ -4,9 +4,9 @@ import { space } from '../../../theme/metrics';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
 
-export function ListGroup({ title, note, children }) {
+export function ListGroup({ testID, title, note, children }) {
   return (
-    <View style={styles.group}>
+    <View testID={testID} style={styles.group}>
       {title && (
         <AppText
           role="heading"

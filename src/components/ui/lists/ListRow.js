@@ -15,7 +15,6 @@ export function ListRow({
   detail,
   note,
   value,
-
   isBusy,
   disabled,
   onPress,
@@ -32,17 +31,19 @@ export function ListRow({
         </View>
       )}
       <View style={[styles.words, disabled && DISABLED]}>
-        <View style={styles.line}>
-          <AppText kind={labelKind} style={styles.shrinks}>
-            {label}
-            {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
-          </AppText>
-          {value && (
-            <FittedText color="secondaryLabel" tabular>
-              {value}
-            </FittedText>
-          )}
-        </View>
+        {label && (
+          <View style={styles.line}>
+            <AppText kind={labelKind} style={styles.shrinks}>
+              {label}
+              {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
+            </AppText>
+            {value && (
+              <FittedText color="secondaryLabel" tabular>
+                {value}
+              </FittedText>
+            )}
+          </View>
+        )}
         {note && (
           <AppText kind="note" color="tertiaryLabel">
             {note}
