@@ -12,7 +12,8 @@ const NOT_LOADED = 'part of the journal had not loaded when that file was made';
 const SAVED_AGAIN = 'If another program saved it, use the original.';
 
 const OUR_START = /^\{\s*"(?:formatVersion|exportedAt|drinks|settings|rates|raw)"/;
-const TABLE = /^(?![{[<%])[^\0]*[,;\t][^\0]*$/;
+// Text with separators, and with no sign of being markup, binary or records.
+const TABLE = /^(?![{[<%]|[^]*(?:\0|\{\s*"))[^]*[,;\t]/;
 
 /** Why a file that starts with this text cannot be restored. */
 function causeFor(start) {

@@ -78,6 +78,7 @@ test.each([
   ['rich text', String.raw`{\rtf1\ansi{\fonttbl\f0 Helvetica;} Two pints, Friday}`],
   ["another app's file", '{"entries":[{"date":"2027-01-08"}]}'],
   ["another app's broken file", '{"entries":[{"drinks":2}'],
+  ['a mail that quotes an export', `Here it is:\n${JSON.stringify(file, null, 2)}`],
   ['a note', 'Two pints on Friday'],
 ])("%s isn't an export, and no more is said", (_, text) => {
   expect(() => readPickedFile(text)).toThrow(/^That file isn't an export from this app\.$/);

@@ -20,7 +20,9 @@ export function createSpareCopy({ spareFile, clock }) {
 
   async function isCurrent(journal) {
     // iOS may have cleared its cache since.
-    if (copied) return journal === copied && spareFile.keys().length > 0;
+    const keys = spareFile.keys();
+    if (keys.length === 0) return false;
+    if (copied) return journal === copied;
     // The app may have been closed between a change and its copy. One that cannot be read is replaced.
     const text = await spareFile.read().catch(() => null);
     return text !== null && afterItsTime(text) === afterItsTime(spareText(journal));
