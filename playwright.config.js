@@ -8,6 +8,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -8,12 +8,11 @@ const PHONES = {
   light: { deviceScaleFactor: 2, checksAxe: true },
   dark: { deviceScaleFactor: 2, colorScheme: 'dark', checksAxe: true },
   small: { viewport: SMALL },
-  'small-dark': { viewport: SMALL, colorScheme: 'dark' },
   'large-text': { viewport: SMALL, textScale: 2 },
   thai: { viewport: SMALL, locale: 'th-TH' },
   arabic: { viewport: SMALL, locale: 'ar-EG' },
   american: { viewport: SMALL, locale: 'en-US' },
-  german: { viewport: SMALL, locale: 'de-DE' },
+  'german-dark': { viewport: SMALL, locale: 'de-DE', colorScheme: 'dark' },
 };
 
 /** Scales the text styles as a phone's setting would, with no cap. Icons keep their size. */
@@ -49,6 +48,17 @@ function layoutFaults() {
   return [...cut, ...small].map((element) => element.dataset.testid ?? element.textContent);
 }
 
+/** Words drawn below 11 points. A figure may shrink further, with its currency code or its "ml". */
+function tinyWords() {
+  return [...document.querySelectorAll('#root :not([inert] *)')].flatMap((element) => {
+    const texts = [...element.childNodes].filter((node) => node instanceof Text);
+    const words = texts.map((text) => text.data).join('');
+    if (!/[A-Za-z][a-z]{2}/.test(words) || !element.checkVisibility()) return [];
+    const size = parseFloat(getComputedStyle(element).fontSize);
+    return size < 11 ? `${words}: ${size.toFixed(1)} px` : [];
+  });
+}
+
 for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES)) {
   test.describe(name, () => {
     test.use({ ...options, reducedMotion: 'reduce' });
@@ -57,14 +67,22 @@ for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES
       test(`${tourName}: every screen fits, and can be read and reached`, async ({ app, page }) => {
         test.slow();
         if (textScale) await page.addInitScript(scaleText, textScale);
+        await page.addLocatorHandler(app.get('double-tap-guard'), () =>
+          page.clock.fastForward(400),
+        );
         await tour({ app, page }, async (screen) => {
           await page.waitForTimeout(100);
           await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
           expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+          expect.soft(await page.evaluate(tinyWords), screen).toEqual([]);
           const words = await page.locator('body').innerText();
           expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);
           if (!checksAxe) return;
-          const { violations } = await new AxeBuilder({ page }).analyze();
+          // The legacy mode runs in the page itself, where the other opens a second one.
+          const axe = new AxeBuilder({ page })
+            .setLegacyMode()
+            .options({ resultTypes: ['violations'] });
+          const { violations } = await axe.analyze();
           const faults = violations
             .filter(({ impact }) => impact === 'serious' || impact === 'critical')
             .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

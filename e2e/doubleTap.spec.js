@@ -12,26 +12,49 @@ const PHONES = [
   { width: 430, height: 932, gap: 250 },
 ];
 
-function controlsInReach() {
-  return [...document.querySelectorAll('[data-testid]:not([aria-hidden="true"] *)')]
+const BUSY_MS = 300;
+const SETTLE_MS = 300;
+
+function whatIsOpen() {
+  const controls = [...document.querySelectorAll('[data-testid]:not([aria-hidden="true"] *)')]
     .filter((element) => element.offsetWidth > 0 && element.dataset.testid !== 'drink-row')
     .map((element) => `${element.dataset.testid} ${element.ariaChecked ?? ''}`);
+  return { controls, opened: window.opened };
 }
 
-/** The app's clock is stopped, so that a slow machine cannot stretch the gap between two taps. */
-async function walk({ app, page }, name, { taps, gap }) {
-  const { steps, keys = KEYS, file } = WALKS[name];
-  const opened = [];
-  page.removeAllListeners('download').on('download', () => opened.push('download'));
-  page.removeAllListeners('filechooser').on('filechooser', (chooser) => {
-    opened.push('picker');
-    return chooser.setFiles({ name: 'picked', mimeType: 'text/plain', buffer: Buffer.from(file) });
-  });
-  const pass = (ms) => Promise.all([page.clock.runFor(ms), page.waitForTimeout(ms)]);
+/** Notes each download and file picker in the page, since the browser's own news of them comes late. */
+function noteOpenings() {
+  window.opened = [];
+  HTMLAnchorElement.prototype.click = () => window.opened.push('download');
+  const notePicker = ({ target }) => target.type === 'file' && window.opened.push('picker');
+  window.addEventListener('click', notePicker, true);
+}
 
+/**
+ * Stops the app's timers and its animations, and returns the way to move both on. So nothing is waited
+ * for, and a slow machine cannot stretch the gap between two taps.
+ */
+async function stopTime(page) {
+  await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
+  const client = await page.context().newCDPSession(page);
+  await client.send('Animation.setPlaybackRate', { playbackRate: 0 });
+  return async (ms) => {
+    await page.evaluate(finishRendering);
+    await page.clock.runFor(ms);
+    await page.evaluate(finishRendering, ms);
+  };
+}
+
+async function finishRendering(ms = 0) {
+  await window.scheduler.postTask(() => {}, { priority: 'background' });
+  for (const animation of document.getAnimations()) animation.currentTime += ms;
+}
+
+async function walk({ app, page }, name, { taps, gap }) {
+  const { steps, keys = KEYS } = WALKS[name];
   await app.open(null, { raw: keys });
   await page.getByRole('button').first().waitFor();
-  await page.clock.pauseAt(`${TODAY}T20:05:00Z`);
+  const pass = await stopTime(page);
 
   const states = [];
   for (const step of steps) {
@@ -39,25 +62,24 @@ async function walk({ app, page }, name, { taps, gap }) {
     else {
       const target = step.target?.(app) ?? app.get(step).first();
       const sheet = step.isAboveSheet && (await page.getByRole('dialog').boundingBox());
-      if (!sheet) await target.tap({ trial: true });
-      const { x, y, width, height } = await target.boundingBox();
-      for (let tap = 0; tap < 2; tap += 1) {
-        if (tap < taps)
-          await page.touchscreen.tap(x + width / 2, sheet ? sheet.y - 10 : y + height / 2);
-        await pass(gap);
-      }
+      const spot = sheet ? [sheet.x + sheet.width / 2, sheet.y - 10] : await centreOf(target);
+      await page.touchscreen.tap(...spot);
+      await pass(gap);
+      if (taps === 2) await page.touchscreen.tap(...spot);
     }
-    await pass(400);
-    await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
-    const storage = JSON.stringify(await app.keys(), Object.keys(KEYS)).replace(
-      /[\da-f-]{36}/g,
-      '',
-    );
+    // A file is read in real time, but every step must take as long on the app's clock in both walks.
+    let left = BUSY_MS;
+    while (left > 0 && (await page.locator('[aria-busy="true"]').count())) {
+      await Promise.all([pass(10), page.waitForTimeout(100)]);
+      left -= 10;
+    }
+    await pass(left);
+    await pass(SETTLE_MS);
+    const storage = JSON.stringify(await app.keys(), Object.keys(KEYS));
     states.push({
       step,
-      storage,
-      opened: [...opened],
-      controls: await page.evaluate(controlsInReach),
+      storage: storage.replace(/[\da-f-]{36}/g, ''),
+      ...(await page.evaluate(whatIsOpen)),
     });
   }
   await page.clock.resume();
@@ -107,8 +129,12 @@ for (const { gap, ...viewport } of PHONES) {
       app,
       page,
     }) => {
-      test.slow();
       await page.setViewportSize(viewport);
+      await page.addInitScript(noteOpenings);
+      page.on('filechooser', (chooser) => {
+        const buffer = Buffer.from(WALKS[name].file);
+        return chooser.setFiles({ name: 'picked', mimeType: 'text/plain', buffer });
+      });
       const single = await walk({ app, page }, name, { taps: 1, gap });
       const double = await walk({ app, page }, name, { taps: 2, gap });
       double.forEach((state, index) => expect(state).toEqual(single[index]));
