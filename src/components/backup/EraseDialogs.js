@@ -1,4 +1,5 @@
-// The two questions before all data is deleted.
+// The two questions before all data is deleted. Their answers change sides, so that no run of taps on
+// one spot can pass both.
 import { useState } from 'react';
 import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 
@@ -6,12 +7,14 @@ const FIRST = {
   title: 'Delete all data?',
   text: 'Every drink, rate and setting will be removed from this phone. Export first to keep a copy.',
   confirmLabel: 'Continue',
+  direction: 'row-reverse',
 };
 
 const SECOND = {
   title: 'Delete it for good?',
   text: 'This cannot be undone. Unless you have made an export, there is no other copy of your journal.',
-  confirmLabel: 'Delete everything',
+  confirmLabel: 'Delete',
+  direction: 'row',
 };
 
 export function EraseDialogs({ onErase, onClose }) {

@@ -1,17 +1,31 @@
-// A full-width button: amber for the main action, muted for the rest, solid ink for one that deletes.
+// A button: amber for the main action, muted for the rest, solid ink for one that deletes.
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { DISABLED, radii, space } from '../../../theme/metrics';
 import { paletteStyles, usePalette } from '../../../theme/PaletteProvider';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
+import { FittedText } from '../text/FittedText';
 import { PressableScale } from './PressableScale';
 
 const COLORS = { primary: 'onBrand', secondary: 'label', destructive: 'background' };
 
-/** While it `isBusy` a spinner stands in for its label, which keeps the button's size. */
-export function ActionButton({ label, icon, kind = 'primary', isBusy, disabled, style, ...props }) {
+/**
+ * While it `isBusy` a spinner stands in for its label, which keeps the button's size. The label of one
+ * that `isInRow` shrinks rather than wraps.
+ */
+export function ActionButton({
+  label,
+  icon,
+  kind = 'primary',
+  isInRow,
+  isBusy,
+  disabled,
+  style,
+  ...props
+}) {
   const [styles, palette] = [useStyles(), usePalette()];
   const color = COLORS[kind];
+  const Label = isInRow ? FittedText : AppText;
   return (
     <PressableScale
       {...props}
@@ -20,9 +34,9 @@ export function ActionButton({ label, icon, kind = 'primary', isBusy, disabled, 
       style={[styles.button, styles[kind], disabled && DISABLED, style]}
     >
       {icon && !isBusy && <AppIcon name={icon} color={color} />}
-      <AppText kind="strong" color={color} centred style={[styles.label, isBusy && styles.hidden]}>
+      <Label kind="strong" color={color} centred style={[styles.label, isBusy && styles.hidden]}>
         {label}
-      </AppText>
+      </Label>
       {isBusy && (
         <ActivityIndicator aria-hidden color={palette[color]} style={StyleSheet.absoluteFill} />
       )}

@@ -9,13 +9,14 @@ import { AppText } from '../text/AppText';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 
-/** `children` stand between the text and the answers. */
+/** `children` stand between the text and the answers, which run in the flex `direction`, confirm first. */
 export function ConfirmDialog({
   title,
   text,
   confirmLabel,
   cancelLabel = 'Cancel',
   kind = 'destructive',
+  direction = 'column',
   onConfirm,
   onCancel,
   children,
@@ -23,6 +24,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [isBusy, setBusy] = useState(false);
+  const answer = direction !== 'column' && { isInRow: true, style: styles.half };
 
   async function confirm() {
     setBusy(true);
@@ -42,8 +44,9 @@ export function ConfirmDialog({
           <OverlayTitle key={title}>{title}</OverlayTitle>
           <AppText color="secondaryLabel">{text}</AppText>
           {children}
-          <View style={styles.answers}>
+          <View style={[styles.answers, { flexDirection: direction }]}>
             <ActionButton
+              {...answer}
               testID="confirm"
               label={confirmLabel}
               kind={kind}
@@ -51,6 +54,7 @@ export function ConfirmDialog({
               onPress={confirm}
             />
             <ActionButton
+              {...answer}
               testID="cancel"
               label={cancelLabel}
               kind="secondary"
@@ -70,4 +74,5 @@ const useStyles = paletteStyles((palette) => ({
   dialog: { flexShrink: 1, borderRadius: radii.large, backgroundColor: palette.card },
   content: { gap: space[8], padding: space[24] },
   answers: { gap: space[8], marginTop: space[12] },
+  half: { flex: 1 },
 }));

@@ -17,18 +17,19 @@ export function SheetButtons({ deleteButton, isBusy, onCancel, ...saveButton }) 
         testID="sheet-cancel"
         label="Cancel"
         kind="secondary"
+        isInRow
         disabled={isBusy}
         onPress={onCancel}
         style={styles.cancel}
       />
-      <ActionButton {...saveButton} isBusy={isBusy} style={styles.save} />
+      <ActionButton {...saveButton} isInRow isBusy={isBusy} style={styles.save} />
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
+  buttons: { flexDirection: 'row', gap: space[8] },
   bin: { width: 54, height: 'auto', borderRadius: radii.medium, backgroundColor: palette.muted },
-  cancel: { flexGrow: 1 },
-  save: { flexGrow: 3, flexShrink: 1 },
+  cancel: { width: '32%' },
+  save: { flex: 1 },
 }));
