@@ -1,8 +1,12 @@
 // The store's toast, above every screen and sheet.
-import { MessageToast } from '../components/ui/overlays/MessageToast';
+import { ToastHost } from '../components/ui/overlays/ToastHost';
 import { useActions, useJournalStore } from '../store/hooks';
 
-export function AppToast() {
+export function AppToast({ children }) {
   const toast = useJournalStore((state) => state.toast);
-  return <MessageToast toast={toast} onDismiss={useActions().dismissToast} />;
+  return (
+    <ToastHost toast={toast} onDismiss={useActions().dismissToast}>
+      {children}
+    </ToastHost>
+  );
 }

@@ -1,11 +1,9 @@
 // One day's drinks, to add to, edit and delete.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DrinkList } from '../../components/days/DrinkList';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
-import { useBottomInset } from '../../components/ui/layout/useBottomInset';
 import { AppText } from '../../components/ui/text/AppText';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { inTimeOrder } from '../../journal/drinks/drinks';
@@ -15,7 +13,6 @@ import { dayRange } from '../../journal/time/calendar';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { format } from '../../lib/locale';
 import { useJournal } from '../../store/hooks';
-import { space } from '../../theme/metrics';
 import { AddDrink } from './AddDrink';
 import { DeleteDrink } from './DeleteDrink';
 import { EditDrink } from './EditDrink';
@@ -36,7 +33,6 @@ export function DayScreen({ navigation, route }) {
   const { dayKey } = route.params;
   const { journal, today } = useJournal();
   const unit = journal.settings.volumeUnit;
-  const paddingBottom = useBottomInset() + space[8];
 
   const [isAdding, setAdding] = useState(false);
   const [editing, setEditing] = useState(null);
@@ -49,29 +45,28 @@ export function DayScreen({ navigation, route }) {
       onBack={navigation.goBack}
     />
   );
+  const footer =
+    dayKey > today ? (
+      <AppText kind="note" color="tertiaryLabel" centred>
+        {`Your day is still ${dayLabel(today, today)}, so nothing can be added to this one yet.`}
+      </AppText>
+    ) : (
+      <ActionButton
+        testID="add-drink"
+        icon="add"
+        label="Add a drink"
+        onPress={() => setAdding(true)}
+      />
+    );
 
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame header={header} footer={footer}>
       <DrinkList
         drinks={inTimeOrder(drinksOn(journal.days, dayKey))}
         unit={unit}
         onEdit={setEditing}
         onDelete={setDeleting}
       />
-      <View style={[styles.footer, { paddingBottom }]}>
-        {dayKey > today ? (
-          <AppText kind="note" color="tertiaryLabel" centred>
-            {`Your day is still ${dayLabel(today, today)}, so nothing can be added to this one yet.`}
-          </AppText>
-        ) : (
-          <ActionButton
-            testID="add-drink"
-            icon="add"
-            label="Add a drink"
-            onPress={() => setAdding(true)}
-          />
-        )}
-      </View>
       {isAdding && <AddDrink dayKey={dayKey} onClose={() => setAdding(false)} />}
       {editing && (
         <EditDrink
@@ -91,7 +86,3 @@ export function DayScreen({ navigation, route }) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: space[16], paddingTop: space[8] },
-});

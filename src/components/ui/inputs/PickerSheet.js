@@ -16,7 +16,11 @@ export function PickerSheet({ label, options, value, onChange, onClose, testID }
   }
 
   return (
-    <BottomSheet title={label} onDismiss={onClose}>
+    <BottomSheet
+      title={label}
+      footer={<ActionButton label="Done" onPress={choose} />}
+      onDismiss={onClose}
+    >
       <OptionPicker
         testID={testID}
         accessibilityLabel={label}
@@ -25,7 +29,6 @@ export function PickerSheet({ label, options, value, onChange, onClose, testID }
         onChange={setSpunTo}
         itemStyle={{ color: palette.label }}
       />
-      <ActionButton label="Done" onPress={choose} />
     </BottomSheet>
   );
 }

@@ -1,10 +1,11 @@
-// A screen's frame: clear of the status bar, with a header above whatever fills it.
+// A screen's frame: clear of the status bar, with a header and a footer around whatever fills it.
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
+import { Footer } from './Footer';
 
-export function ScreenFrame({ header, children }) {
+export function ScreenFrame({ header, footer, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
@@ -12,6 +13,7 @@ export function ScreenFrame({ header, children }) {
       <View style={[styles.column, { paddingTop: top }]}>
         {header}
         {children}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </View>
   );

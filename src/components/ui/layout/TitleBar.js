@@ -2,9 +2,11 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme/metrics';
 import { IconButton } from '../buttons/IconButton';
+import { useToastHeight } from '../overlays/ToastHost';
 import { AppText } from '../text/AppText';
 
 export function TitleBar({ title, subtitle, onBack, onSettings, children }) {
+  const isUnderToast = useToastHeight() > 0;
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -16,7 +18,7 @@ export function TitleBar({ title, subtitle, onBack, onSettings, children }) {
           style={styles.back}
         />
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, isUnderToast && styles.hidden]}>
         <AppText role="heading" kind={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: space[8],
   },
   words: { flex: 1 },
+  hidden: { opacity: 0 },
   back: { marginLeft: -space[12] },
   settings: { marginRight: -space[8] },
 });

@@ -11,12 +11,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
+import { Footer } from '../layout/Footer';
 import { ScrollBody } from '../layout/ScrollBody';
-import { useTabBarOffset } from '../layout/useBottomInset';
 import { EXIT_MS } from '../motion/Entrance';
 import { AppText } from '../text/AppText';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { useToastHeight } from './ToastHost';
 
 const DRAG_TO_DISMISS = 100;
 // A flick counts as the drag that it would become in this many seconds.
@@ -25,8 +26,7 @@ const FLICK_SECONDS = 0.15;
 /** `renderHeader` can put controls around the title that it is given. The `footer` never scrolls away. */
 export function BottomSheet({ title, subtitle, renderHeader, footer, onDismiss, children }) {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + space[16];
-  const paddingBottom = useTabBarOffset() + space[8];
+  const paddingTop = useSafeAreaInsets().top + Math.max(space[16], useToastHeight());
 
   const drag = useSharedValue(0);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateY: drag.get() }] }));
@@ -66,7 +66,7 @@ export function BottomSheet({ title, subtitle, renderHeader, footer, onDismiss, 
           </View>
         </GestureDetector>
         <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
-        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+        <Footer>{footer}</Footer>
       </Animated.View>
     </Overlay>
   );
@@ -91,5 +91,4 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   body: { gap: space[12], paddingBottom: space[4] },
-  footer: { paddingHorizontal: space[16], paddingTop: space[8] },
 }));
