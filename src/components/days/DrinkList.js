@@ -1,5 +1,5 @@
 // A day's drinks. One that has just been added is scrolled into view, or it might be added again.
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { CardList } from '../ui/lists/CardList';
 import { DrinkRow } from './DrinkRow';
 
@@ -11,6 +11,11 @@ export function DrinkList({ drinks, ...rowProps }) {
   const list = useRef(null);
   const shown = useRef(drinks);
   const added = useRef(null);
+
+  // One row at a time shows its Delete.
+  const [swiped, setSwiped] = useState(null);
+  const noteSwipe = (drink, isOpen) =>
+    setSwiped((open) => (isOpen ? drink : open !== drink && open));
 
   useEffect(() => {
     const before = shown.current;
@@ -31,7 +36,9 @@ export function DrinkList({ drinks, ...rowProps }) {
       ref={list}
       data={drinks}
       emptyText="No drinks on this day"
-      renderRow={(drink) => <DrinkRow {...rowProps} drink={drink} />}
+      renderRow={(drink) => (
+        <DrinkRow {...rowProps} drink={drink} isSwiped={drink === swiped} onSwipe={noteSwipe} />
+      )}
       onScrollToIndexFailed={approach}
     />
   );

@@ -1,30 +1,31 @@
 // A drink in a day's list. A press edits it, and a swipe to the left reveals Delete.
-import { useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { joinWithDots } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
+import { useIsFirstFrame } from '../ui/layout/useIsFirstFrame';
 import { ListRow } from '../ui/lists/ListRow';
 import { AppText } from '../ui/text/AppText';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function DrinkRow({ drink, unit, onEdit, onDelete }) {
+/** It slides shut once it no longer `isSwiped`. */
+function SwipeToDelete({ isSwiped, onSwipe, onDelete, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
-  const [isSwiped, setSwiped] = useState(false);
 
-  function askToDelete() {
-    swipeable.current.close();
-    onDelete(drink);
-  }
+  useEffect(() => {
+    if (isSwiped) return swipeable.current.close;
+  }, [isSwiped]);
 
   // Delete is mounted only while it shows, or a screen reader would find it in every row.
   const renderDelete = () => (
     <View style={styles.behind}>
       {isSwiped && (
-        <PressableHighlight testID="drink-delete" onPress={askToDelete} style={styles.delete} dims>
+        <PressableHighlight testID="drink-delete" onPress={onDelete} style={styles.delete} dims>
           <AppText kind="small" color="background" centred>
             Delete
           </AppText>
@@ -38,21 +39,44 @@ export function DrinkRow({ drink, unit, onEdit, onDelete }) {
       ref={swipeable}
       renderRightActions={renderDelete}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipe(true)}
+      onSwipeableClose={() => onSwipe(false)}
     >
-      <ListRow
-        testID="drink-row"
-
-        icon={drink.shared ? 'people-outline' : 'beer-outline'}
-        label={format.time(drink.loggedAt)}
-        detail={format.sizeAndAbv(drink, unit)}
-        value={format.price(drink)}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={askToDelete}
-        onPress={() => isSwiped || onEdit(drink)}
-      />
+      {children}
     </Swipeable>
+  );
+}
+
+export function DrinkRow({ drink, unit, isSwiped, onSwipe, onEdit, onDelete }) {
+  const isFirstFrame = useIsFirstFrame();
+
+  function askToDelete() {
+    onSwipe(drink, false);
+    onDelete(drink);
+  }
+
+  const row = (
+    <ListRow
+      testID="drink-row"
+      icon={drink.shared ? 'people-outline' : 'beer-outline'}
+      label={format.time(drink.loggedAt)}
+      note={joinWithDots(drink.name, format.sizeAndAbv(drink, unit))}
+      value={format.price(drink)}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={askToDelete}
+      onPress={() => isSwiped || onEdit(drink)}
+    />
+  );
+  if (isFirstFrame) return row;
+
+  return (
+    <SwipeToDelete
+      isSwiped={isSwiped}
+      onSwipe={(isOpen) => onSwipe(drink, isOpen)}
+      onDelete={askToDelete}
+    >
+      {row}
+    </SwipeToDelete>
   );
 }
 
