@@ -8,7 +8,7 @@ test('a drink is added to a past day, edited, and swiped away', async ({ app }) 
   await app.tap('tab-days');
   await expect(app.get('day-2027-01-09')).toBeDisabled();
   await app.tap('day-2027-01-07', 'add-drink', 'drink-save');
-  await app.shows({ 'drink-row': /21:00.*568 ml.*£5\.50/ });
+  await app.shows({ 'drink-row': /21:00.*£5\.50.*568 ml · 5%/ });
   await app.tap('drink-row');
   await app.enter({ 'drink-time': '9:30 pm', 'drink-price': '6' });
   await app.tap('drink-save');
@@ -109,6 +109,6 @@ test.describe('on an American phone', () => {
     await app.tap('today-last', 'drink-row');
     await app.enter({ 'drink-time': '730' });
     await app.tap('drink-time-half', 'drink-save');
-    await app.shows({ 'drink-row': /7:30 pm/ });
+    await app.shows({ 'drink-row': /7:30 am/ });
   });
 });

@@ -12,6 +12,6 @@ test('Setup can be changed later, and keeps what was typed if the write fails', 
   await expect(app.get('error-toast')).toBeVisible();
   await expect(app.get('setup-price')).toHaveValue('120.00');
   await app.tap('setup-save');
-  await app.shows({ 'next-drink': /620 ml · THB\s120\.00/ });
+  await app.shows({ 'next-drink': /620 ml · 5% · THB\s120\.00/ });
   expect(await app.saved('settings')).toMatchObject({ logCurrency: 'THB', displayCurrency: 'GBP' });
 });

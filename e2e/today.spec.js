@@ -94,7 +94,9 @@ test("midnight starts a new day and keeps last night's count in sight", async ({
   await app.shows({ 'today-count': '2' });
   await page.clock.fastForward('11:00');
   await app.shows({ 'today-count': '0', 'week-count': '2' });
-  await expect(app.text('2 yesterday')).toBeVisible();
+  await app.shows({ yesterday: '2 yesterday' });
+  await app.tap('yesterday');
+  await expect(app.get('drink-row')).toHaveCount(2);
 });
 
 for (const [width, height, top, bottom] of [
@@ -122,18 +124,28 @@ for (const [width, height, top, bottom] of [
     await app.open({ settings }, { time: `${TODAY}T23:50:00Z` });
     const places = () =>
       Promise.all(['log-glass', 'free-chip'].map((testID) => app.get(testID).boundingBox()));
-    const before = await places();
+    const [glass] = await places();
 
     // On to the fullest that Today gets: a long amount, a missing rate and last night's count.
     await app.tap('log-glass', 'log-glass', 'next-drink');
     await app.enter({ 'drink-currency': 'THB', 'drink-price': '1080' });
     await app.tap('drink-save');
+    // Only Again, which comes to stand beside it, may move the chip.
+    await app.get('log-again').waitFor();
+    const before = [glass, await app.get('free-chip').boundingBox()];
     await expect.poll(places).toEqual(before);
     await page.clock.fastForward('11:00');
     await expect(app.text('3 yesterday')).toBeVisible();
     await expect.poll(places).toEqual(before);
-    await app.tap('log-glass');
-    for (const testID of ['today-count', 'log-glass', 'week-spend', 'rate-warning', 'undo']) {
+    await app.tap('free-chip', 'log-glass');
+    for (const testID of [
+      'today-count',
+      'log-glass',
+      'log-again',
+      'week-spend',
+      'rate-warning',
+      'undo',
+    ]) {
       await expect(app.get(testID)).toBeInViewport({ ratio: 0.99 });
     }
     await expect.poll(places).toEqual(before);

@@ -7,6 +7,11 @@ import { timestampOf } from '../src/journal/time/timestamps';
 import { UK_SETTINGS } from './journals';
 
 export const british = createFormat({ languageTag: 'en-GB', decimalMark: '.' });
+export const american = createFormat({
+  languageTag: 'en-US',
+  decimalMark: '.',
+  uses24HourClock: false,
+});
 
 export const aJournal = ({ drinks = [], settings, rates = [] } = {}) => ({
   days: indexDrinks(NO_DAYS, drinks),
@@ -17,9 +22,12 @@ export const aJournal = ({ drinks = [], settings, rates = [] } = {}) => ({
 export const weekFigures = (journal, today) =>
   rangeFigures(journal, weekRange(today, journal.settings.weekStart), today);
 
+const formatters = {};
+
 /** A zone's offset by another route than the app's clock takes. */
 export const offsetIn = (timeZone) => (instant) => {
-  const name = new Date(instant).toLocaleString('en', { timeZone, timeZoneName: 'longOffset' });
+  formatters[timeZone] ??= new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
+  const name = formatters[timeZone].format(instant);
   const [, sign, hours, minutes] = /GMT([+-])(\d\d):(\d\d)/.exec(name) ?? [null, '+', 0, 0];
   return Number(`${sign}${hours * 60 + Number(minutes)}`) + 0;
 };

@@ -15,7 +15,7 @@ async function drinks({ app, page }, visit) {
   await page.keyboard.press('Escape');
   await visit('discard');
   await app.tap('confirm');
-  await app.tap('tab-days', 'day-2027-01-06', 'add-drink');
+  await app.tap('tab-days', 'day-2027-01-06', 'add-drink', 'drink-more');
   await visit('add-drink');
   await app.tap('sheet-cancel');
   await swipe(app.get('drink-row').last(), -120);
@@ -45,7 +45,9 @@ const walks = {
       ),
       'day-2027-01-06',
       { before: (app) => swipe(app.get('drink-row').nth(5), -120) },
-      ...words('drink-delete confirm back'),
+      ...words(
+        'drink-delete confirm drink-row drink-also drink-form-delete drink-also confirm back',
+      ),
       ...words(
         `day-${TODAY} drink-row drink-save drink-row drink-form-delete cancel drink-form-delete confirm`,
       ),

@@ -6,7 +6,7 @@ async function settings({ app }, visit) {
   await app.open(TRAVELLER);
   await app.tap('open-settings');
   await visit('settings');
-  for (const row of ['region', 'price', 'size', 'units', 'intention', 'week', 'day-end']) {
+  for (const row of ['price', 'units', 'intention', 'week', 'day-end']) {
     await app.tap(`setting-${row}`);
     await visit(`setting-${row}`);
     await app.tap('sheet-cancel');
@@ -38,7 +38,7 @@ async function firstDay({ app, page }, visit) {
   await visit('today-troubles');
 }
 
-const SETTINGS = words('region price size units week day-end').flatMap((row) => [
+const SETTINGS = words('price units week day-end').flatMap((row) => [
   `setting-${row}`,
   'setting-save',
 ]);

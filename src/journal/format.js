@@ -2,8 +2,7 @@
 import { alcoholIn, volumeIn } from './drinks/measures';
 import { decimalsOf } from './money/currencies';
 import { toMajor } from './money/minorUnits';
-
-import { hourOf, wallTime } from './time/timestamps';
+import { twelveHour, wallTime } from './time/timestamps';
 
 export const SHARED_LABEL = 'Shared · free';
 
@@ -22,11 +21,6 @@ export const nounFor = (count, one, many = `${one}s`) => (count === 1 ? one : ma
 export const pluralise = (count, one, many) => `${grouped(count)} ${nounFor(count, one, many)}`;
 
 export const rateWarningText = (missing) => `Rate missing for ${missing.join(', ')} — excluded`;
-
-function twelveHour(time) {
-  const hour = hourOf(time);
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
-}
 
 const BETWEEN_DIGITS = /(\p{Nd})([.,٫٬'’\s])(?=\p{Nd})/gu;
 
@@ -72,7 +66,11 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
   const abv = (pct) => `${number(pct, 2)}%`;
 
   /** "HH:mm" on the phone's 12- or 24-hour clock. */
-  const clockTime = (time) => (uses24HourClock ? time : twelveHour(time));
+  const clockTime = (time) => (uses24HourClock ? time : Object.values(twelveHour(time)).join(' '));
+
+  const sizeAndAbv = (drink, unit) => joinWithDots(volume(drink.volumeMl, unit), abv(drink.abvPct));
+
+  const cost = (drink) => (drink.shared ? 'free' : money(drink.price, drink.currency));
 
   function alcohol(figures, settings, divisor) {
     const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard drinks';
@@ -91,7 +89,8 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
     clockTime,
     time: (timestamp) => clockTime(wallTime(timestamp)),
     abv,
-    sizeAndAbv: (drink, unit) => joinWithDots(volume(drink.volumeMl, unit), abv(drink.abvPct)),
+    sizeAndAbv,
+    cost,
     spend,
     price: (drink) => (drink.shared ? SHARED_LABEL : money(drink.price, drink.currency)),
     measure: (figures, settings) =>
@@ -103,10 +102,8 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
         spend(figures.spend),
         alcohol(figures, settings),
       ),
-    drink: (drink, unit) =>
-      joinWithDots(
-        volume(drink.volumeMl, unit),
-        drink.shared ? 'free' : money(drink.price, drink.currency),
-      ),
+    drink: (drink, unit) => joinWithDots(volume(drink.volumeMl, unit), cost(drink)),
+    drinkInFull: (drink, unit) =>
+      joinWithDots(drink.name, volume(drink.volumeMl, unit), abv(drink.abvPct), cost(drink)),
   };
 }

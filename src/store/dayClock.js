@@ -1,6 +1,5 @@
-// Keeps `today` in step with the phone's clock and with the hour at which the person's day ends.
-import { addDays } from '../journal/time/calendar';
-import { dayOf, isSmallHours } from '../journal/time/dayEnd';
+// Keeps `now` and `today` in step with the phone's clock and with the hour at which the person's day ends.
+import { dayOf } from '../journal/time/dayEnd';
 import { instantOf, MINUTE_MS } from '../journal/time/timestamps';
 
 export function createDayClock({ get, set, clock }) {
@@ -8,21 +7,14 @@ export function createDayClock({ get, set, clock }) {
 
   /** There is no today until there are settings to say when it ends. */
   function dayAt(now, settings) {
-    if (!settings) return { today: null, lastNight: null, isNextShared: false };
-    const today = dayOf(now, settings.dayEndsAt);
-    return {
-      today,
-      lastNight: isSmallHours(now, settings.dayEndsAt) ? addDays(today, -1) : null,
-      isNextShared: get().isNextShared && today === get().today,
-    };
+    const today = settings ? dayOf(now, settings.dayEndsAt) : null;
+    return { now, today, isNextShared: get().isNextShared && today === get().today };
   }
 
   /** Brings the day up to date, and returns the time that it read. */
   function refresh() {
-    const now = clock.now();
-    const day = dayAt(now, get().journal?.settings);
-    if (day.today !== get().today || day.lastNight !== get().lastNight) set(day);
-    return now;
+    set(dayAt(clock.now(), get().journal?.settings));
+    return get().now;
   }
 
   // Looking every minute catches the day's end however the clock or the zone has moved.

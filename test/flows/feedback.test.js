@@ -1,4 +1,5 @@
 // What a log feels and sounds like.
+import { screen } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { expectTexts, launch, press, type } from '../app';
@@ -50,6 +51,17 @@ test('every log is spoken, a repeat included', async () => {
     'Logged · 568 ml · £5.50',
     'Logged · 568 ml · free',
   ]);
+});
+
+test('Again says what it will log, and that it did', async () => {
+  await press('next-drink');
+  await type({ 'drink-price': '6.80', 'drink-name': 'Stout' });
+  await press('drink-save');
+  expect(screen.getByTestId('log-again')).toHaveAccessibleName(
+    'Log again: Stout · 568 ml · 5% · £6.80',
+  );
+  await press('log-again');
+  expect(spoken()).toEqual(Array(2).fill('Logged · 568 ml · £6.80'));
 });
 
 test("a change of month and a form's error are spoken", async () => {

@@ -1,4 +1,5 @@
 // Each sheet of Settings saves its own settings, and no others.
+import { version } from '../../package.json';
 import { choose, expectTexts, launch, press, pressOption, type } from '../app';
 import { storedKeys, UK_SETTINGS } from '../journals';
 import { phone } from '../phone';
@@ -7,22 +8,10 @@ import { withFakeTime } from '../stores';
 withFakeTime();
 
 test.each([
-  [
-    'region',
-    () => choose('setup-region', 'Thailand').then(() => type({ 'setup-price': '120' })),
-    {
-      region: 'TH',
-      logCurrency: 'THB',
-      usualPriceMinor: 12000,
-      defaultVolumeMl: 620,
-      alcoholMeasure: 'standard',
-    },
-    /Thailand/,
-  ],
   ['price', () => type({ 'setup-price': '£6.40' }), { usualPriceMinor: 640 }, /£6\.40/],
   [
     'size',
-    () => pressOption('440 ml').then(() => type({ 'usual-abv': '4,2' })),
+    () => pressOption(/^Can/).then(() => type({ 'setup-abv': '4,2' })),
     { defaultVolumeMl: 440, defaultAbvPct: 4.2 },
     /440 ml · 4\.2%/,
   ],
@@ -42,4 +31,10 @@ test.each([
   await press('setting-save');
   expect(JSON.parse(phone.storage.keys.settings)).toEqual({ ...UK_SETTINGS, ...changes });
   expectTexts({ [`setting-${row}`]: shown });
+});
+
+test('Settings ends with the version and the privacy statement', async () => {
+  await launch(storedKeys());
+  await press('open-settings');
+  expectTexts({ about: new RegExp(`only on this phone.*sends nothing.*app lock.*${version}`) });
 });

@@ -7,8 +7,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { Overlay } from '../../src/components/ui/overlays/Overlay';
 import { OverlayHost } from '../../src/components/ui/overlays/OverlayHost';
 import { StoreContext, useJournal } from '../../src/store/hooks';
-import { launch, press, wait } from '../app';
+import { escapeFrom, expectTyped, launch, press, type, wait } from '../app';
 import { storedKeys } from '../journals';
+import { phone } from '../phone';
 import { openStore, withFakeTime } from '../stores';
 
 withFakeTime();
@@ -26,6 +27,22 @@ test.each([
   await act(async () => fireGestureHandler(getByGestureTestId('sheet-drag'), [{}, drag]));
   await wait();
   expect(sheet() !== null).toBe(staysOpen);
+});
+
+test.each([
+  ['a sheet', ['next-drink'], 'drink', 'sheet-cancel'],
+  ['Setup', ['open-settings', 'open-setup'], 'setup', 'back'],
+])('%s cannot be left while it saves', async (_, way, prefix, exit) => {
+  await launch(storedKeys());
+  await press(...way);
+  await type({ [`${prefix}-price`]: '7' });
+  phone.storage.plan('setItem', { delay: 2000 });
+  await press(`${prefix}-save`, exit);
+  await escapeFrom(`${prefix}-price`);
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expectTyped({ [`${prefix}-price`]: '7' });
+  await wait(2000);
+  expect(screen.queryByTestId(`${prefix}-save`)).toBeNull();
 });
 
 test('a closed sheet is out of reach at once, and stays only long enough to slide away', async () => {

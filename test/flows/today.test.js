@@ -1,6 +1,6 @@
 // The core flows through the whole app, as iOS and as Android.
 import { screen } from '@testing-library/react-native';
-import { expectTexts, launch, press, type, wait } from '../app';
+import { expectTexts, launch, press, tapAt, type, wait } from '../app';
 import { aDrink, storedDrinks, storedKeys } from '../journals';
 import { FAILS } from '../memoryStorage';
 import { phone } from '../phone';
@@ -61,7 +61,7 @@ test('an unreadable journal opens on Retry once it can be read', async () => {
 
 test('the other tabs show the same drink', async () => {
   await launch(storedKeys());
-  await press('tab-spent', 'tab-days', 'month-prev', 'tab-today', 'log-glass', 'tab-spent');
+  await press('tab-spent', 'tab-days', 'month-prev', 'tab-today', 'log-glass', 'week-spend');
   expectTexts({ 'spent-total': '£5.50' });
   await press('tab-today', 'open-weeks');
   expectTexts({ 'week-row-2027-01-04': /£5\.50.*1 drink · 2\.8 units · 4 quiet days/ });
@@ -71,9 +71,34 @@ test('the other tabs show the same drink', async () => {
 
 test('a recent drink is logged now, with Undo, and obeys the chip', async () => {
   await launch(storedKeys({ drinks: [aDrink('2026-12-01', { volumeMl: 284, price: 310 })] }));
-  await press('next-drink', 'recent-drink', 'undo', 'free-chip', 'next-drink', 'recent-drink');
+  await press('next-drink', 'recent-drink', 'undo', 'free-chip', 'next-drink');
+  expect(screen.getByTestId('recent-drink')).not.toHaveTextContent(/£/);
+  await press('recent-drink');
   expect(storedDrinks(phone.storage.keys)).toMatchObject([
     {},
     { dayKey: '2027-01-08', volumeMl: 284, price: 0, shared: true },
+  ]);
+});
+
+test('Again is a tap like any other: two are two, with Undo, the chip and a failed write', async () => {
+  const stout = { name: 'Stout', price: 680 };
+  await launch(
+    storedKeys({ drinks: [aDrink('2027-01-08', { ...stout, loggedAt: '2027-01-08T19:00:00Z' })] }),
+  );
+  await tapAt('log-again', 280, 570);
+  await tapAt('log-again', 280, 570);
+  expectTexts({ 'today-count': '3' });
+  await press('undo', 'free-chip');
+  expectTexts({ 'log-again': 'Again · freeStout' });
+
+  phone.storage.plan('setItem', FAILS);
+  await press('log-again');
+  expect(screen.getByTestId('free-chip')).toBeChecked();
+  await press('log-again');
+  expect(screen.getByTestId('free-chip')).not.toBeChecked();
+  expect(storedDrinks(phone.storage.keys)).toMatchObject([
+    stout,
+    stout,
+    { name: 'Stout', price: 0, shared: true },
   ]);
 });

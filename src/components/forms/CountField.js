@@ -1,24 +1,20 @@
 // How many of the same drink to add.
 import { useWatch } from 'react-hook-form';
-import { clamp } from 'react-native-reanimated';
-import { plainText } from '../../journal/forms/parseNumber';
-import { DRINKS_AT_ONCE } from '../../journal/limits';
+import { steppedCount } from '../../journal/forms/drinkForms';
+import { format } from '../../lib/locale';
 import { IconButton } from '../ui/buttons/IconButton';
 import { InputField } from './InputField';
 
 export function CountField({ form }) {
-  const count = parseInt(plainText(useWatch({ control: form.control, name: 'count' })), 10) || 0;
-  const [fewer, more] = [-1, 1].map((step) =>
-    clamp(count + step, DRINKS_AT_ONCE.min, DRINKS_AT_ONCE.max),
-  );
-  const renderStep = (testID, icon, label, next) => (
+  const text = useWatch({ control: form.control, name: 'count' });
+  const renderStep = (testID, icon, label, count) => (
     <IconButton
       testID={testID}
       icon={icon}
       label={label}
       repeatable
-      disabled={next === count}
-      onPress={() => form.change({ count: String(next) })}
+      disabled={!count}
+      onPress={() => form.change({ count })}
     />
   );
   return (
@@ -28,8 +24,8 @@ export function CountField({ form }) {
       name="count"
       label="How many"
       keyboardType="number-pad"
-      before={renderStep('drink-fewer', 'remove', 'One fewer', fewer)}
-      after={renderStep('drink-more', 'add', 'One more', more)}
+      before={renderStep('drink-fewer', 'remove', 'One fewer', steppedCount(text, -1, format))}
+      after={renderStep('drink-more', 'add', 'One more', steppedCount(text, 1, format))}
     />
   );
 }

@@ -1,28 +1,60 @@
 // The drink form, for the quick editor, for adding to a day and for editing. Each puts its own
-// `children` above the fields that they share.
+// `children` above the fields that they share, and may have something `after` them.
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
+import { FIELD_FOOT } from '../ui/inputs/FieldFrame';
+import { DrinkFields } from './DrinkFields';
 import { FormSheet } from './FormSheet';
-import { PriceFields } from './PriceFields';
+import { InputField } from './InputField';
 import { SharedChip } from './SharedChip';
-import { SizeFields } from './SizeFields';
 
-export function DrinkSheet({ form, journal, children, ...props }) {
+export function DrinkSheet({ form, journal, priceLabel = 'Price', after, children, ...props }) {
   const shared = useWatch({ control: form.control, name: 'shared' });
   return (
     <FormSheet {...props} form={form} saveTestID="drink-save">
-      {children}
-      <PriceFields form={form} journal={journal} label="Price" testIDPrefix="drink" />
-      <SizeFields form={form} settings={journal.settings} testIDPrefix="drink" />
-      <SharedChip
-        testID="drink-shared"
-        isOn={shared}
-        onPress={() => form.change({ shared: !shared })}
-        style={styles.chip}
-      />
+      <View>
+        {children}
+        <DrinkFields
+          form={form}
+          journal={journal}
+          region={journal.settings.region}
+          priceLabel={priceLabel}
+          testIDPrefix="drink"
+        />
+        <View style={styles.row}>
+          <View style={styles.name}>
+            <InputField
+              testID="drink-name"
+              form={form}
+              name="name"
+              label="Name"
+              placeholder="Optional"
+              keyboardType="default"
+              returnKeyType="done"
+            />
+          </View>
+          <SharedChip
+            testID="drink-shared"
+            isOn={shared}
+            onPress={() => form.change({ shared: !shared })}
+            style={styles.chip}
+          />
+        </View>
+        {after}
+      </View>
     </FormSheet>
   );
 }
 
-const styles = StyleSheet.create({ chip: { alignSelf: 'center', marginVertical: space[4] } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: space[8],
+    marginBottom: -space[8],
+  },
+  name: { flexGrow: 1, width: '45%' },
+  chip: { minHeight: 50, marginBottom: FIELD_FOOT },
+});

@@ -8,11 +8,11 @@ export function InputField({ form, name, label, describe, ...props }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value: text, onBlur } = field;
   const values = useWatch({ control: form.control });
-  const value = fieldValue(form.schema, name, values);
+  const value = describe && fieldValue(form.schema, name, values);
   return (
     <FieldFrame
       label={label}
-      hint={value !== undefined && describe?.(value, values)}
+      hint={value !== undefined && describe(value, values)}
       error={fieldState.error?.message}
     >
       <AppTextInput

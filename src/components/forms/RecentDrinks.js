@@ -1,41 +1,55 @@
-// Drinks that were had lately, each logged again by one press.
+// Drinks that were had lately. `verb` tells a screen reader what a press does with one.
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { recentDrinks } from '../../journal/drinks/repeats';
 import { format } from '../../lib/locale';
 import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableScale } from '../ui/buttons/PressableScale';
 import { FieldFrame } from '../ui/inputs/FieldFrame';
+import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
 import { useLargeText } from '../ui/text/useLargeText';
 
-export function RecentDrinks({ drinks, unit, onLog }) {
+export function RecentDrinks({ form, journal, today, verb, repeatable, onPress }) {
   const styles = useStyles();
   const isStacked = useLargeText();
+  const shared = useWatch({ control: form.control, name: 'shared' });
+  const unit = journal.settings.volumeUnit;
+  // Kept as they opened, or the drink being saved would join them as the sheet closes.
+  const [drinks] = useState(() => recentDrinks(journal, today));
   if (drinks.length === 0) return null;
 
-  function renderDrink(drink) {
-    const measure = format.sizeAndAbv(drink, unit);
-    return (
-      <PressableScale
-        key={drink.id}
-        testID="recent-drink"
-        aria-label={`Log ${format.price(drink)}, ${measure}`}
-        onPress={() => onLog(drink)}
-        style={[styles.drink, !isStacked && styles.share]}
-      >
-        <FittedText kind="strong" tabular centred>
-          {format.price(drink)}
-        </FittedText>
-        <FittedText kind="note" color="secondaryLabel" centred>
-          {measure}
-        </FittedText>
-      </PressableScale>
-    );
-  }
+  const renderDrink = (drink) => (
+    <PressableScale
+      key={drink.id}
+      testID="recent-drink"
+      aria-label={`${verb} ${format.drinkInFull(drink, unit)}`}
+      repeatable={repeatable}
+      disabled={form.isSubmitting}
+      onPress={() => onPress(drink)}
+      style={[styles.drink, !isStacked && styles.share]}
+    >
+      <FittedText kind="strong" tabular centred>
+        {shared ? 'Free' : format.price(drink)}
+      </FittedText>
+      {drink.name && (
+        <AppText kind="note" centred numberOfLines={1}>
+          {drink.name}
+        </AppText>
+      )}
+      <AppText kind="note" color="secondaryLabel" centred>
+        {format.sizeAndAbv(drink, unit)}
+      </AppText>
+    </PressableScale>
+  );
 
   return (
     <FieldFrame label="Recent">
-      <View style={[styles.drinks, !isStacked && styles.row]}>{drinks.map(renderDrink)}</View>
+      <View style={[styles.drinks, !isStacked && styles.row]}>
+        {drinks.map((drink) => renderDrink({ ...drink, shared }))}
+      </View>
     </FieldFrame>
   );
 }
@@ -48,7 +62,8 @@ const useStyles = paletteStyles((palette) => ({
     minHeight: 56,
     justifyContent: 'center',
     gap: 2,
-    padding: space[4],
+    paddingVertical: space[8],
+    paddingHorizontal: 2,
     borderRadius: radii.medium,
     borderWidth: 1,
     borderColor: palette.brandOutline,

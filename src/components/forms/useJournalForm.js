@@ -15,7 +15,6 @@ export function useJournalForm(createForm) {
   return {
     control,
     schema,
-    getValues,
     isDirty,
     isSubmitting,
     submitTo: (save) => handleSubmit((values) => save(toResult(values))),

@@ -1,50 +1,36 @@
 // Each row of Settings that opens a sheet: what it shows, its form and its fields.
+import { usualDetails } from '../../journal/drinks/drinks';
 import { joinWithDots } from '../../journal/format';
-import {
-  choicesForm,
-  intentionForm,
-  setupForm,
-  usualSizeForm,
-} from '../../journal/forms/settingsForms';
-import { REGIONS } from '../../journal/settings/regions';
+import { choicesForm, intentionForm } from '../../journal/forms/settingsForms';
+import { setupForm } from '../../journal/forms/setupForm';
 import { format } from '../../lib/locale';
 import { ChoiceField } from '../forms/ChoiceField';
-import { DropdownField } from '../forms/DropdownField';
-import { SizeFields } from '../forms/SizeFields';
+import { DayEndField } from './DayEndField';
 import { IntentionFields } from './IntentionFields';
 import { MEASURES, OPTIONS, WEEK_STARTS } from './options';
-import { SetupFields } from './SetupFields';
+import { UsualDrinkFields } from './SetupForm';
 import { UnitFields } from './UnitFields';
+
+const USUAL_DRINK = {
+  title: 'Your usual',
+  createForm: setupForm,
+  renderFields: (form, journal) => <UsualDrinkFields form={form} journal={journal} />,
+};
 
 export const USUAL_ROWS = [
   {
-    id: 'region',
-    icon: 'globe-outline',
-    label: 'Region',
-    value: ({ region }) => REGIONS[region].label,
-    createForm: setupForm,
-    renderFields: (form, journal) => (
-      <SetupFields form={form} journal={journal} extras={['region', 'units']} />
-    ),
-  },
-  {
+    ...USUAL_DRINK,
     id: 'price',
     icon: 'cash-outline',
     label: 'Usual price',
-    value: ({ usualPriceMinor, logCurrency }) => format.money(usualPriceMinor, logCurrency),
-    createForm: setupForm,
-    renderFields: (form, journal) => <SetupFields form={form} journal={journal} extras={[]} />,
+    value: (settings) => format.price(usualDetails(settings)),
   },
   {
+    ...USUAL_DRINK,
     id: 'size',
     icon: 'resize-outline',
     label: 'Size and strength',
-    value: ({ defaultVolumeMl, volumeUnit, defaultAbvPct }) =>
-      format.sizeAndAbv({ volumeMl: defaultVolumeMl, abvPct: defaultAbvPct }, volumeUnit),
-    createForm: usualSizeForm,
-    renderFields: (form, { settings }) => (
-      <SizeFields form={form} settings={settings} testIDPrefix="usual" />
-    ),
+    value: (settings) => format.sizeAndAbv(usualDetails(settings), settings.volumeUnit),
   },
 ];
 
@@ -82,15 +68,6 @@ export const FIGURE_ROWS = [
     label: 'Day ends at',
     value: ({ dayEndsAt }) => OPTIONS.dayEndsAt[dayEndsAt].label,
     createForm: choicesForm('dayEndsAt'),
-    renderFields: (form) => (
-      <DropdownField
-        testID="day-end"
-        form={form}
-        name="dayEndsAt"
-        label="Hour"
-        options={OPTIONS.dayEndsAt}
-        hint="A drink before this hour counts towards the evening before. Drinks already logged stay where they are."
-      />
-    ),
+    renderFields: (form, journal) => <DayEndField form={form} journal={journal} />,
   },
 ];

@@ -1,16 +1,20 @@
 // One of the week's three figures.
-import { View } from 'react-native';
 import { radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
+import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
 import { FittedText } from '../ui/text/FittedText';
 
-export function FigureTile({ icon, figure, label, isCompact, testID }) {
+export function FigureTile({ icon, figure, label, isCompact, onPress, testID }) {
   const styles = useStyles();
   // The tiles are equal until an amount is long, which widens its own before it has to shrink.
   const flex = Math.min(2, Math.max(1, String(figure).length / 7));
   return (
-    <View style={[styles.tile, isCompact && styles.compact, { flex }]}>
+    <PressableHighlight
+      dims
+      onPress={onPress}
+      style={[styles.tile, isCompact && styles.compact, { flex }]}
+    >
       {!isCompact && <AppIcon name={icon} size={17} color="brandLabel" />}
       <FittedText testID={testID} kind="heading" tabular centred style={styles.line}>
         {figure}
@@ -18,7 +22,7 @@ export function FigureTile({ icon, figure, label, isCompact, testID }) {
       <FittedText kind="note" color="tertiaryLabel" centred style={styles.line}>
         {label}
       </FittedText>
-    </View>
+    </PressableHighlight>
   );
 }
 

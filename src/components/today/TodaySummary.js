@@ -1,10 +1,13 @@
 // Today's count, with what it comes to. Every line keeps its room, so a tap never moves the glass.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { nounFor } from '../../journal/format';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
+import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
+
+const TWO_LINES = 32;
 
 function captionOf(count, lastTime, isCompact) {
   if (count === 0) return { below: 'Tap the glass to log one' };
@@ -15,6 +18,9 @@ function captionOf(count, lastTime, isCompact) {
 export function TodaySummary({ count, measure, lastTime, isCompact, onOpenDay, style }) {
   const { above, below } = captionOf(count, lastTime, isCompact);
   const hasDrinks = count > 0;
+  // Beside the glass, one line would have to shrink too far.
+  const Measure = isCompact ? AppText : FittedText;
+  const minHeight = TWO_LINES * useWindowDimensions().fontScale;
   const lines = (
     <>
       {isCompact && (
@@ -26,9 +32,15 @@ export function TodaySummary({ count, measure, lastTime, isCompact, onOpenDay, s
         <FittedText color="secondaryLabel">{below}</FittedText>
         {hasDrinks && <AppIcon name="chevron-forward" size={15} />}
       </View>
-      <FittedText testID="today-measure" kind="note" color="tertiaryLabel" centred>
+      <Measure
+        testID="today-measure"
+        kind="note"
+        color="tertiaryLabel"
+        centred
+        style={isCompact && { minHeight }}
+      >
         {hasDrinks && measure}
-      </FittedText>
+      </Measure>
     </>
   );
 

@@ -1,9 +1,9 @@
-// The week so far, which leads to the weeks before it. The intention is only ever a pair of numbers,
-// in the same colour on either side of it.
+// The week so far. Its spend leads to Spent, and the rest to the weeks before it. The intention is
+// only ever a pair of numbers, in the same colour on either side of it.
 import { StyleSheet, View } from 'react-native';
 import { nounFor } from '../../journal/format';
 import { format } from '../../lib/locale';
-import { space } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
 import { RateWarning } from '../rates/RateWarning';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
 import { AppIcon } from '../ui/text/AppIcon';
@@ -11,53 +11,57 @@ import { AppText } from '../ui/text/AppText';
 import { FittedText } from '../ui/text/FittedText';
 import { FigureTile } from './FigureTile';
 
-export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates }) {
-  const tiles = [
-    ['week-count', 'beer-outline', week.count, nounFor(week.count, 'Drink')],
-    ['week-spend', 'wallet-outline', format.spend(week.spend), 'Spent'],
-    ['week-quiet', 'moon-outline', week.quietDays, nounFor(week.quietDays, 'Quiet day')],
-  ];
+export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenSpent, onOpenRates }) {
+  const { count, spend, quietDays } = week;
   return (
     <View>
-      <PressableHighlight
-        testID="open-weeks"
-        accessibilityHint="Opens earlier weeks"
-        dims
-        onPress={onOpenWeeks}
-        style={styles.week}
-      >
-        <View style={styles.head}>
+      <View style={styles.head}>
+        <PressableHighlight
+          testID="open-weeks"
+          accessibilityHint="Opens earlier weeks"
+          dims
+          onPress={onOpenWeeks}
+          style={styles.link}
+        >
           <AppText kind="section" color="tertiaryLabel">
             This week
           </AppText>
           <AppIcon name="chevron-forward" size={13} color="tertiaryLabel" />
-          {intention !== null && (
-            <FittedText
-              testID="week-intention"
-              kind="small"
-              color="secondaryLabel"
-              tabular
-              style={styles.intention}
-            >
-              {`${week.count} of ${intention}`}
-            </FittedText>
-          )}
-        </View>
-        <View style={styles.tiles}>
-          {tiles.map(([testID, icon, figure, label]) => (
-            <FigureTile
-              key={testID}
-              testID={testID}
-              icon={icon}
-              isCompact={isCompact}
-              figure={figure}
-              label={label}
-            />
-          ))}
-        </View>
-      </PressableHighlight>
+        </PressableHighlight>
+        {intention !== null && (
+          <FittedText testID="week-intention" kind="small" color="secondaryLabel" tabular>
+            {`${count} of ${intention}`}
+          </FittedText>
+        )}
+      </View>
+      <View style={styles.tiles}>
+        <FigureTile
+          testID="week-count"
+          icon="beer-outline"
+          figure={count}
+          label={nounFor(count, 'Drink')}
+          isCompact={isCompact}
+          onPress={onOpenWeeks}
+        />
+        <FigureTile
+          testID="week-spend"
+          icon="wallet-outline"
+          figure={format.spend(spend)}
+          label="Spent"
+          isCompact={isCompact}
+          onPress={onOpenSpent}
+        />
+        <FigureTile
+          testID="week-quiet"
+          icon="moon-outline"
+          figure={quietDays}
+          label={nounFor(quietDays, 'Quiet day')}
+          isCompact={isCompact}
+          onPress={onOpenWeeks}
+        />
+      </View>
       <RateWarning
-        missing={week.spend.missing}
+        missing={spend.missing}
         keepsItsPlace
         onPress={onOpenRates}
         style={styles.warning}
@@ -66,11 +70,17 @@ export function WeekTiles({ week, intention, isCompact, onOpenWeeks, onOpenRates
   );
 }
 
+// The targets of the heading and the warning are taller than their words, and overlap their neighbours.
 const styles = StyleSheet.create({
-  week: { gap: space[8] },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space[4], paddingHorizontal: space[4] },
-  intention: { flex: 1, textAlign: 'right' },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -space[4],
+    marginBottom: -space[8],
+    paddingHorizontal: space[4],
+  },
+  link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space[4] },
   tiles: { flexDirection: 'row', gap: space[8] },
-  // Its target is taller than its words, and takes in the foot of the tiles.
   warning: { marginTop: -space[16], paddingTop: space[16], paddingHorizontal: space[4] },
 });

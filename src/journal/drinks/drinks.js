@@ -9,7 +9,7 @@ export const usualDetails = (settings, shared) => ({
   shared,
 });
 
-/** Text that is the same for any two drinks with the same details. */
+/** Text that is the same for any two drinks with the same figures, whatever their names. */
 export const kindOf = ({ volumeMl, abvPct, price, currency, shared }) =>
   `${volumeMl} ${abvPct} ${price} ${currency} ${shared}`;
 
@@ -38,11 +38,19 @@ export const editedDrink = (drink, changes) => recordOf(drink, { ...drink, ...ch
 
 export const paidFor = (drink) => (drink.shared ? 0 : drink.price);
 
+const byEntry = (a, b) => instantOf(a.createdAt) - instantOf(b.createdAt);
+
 function byWallClock(a, b) {
   const [first, second] = [wallMinute(a.loggedAt), wallMinute(b.loggedAt)];
   if (first !== second) return first < second ? -1 : 1;
-  return instantOf(a.createdAt) - instantOf(b.createdAt);
+  return byEntry(a, b);
 }
 
 /** In the order that their times read, wherever each was logged, and then as they were entered. */
 export const inTimeOrder = (drinks) => [...drinks].sort(byWallClock);
+
+export const byInstant = (a, b) => instantOf(a.loggedAt) - instantOf(b.loggedAt) || byEntry(a, b);
+
+/** The one that was had last, or `null`. After a flight west, its time may not read latest. */
+export const latestOf = (drinks) =>
+  drinks.reduce((latest, drink) => (latest && byInstant(drink, latest) < 0 ? latest : drink), null);

@@ -1,11 +1,10 @@
 // Questions about past drinks: the currencies that they are in, and what they usually were and cost.
-import { addDays, dayRange, laterOf } from '../time/calendar';
-import { daysIn, monthsWithDrinks } from './dayIndex';
-import { inTimeOrder, kindOf, paidFor, usualDetails } from './drinks';
+import { dayRange, laterOf } from '../time/calendar';
+import { dayOf } from '../time/dayEnd';
+import { drinksOn, monthsWithDrinks } from './dayIndex';
+import { inTimeOrder, paidFor } from './drinks';
 
 const PRICES_COMPARED = 20;
-const RECENT_DAYS = 90;
-const RECENT_DRINKS = 3;
 
 // The index replaces a month whenever it changes, so what was found in one stays true of it.
 const summaries = new WeakMap();
@@ -70,16 +69,12 @@ export function commonestPrice(days, currency) {
   return prices.reduce((best, price) => (timesPaid(price) > timesPaid(best) ? price : best), null);
 }
 
-/** The last few different drinks that were neither shared nor the usual one, newest first. */
-export function recentDrinks({ days, settings }, today) {
-  const seen = new Set([kindOf(usualDetails(settings, false))]);
-  const recent = [];
-  for (const drink of newestFirst(
-    daysIn(days, { from: addDays(today, 1 - RECENT_DAYS), to: today }),
-  )) {
-    if (drink.shared || seen.has(kindOf(drink))) continue;
-    seen.add(kindOf(drink));
-    if (recent.push(drink) === RECENT_DRINKS) break;
-  }
-  return recent;
+/** If new settings take Today back a day, to `dayKey`, the `drinks` since midnight go back with it. */
+export function drinksGoingBack({ days, settings }, changes, now) {
+  const { dayEndsAt } = { ...settings, ...changes };
+  const [today, dayKey] = [settings?.dayEndsAt ?? dayEndsAt, dayEndsAt].map((hour) =>
+    dayOf(now, hour),
+  );
+  const isSinceMidnight = ({ loggedAt }) => dayOf(loggedAt, dayEndsAt) === dayKey;
+  return { dayKey, drinks: dayKey < today ? drinksOn(days, today).filter(isSinceMidnight) : [] };
 }

@@ -1,109 +1,99 @@
 // The drink form in its three uses: a drink now, drinks added to a day, and an edit.
-import { number, object } from 'yup';
+import { object, string } from 'yup';
 import { usualDetails } from '../drinks/drinks';
 import { commonestPrice } from '../drinks/history';
-import { DAY_END_HOUR, DRINKS_AT_ONCE } from '../limits';
-import { dateOfTime, dayOf, isBeforeHour } from '../time/dayEnd';
-import { isFuture, timestampInZone, timestampLike, wallDay, wallTime } from '../time/timestamps';
-import {
-  abvField,
-  abvText,
-  countField,
-  ignoredAs,
-  priceField,
-  priceText,
-  sizeField,
-  sizeValues,
-  timeField,
-} from './fields';
+import { cleanName, fitName } from '../drinks/names';
+import { joinWithDots } from '../format';
+import { DRINKS_AT_ONCE } from '../limits';
+import { dayOf } from '../time/dayEnd';
+import { wallTime } from '../time/timestamps';
+import { addedAt, editedAt, followTime, timeField, timeValues } from './drinkTime';
+import { countField, drinkFields, drinkValues, fieldValue } from './fields';
+import { parseNumber } from './parseNumber';
 import { createPriceRule } from './priceRule';
 
 const EVENING = '21:00';
 
+/** The values that fill the form with a drink. They leave it shared or paid for, as it was. */
+export const valuesOfDrink = (drink, { volumeUnit }, format) => ({
+  ...drinkValues(drink, volumeUnit, format),
+  name: drink.name ?? '',
+});
+
 /** `occasion` is the part of the form that says when, for a drink that is not being had now. */
-function drinkForm(journal, details, format, occasion = { toResult: () => null }) {
-  const { volumeUnit } = journal.settings;
+function drinkForm(journal, details, format, occasion = { toResult: (chosen) => chosen }) {
   const defaultValues = {
-    price: priceText(details.price, details.currency, format),
-    currency: details.currency,
-    ...sizeValues(details.volumeMl, volumeUnit, format),
-    abv: abvText(details.abvPct, format),
+    ...valuesOfDrink(details, journal.settings, format),
     shared: details.shared,
     ...occasion.defaultValues,
   };
+  const { followPrice } = createPriceRule(defaultValues, journal, format);
   return {
     defaultValues,
     schema: object({
-      price: number().when(['shared', 'currency'], ([shared, currency]) =>
-        shared ? ignoredAs(0) : priceField(currency, format),
-      ),
-      size: sizeField(volumeUnit, format),
-      abv: abvField(details.abvPct, format),
+      ...drinkFields(format),
+      name: string().transform(cleanName),
       ...occasion.fields,
     }),
-    followChange: createPriceRule(defaultValues, journal, format),
-    toResult: (values) => ({
-      volumeMl: values.size,
-      abvPct: values.abv,
-      price: values.price,
-      currency: values.currency,
-      shared: values.shared,
-      ...occasion.toResult(values),
+    followChange: (values, changes) => ({
+      ...followTime(values, followPrice(values, changes)),
+      ...('name' in changes && { name: fitName(changes.name) }),
     }),
+    toResult: ({ size, abv, price, currency, shared, name, ...others }) =>
+      occasion.toResult({ volumeMl: size, abvPct: abv, price, currency, shared, name }, others),
   };
 }
-
-/** `loggedAtOf` makes the timestamp of a day and a time. The `kept` one is never refused. */
-const pastTimeField = (loggedAtOf, clock, kept) =>
-  timeField().test('past', 'That time is in the future.', (time, { parent: { dayKey } }) => {
-    const loggedAt = loggedAtOf(dayKey, time);
-    return loggedAt === kept || !isFuture(loggedAt, clock.now());
-  });
 
 export const quickDrinkForm = (journal, { shared, format }) =>
   drinkForm(journal, usualDetails(journal.settings, shared), format);
 
 export function addDrinkForm(journal, { dayKey, clock, format }) {
-  const { dayEndsAt } = journal.settings;
+  const { settings } = journal;
   const now = clock.now();
-  const opensAt = dayKey === dayOf(now, dayEndsAt) ? wallTime(now) : EVENING;
-  const loggedAtOf = (day, time) =>
-    timestampInZone(dateOfTime(day, time, dayEndsAt), time, clock.offsetAt);
+  const opensAt = dayKey === dayOf(now, settings.dayEndsAt) ? wallTime(now) : EVENING;
 
-  return drinkForm(journal, usualDetails(journal.settings, false), format, {
-    defaultValues: { dayKey, time: format.clockTime(opensAt), count: '1' },
-    fields: { time: pastTimeField(loggedAtOf, clock), count: countField(DRINKS_AT_ONCE, format) },
-    toResult: ({ time, count }) => ({ dayKey, loggedAt: loggedAtOf(dayKey, time), count }),
+  return drinkForm(journal, usualDetails(settings, false), format, {
+    defaultValues: { dayKey, ...timeValues(opensAt, format), count: '1' },
+    fields: {
+      time: timeField((when) => addedAt(when, settings, clock), { clock, format }),
+      count: countField(DRINKS_AT_ONCE, format),
+    },
+    toResult: (details, { time, count }) => ({ ...details, dayKey, loggedAt: time, count }),
   });
 }
 
-/** A shared drink's 0 is no price: were it unshared, it would want a real one. */
-function priceToOpenWith({ shared, price, currency }, { days, settings }) {
-  if (!shared) return price;
-  return currency === settings.logCurrency
-    ? settings.usualPriceMinor
-    : commonestPrice(days, currency);
+/** The count's text after a step up or down from whatever is typed, or `null` where it can go no further. */
+export function steppedCount(text, step, { decimalMark }) {
+  const count = Number(parseNumber(text, { decimals: 0, decimalMark }).value ?? 0);
+  const next = Math.min(Math.max(count + step, DRINKS_AT_ONCE.min), DRINKS_AT_ONCE.max);
+  return next === count ? null : String(next);
 }
 
+/** "Add 6 · £33.00", so that a night's total is not taken for the price of each. `null` for one drink. */
+export function roundLabel(schema, values, format) {
+  const [count = 1, price] = ['count', 'price'].map((name) => fieldValue(schema, name, values));
+  if (count === 1) return null;
+  const sum = price !== undefined && format.cost({ ...values, price: count * price });
+  return joinWithDots(`Add ${count}`, sum);
+}
+
+/** A shared drink's 0 is no price: were it unshared, it would want a real one. */
+const usualPriceIn = (currency, { days, settings }) =>
+  currency === settings.logCurrency ? settings.usualPriceMinor : commonestPrice(days, currency);
+
+const changesTo = (drink, fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([key, value]) => value !== (drink[key] ?? '')));
+
+/** Its result holds only what was changed, which is all that the others like this drink may take. */
 export function editDrinkForm(journal, { drink, clock, format }) {
-  const { loggedAt } = drink;
-  const opensAt = wallTime(loggedAt);
+  const { dayKey, loggedAt, currency, shared } = drink;
+  const offered = shared ? { price: usualPriceIn(currency, journal), currency } : null;
+  const loggedAtOf = (when) => editedAt(drink, when, journal.settings, clock);
 
-  function loggedAtOf(dayKey, time) {
-    const isSameDay = dayKey === drink.dayKey;
-    if (isSameDay && time === opensAt) return loggedAt;
-    // The day may have ended at another hour when the drink was logged.
-    const isSameNight =
-      isSameDay && [time, opensAt].every((each) => isBeforeHour(each, DAY_END_HOUR.max));
-    const date = isSameNight
-      ? wallDay(loggedAt)
-      : dateOfTime(dayKey, time, journal.settings.dayEndsAt);
-    return timestampLike(date, time, loggedAt);
-  }
-
-  return drinkForm(journal, { ...drink, price: priceToOpenWith(drink, journal) }, format, {
-    defaultValues: { dayKey: drink.dayKey, time: format.clockTime(opensAt) },
-    fields: { time: pastTimeField(loggedAtOf, clock, loggedAt) },
-    toResult: ({ dayKey, time }) => ({ dayKey, loggedAt: loggedAtOf(dayKey, time) }),
+  return drinkForm(journal, { ...drink, ...offered }, format, {
+    defaultValues: { dayKey, ...timeValues(wallTime(loggedAt), format), offered },
+    fields: { time: timeField(loggedAtOf, { clock, format, kept: loggedAt }) },
+    toResult: (details, values) =>
+      changesTo(drink, { ...details, dayKey: values.dayKey, loggedAt: values.time }),
   });
 }

@@ -1,19 +1,18 @@
 // Each typed field: the text that it opens with, and the yup schema that reads its text back.
-import { number, string, ValidationError } from 'yup';
+import { number, ValidationError } from 'yup';
 import { toMillilitres, volumeIn } from '../drinks/measures';
 import { grouped } from '../format';
 import { ABV_PCT, PRICE_MAJOR, RATE, VOLUME_ML } from '../limits';
 import { decimalsOf, signsOf } from '../money/currencies';
 import { toMajor, toMinor } from '../money/minorUnits';
 import { numberText, parseNumber } from './parseNumber';
-import { parseTime } from './parseTime';
 
 // A rate is stored as a JSON number, which keeps this many digits exactly.
 const RATE_DIGITS = 15;
 const MOST_OZ = Math.floor(volumeIn(VOLUME_ML.max, 'oz'));
 
 /** Casts text through `parse`, which returns `{ value }` or the `{ error }` to show. */
-const parsedBy = (schema, parse) =>
+export const parsedBy = (schema, parse) =>
   schema
     .transform((_, text) => parse(text).value ?? NaN)
     .typeError(({ originalValue }) => parse(originalValue).error);
@@ -59,17 +58,16 @@ export const sizeValues = (ml, unit, { decimalMark }) => ({
 });
 
 /** In millilitres. */
-export const sizeField = (unit, format) =>
-  number().when('shownMl', ([shownMl]) => {
-    const shown = { text: sizeValues(shownMl, unit, format).size, value: shownMl };
-    const convert = (amount) => toMillilitres(amount, unit);
-    const message = `A size runs ${span(VOLUME_ML)} ml${unit === 'oz' ? ` (${MOST_OZ} oz)` : ''}.`;
-    return within(
-      typedNumber({ decimals: 2, signs: [unit], shown, convert }, format),
-      VOLUME_ML,
-      message,
-    );
-  });
+export function sizeField(shownMl, unit, format) {
+  const shown = { text: sizeValues(shownMl, unit, format).size, value: shownMl };
+  const convert = (amount) => toMillilitres(amount, unit);
+  const message = `A size runs ${span(VOLUME_ML)} ml${unit === 'oz' ? ` (${MOST_OZ} oz)` : ''}.`;
+  return within(
+    typedNumber({ decimals: 2, signs: [unit], shown, convert }, format),
+    VOLUME_ML,
+    message,
+  );
+}
 
 export const abvText = (pct, { decimalMark }) => numberText(pct, decimalMark);
 
@@ -82,6 +80,24 @@ export function abvField(openedPct, format) {
     `ABV runs ${span(ABV_PCT)}%.`,
   );
 }
+
+/** The values that show a drink's price, size and ABV, in Setup as in the drink form. */
+export const drinkValues = ({ price, currency, volumeMl, abvPct }, volumeUnit, format) => ({
+  price: priceText(price, currency, format),
+  currency,
+  volumeUnit,
+  ...sizeValues(volumeMl, volumeUnit, format),
+  abv: abvText(abvPct, format),
+  shownAbv: abvPct,
+});
+
+export const drinkFields = (format) => ({
+  price: number().when(['shared', 'currency'], ([shared, currency]) =>
+    shared ? ignoredAs(0) : priceField(currency, format),
+  ),
+  size: number().when(['shownMl', 'volumeUnit'], ([ml, unit]) => sizeField(ml, unit, format)),
+  abv: number().when('shownAbv', ([shownAbv]) => abvField(shownAbv, format)),
+});
 
 export const countField = (range, format) =>
   within(typedNumber({ decimals: 0 }, format), range, `Choose a number ${span(range)}.`);
@@ -97,9 +113,6 @@ export const rateField = (shown, format) =>
     RATE,
     'A rate runs from a trillionth to a trillion.',
   );
-
-/** As "HH:mm". */
-export const timeField = () => parsedBy(string(), parseTime);
 
 /** What a field's text stands for as the form is now, or `undefined` if it would be refused. */
 export function fieldValue(schema, name, values) {

@@ -115,7 +115,7 @@ test('a rate takes a comma as its decimal mark', () => {
 });
 
 test('sizes, strengths and intentions keep to their ranges', () => {
-  const size = (text, unit) => read(sizeField(unit, british), text).value;
+  const size = (text, unit) => read(sizeField(568, unit, british), text).value;
   const each = (field, texts) => texts.map((text) => read(field, text).value);
   const [abv, intention] = [abvField(5, british), countField(INTENTION, british)];
   expect([size('330 ml', 'ml'), size('12 oz', 'ml'), ...each(abv, ['4.5%'])]).toEqual([

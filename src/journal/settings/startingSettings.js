@@ -1,23 +1,22 @@
 // The settings that the first Setup opens with.
 import { isSpendable } from '../money/currencies';
 import { FORMAT_VERSION } from '../records/formatVersion';
-import { regionDefaults, regionOfCountry } from './regions';
-
-const DEFAULT_ABV_PCT = 5;
+import { regionOfCountry, regionPreset, weekStartIn } from './regions';
 
 /** The price is left for the person to type. The phone's currency tells Dublin from London. */
 export function startingSettings({ country, currency }) {
-  const defaults = regionDefaults(regionOfCountry(country), { isFirstSetup: true });
-  const logCurrency = isSpendable(currency) ? currency : defaults.logCurrency;
+  const region = regionOfCountry(country);
+  const preset = regionPreset(region);
+  const logCurrency = isSpendable(currency) ? currency : preset.logCurrency;
   return {
     formatVersion: FORMAT_VERSION,
     ageConfirmed: true,
-    ...defaults,
+    region,
+    ...preset,
     logCurrency,
     displayCurrency: logCurrency,
-    usualPriceMinor: null,
-    defaultAbvPct: DEFAULT_ABV_PCT,
     weeklyIntention: null,
+    weekStart: weekStartIn(region),
     dayEndsAt: 0,
     usualByRegion: {},
     lastExportedAt: null,

@@ -3,7 +3,7 @@
 import { addDays } from './calendar';
 import { hourOf, wallDay, wallTime } from './timestamps';
 
-const NIGHT_ENDS_AT = 5;
+const NOON = 12;
 
 /** `time` is "HH:mm". */
 export const isBeforeHour = (time, hour) => hourOf(time) < hour;
@@ -17,6 +17,6 @@ export function dayOf(timestamp, dayEndsAt) {
 export const dateOfTime = (dayKey, time, dayEndsAt) =>
   isBeforeHour(time, dayEndsAt) ? addDays(dayKey, 1) : dayKey;
 
-/** Whether the day has ended while the night has not. */
-export const isSmallHours = (now, dayEndsAt) =>
-  isBeforeHour(wallTime(now), NIGHT_ENDS_AT) && !isBeforeHour(wallTime(now), dayEndsAt);
+/** From the end of a day until noon, that day. Otherwise `null`. */
+export const dayJustEnded = (now, today) =>
+  wallDay(now) === today && isBeforeHour(wallTime(now), NOON) ? addDays(today, -1) : null;

@@ -14,6 +14,12 @@ export const clockText = (minutes) =>
 /** "21:30" is 21. */
 export const hourOf = (time) => Number(time.slice(0, 2));
 
+/** "21:30" is "9:30" and "pm". */
+export function twelveHour(time) {
+  const hour = hourOf(time);
+  return { time: `${hour % 12 || 12}${time.slice(2)}`, half: hour < 12 ? 'am' : 'pm' };
+}
+
 export function timestampOf(instant, offset) {
   const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, -1);
   return `${wall}${offset < 0 ? '-' : '+'}${clockText(Math.abs(offset))}`;
@@ -37,6 +43,12 @@ export function timestampInZone(dayKey, time, offsetAt) {
   const offset = offsets.find((each) => offsetAt(wall - each * MINUTE_MS) === each) ?? offsets[0];
   const instant = wall - offset * MINUTE_MS;
   return timestampOf(instant, offsetAt(instant));
+}
+
+/** Whether a timestamp has the offset that the zone had at that instant. */
+export function isInZone(timestamp, offsetAt) {
+  const instant = instantOf(timestamp);
+  return wallMinute(timestampOf(instant, offsetAt(instant))) === wallMinute(timestamp);
 }
 
 /** The timestamp for a wall time at the same offset as another timestamp. */

@@ -1,11 +1,12 @@
 // Adds one drink to a day, or several of the same.
+import { useWatch } from 'react-hook-form';
 import { CountField } from '../../components/forms/CountField';
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
-import { FieldPair } from '../../components/forms/FieldPair';
+import { FieldRow } from '../../components/forms/FieldRow';
+import { RecentDrinks } from '../../components/forms/RecentDrinks';
 import { TimeField } from '../../components/forms/TimeField';
 import { useJournalForm } from '../../components/forms/useJournalForm';
-import { AppText } from '../../components/ui/text/AppText';
-import { addDrinkForm } from '../../journal/forms/drinkForms';
+import { addDrinkForm, roundLabel, valuesOfDrink } from '../../journal/forms/drinkForms';
 import { dayLabel } from '../../journal/time/dateLabels';
 import { clock } from '../../lib/clock';
 import { format } from '../../lib/locale';
@@ -15,21 +16,31 @@ export function AddDrink({ dayKey, onClose }) {
   const { journal, today } = useJournal();
   const { addDrinks } = useActions();
   const form = useJournalForm(() => addDrinkForm(journal, { dayKey, clock, format }));
+  const round = roundLabel(form.schema, useWatch({ control: form.control }), format);
+
   return (
     <DrinkSheet
       title="Add a drink"
+      subtitle={dayLabel(dayKey, today)}
+      priceLabel={round ? 'Price each' : 'Price'}
+      saveLabel={round ?? 'Add'}
       form={form}
       journal={journal}
       onSave={addDrinks}
       onClose={onClose}
     >
-      <AppText color="secondaryLabel" centred>
-        {dayLabel(dayKey, today)}
-      </AppText>
-      <FieldPair>
+      <RecentDrinks
+        form={form}
+        journal={journal}
+        today={today}
+        verb="Fill in"
+        repeatable
+        onPress={(drink) => form.change(valuesOfDrink(drink, journal.settings, format))}
+      />
+      <FieldRow widths={[130, 130]}>
         <TimeField form={form} />
         <CountField form={form} />
-      </FieldPair>
+      </FieldRow>
     </DrinkSheet>
   );
 }

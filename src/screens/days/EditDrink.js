@@ -1,6 +1,7 @@
-// Edits a drink, with a Delete for those who cannot swipe.
+// Edits a drink, or its whole round, with a Delete for those who cannot swipe.
 import { DayField } from '../../components/forms/DayField';
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
+import { FieldRow } from '../../components/forms/FieldRow';
 import { TimeField } from '../../components/forms/TimeField';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { editDrinkForm } from '../../journal/forms/drinkForms';
@@ -8,22 +9,29 @@ import { laterOf } from '../../journal/time/calendar';
 import { clock } from '../../lib/clock';
 import { format } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
+import { useOthersLike } from './useOthersLike';
 
 export function EditDrink({ drink, onDelete, onClose }) {
   const { journal, today } = useJournal();
   const { editDrink } = useActions();
   const form = useJournalForm(() => editDrinkForm(journal, { drink, clock, format }));
+  const { otherIds, alsoSwitch } = useOthersLike(drink, 'They keep their own times');
+
   return (
     <DrinkSheet
       title="Edit drink"
+      saveLabel={otherIds.length > 0 ? `Save ${1 + otherIds.length}` : 'Save'}
+      deleteButton={{ testID: 'drink-form-delete', label: 'Delete this drink', onPress: onDelete }}
+      after={alsoSwitch}
       form={form}
       journal={journal}
-      deleteButton={{ testID: 'drink-form-delete', label: 'Delete this drink', onPress: onDelete }}
-      onSave={(fields) => editDrink(drink.id, fields)}
+      onSave={(changes) => editDrink(drink.id, changes, otherIds)}
       onClose={onClose}
     >
-      <DayField form={form} today={today} lastDay={laterOf(today, drink.dayKey)} />
-      <TimeField form={form} />
+      <FieldRow widths={[166, 114]}>
+        <DayField form={form} today={today} lastDay={laterOf(today, drink.dayKey)} />
+        <TimeField form={form} />
+      </FieldRow>
     </DrinkSheet>
   );
 }

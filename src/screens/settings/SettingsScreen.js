@@ -1,14 +1,27 @@
 // Settings, as grouped rows that each open a small form.
 import { useState } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useJournalForm } from '../../components/forms/useJournalForm';
+import { About } from '../../components/settings/About';
 import { FIGURE_ROWS, USUAL_ROWS } from '../../components/settings/settingRows';
-import { SettingSheet } from '../../components/settings/SettingSheet';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { ScrollBody } from '../../components/ui/layout/ScrollBody';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { ListRow } from '../../components/ui/lists/ListRow';
+import { REGIONS } from '../../journal/settings/regions';
+import { format } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
 import { BackupRows } from './BackupRows';
+
+function SettingSheet({ row, journal, ...props }) {
+  const form = useJournalForm(() => row.createForm(journal, { format }));
+  return (
+    <FormSheet {...props} form={form} title={row.title ?? row.label} saveTestID="setting-save">
+      {row.renderFields(form, journal)}
+    </FormSheet>
+  );
+}
 
 export function SettingsScreen({ navigation }) {
   const { journal } = useJournal();
@@ -33,13 +46,14 @@ export function SettingsScreen({ navigation }) {
           title="Your usual"
           note="These apply to new drinks. Past ones stay as they were logged."
         >
-          {USUAL_ROWS.map(renderRow)}
           <ListRow
             testID="open-setup"
-            icon="options-outline"
-            label="Setup"
+            icon="globe-outline"
+            label="Region"
+            value={REGIONS[journal.settings.region].label}
             onPress={() => navigation.navigate('Setup')}
           />
+          {USUAL_ROWS.map(renderRow)}
         </ListGroup>
         <ListGroup title="Figures">
           {FIGURE_ROWS.map(renderRow)}
@@ -52,6 +66,7 @@ export function SettingsScreen({ navigation }) {
           />
         </ListGroup>
         <BackupRows />
+        <About />
       </ScrollBody>
       {openRow && (
         <SettingSheet

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
-import { setupForm } from '../../journal/forms/settingsForms';
+import { setupForm } from '../../journal/forms/setupForm';
 import { format } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
 
@@ -15,7 +15,9 @@ export function SetupScreen({ navigation }) {
   const [isAsking, setAsking] = useState(false);
   const [outcome, setOutcome] = useState(null);
 
-  usePreventRemove(form.isDirty && !outcome, () => setAsking(true));
+  usePreventRemove((form.isDirty || form.isSubmitting) && !outcome, () =>
+    setAsking(!form.isSubmitting),
+  );
   useEffect(() => {
     if (outcome === 'saved') navigation.popTo('Tabs', { screen: 'Today' });
     if (outcome === 'discarded') navigation.goBack();
@@ -27,7 +29,13 @@ export function SetupScreen({ navigation }) {
 
   return (
     <>
-      <SetupForm form={form} journal={journal} onSave={save} onBack={navigation.goBack} />
+      <SetupForm
+        form={form}
+        journal={journal}
+        saveLabel="Save"
+        onSave={save}
+        onBack={navigation.goBack}
+      />
       {isAsking && !outcome && (
         <DiscardDialog onDiscard={() => setOutcome('discarded')} onKeep={() => setAsking(false)} />
       )}

@@ -1,22 +1,19 @@
 // Logs one drink that is not the usual one.
-import { useState } from 'react';
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { RecentDrinks } from '../../components/forms/RecentDrinks';
 import { useJournalForm } from '../../components/forms/useJournalForm';
-import { recentDrinks } from '../../journal/drinks/history';
 import { quickDrinkForm } from '../../journal/forms/drinkForms';
 import { format } from '../../lib/locale';
-import { useActions, useJournal } from '../../store/hooks';
+import { useActions, useJournal, useJournalStore } from '../../store/hooks';
 
-export function QuickEditor({ shared, onClose }) {
+export function QuickEditor({ onClose }) {
   const { journal, today } = useJournal();
+  const shared = useJournalStore((state) => state.isNextShared);
   const { logDrink } = useActions();
   const form = useJournalForm(() => quickDrinkForm(journal, { shared, format }));
-  // Kept as they opened, or the drink being logged would join them as the sheet closes.
-  const [recent] = useState(() => recentDrinks(journal, today));
 
-  function logAgain(drink) {
-    logDrink({ ...drink, shared: form.getValues('shared') });
+  function logRecent(drink) {
+    logDrink(drink);
     onClose();
   }
 
@@ -29,7 +26,7 @@ export function QuickEditor({ shared, onClose }) {
       onSave={logDrink}
       onClose={onClose}
     >
-      <RecentDrinks drinks={recent} unit={journal.settings.volumeUnit} onLog={logAgain} />
+      <RecentDrinks form={form} journal={journal} today={today} verb="Log" onPress={logRecent} />
     </DrinkSheet>
   );
 }

@@ -3,7 +3,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SharedChip } from '../../components/forms/SharedChip';
 import { GlassButton } from '../../components/today/GlassButton';
 import { NextDrink } from '../../components/today/NextDrink';
 import { useTodayLayout } from '../../components/today/useTodayLayout';
@@ -16,6 +15,7 @@ import { space } from '../../theme/metrics';
 import { PendingUndo } from './PendingUndo';
 import { QuickEditor } from './QuickEditor';
 import { ThisWeek } from './ThisWeek';
+import { TodayChips } from './TodayChips';
 import { TodayCount } from './TodayCount';
 import { TodayDate } from './TodayDate';
 import { TodayGlass } from './TodayGlass';
@@ -24,7 +24,7 @@ export function TodayScreen({ navigation }) {
   const today = useJournalStore((state) => state.today);
   const settings = useJournalStore((state) => state.journal.settings);
   const isNextShared = useJournalStore((state) => state.isNextShared);
-  const { logDrink, toggleShared } = useActions();
+  const { logDrink } = useActions();
   const { isCompact, largestGlass } = useTodayLayout();
   const [isEditing, setEditing] = useState(false);
 
@@ -32,16 +32,17 @@ export function TodayScreen({ navigation }) {
   useScrollToTop(scroller);
 
   const edit = () => setEditing(true);
-  const next = format.drink(usualDetails(settings, isNextShared), settings.volumeUnit);
+  const openDay = (dayKey) => navigation.navigate('Day', { dayKey });
+  const next = format.drinkInFull(usualDetails(settings, isNextShared), settings.volumeUnit);
   const header = (
     <TitleBar title="Today" onSettings={() => navigation.navigate('Settings')}>
-      <TodayDate />
+      <TodayDate onOpenDay={openDay} />
     </TitleBar>
   );
   const count = (
     <TodayCount
       isCompact={isCompact}
-      onOpenDay={() => navigation.navigate('Day', { dayKey: today })}
+      onOpenDay={() => openDay(today)}
       style={isCompact && styles.countBeside}
     />
   );
@@ -75,18 +76,17 @@ export function TodayScreen({ navigation }) {
             {glass}
           </>
         )}
-        <View style={styles.choices}>
-          <NextDrink next={next} onPress={edit} />
-          <SharedChip testID="free-chip" isOn={isNextShared} onPress={toggleShared} />
-        </View>
+        <NextDrink next={next} onPress={edit} />
+        <TodayChips />
         <ThisWeek
           isCompact={isCompact}
           onOpenWeeks={() => navigation.navigate('Days', { showsWeeks: true })}
+          onOpenSpent={() => navigation.navigate('Spent', { showsWeek: true })}
           onOpenRates={() => navigation.navigate('Rates')}
         />
       </ScrollView>
       <PendingUndo />
-      {isEditing && <QuickEditor shared={isNextShared} onClose={() => setEditing(false)} />}
+      {isEditing && <QuickEditor onClose={() => setEditing(false)} />}
     </ScreenFrame>
   );
 }
@@ -98,5 +98,4 @@ const styles = StyleSheet.create({
   countBeside: { flex: 1 },
   glassBeside: { alignSelf: 'stretch' },
   glassBelow: { flexGrow: 1, alignSelf: 'center' },
-  choices: { alignItems: 'center', marginBottom: space[8] },
 });

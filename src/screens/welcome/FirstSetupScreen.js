@@ -1,9 +1,10 @@
 // Setup at first launch. Saving it records the age confirmation too, and that opens Today.
+import { usePreventRemove } from '@react-navigation/native';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { useOneAtATime } from '../../components/ui/buttons/useOneAtATime';
-import { setupForm } from '../../journal/forms/settingsForms';
+import { setupForm } from '../../journal/forms/setupForm';
 import { startingSettings } from '../../journal/settings/startingSettings';
 import { format, home } from '../../lib/locale';
 import { useActions, useJournal } from '../../store/hooks';
@@ -17,11 +18,13 @@ export function FirstSetupScreen({ navigation }) {
   const settings = { ...(stored.settings ?? startingSettings(home)), ageConfirmed: true };
   const journal = { ...stored, settings };
   const form = useJournalForm(() => setupForm(journal, { format, isFirstSetup: true }));
+  usePreventRemove(form.isSubmitting, () => {});
+
   return (
     <SetupForm
       form={form}
       journal={journal}
-      isFirstSetup
+      saveLabel="Start my journal"
       onSave={saveSettings}
       onBack={navigation.goBack}
     >

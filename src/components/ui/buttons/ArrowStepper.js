@@ -5,7 +5,7 @@ import { LiveRegion } from '../text/LiveRegion';
 import { IconButton } from './IconButton';
 
 /** `children` take the place of the plain title, which is still what a screen reader is told. */
-export function ArrowStepper({ testIDPrefix, noun, title, onPrevious, onNext, children }) {
+export function ArrowStepper({ testIDPrefix, noun, title, onPrevious, onNext, style, children }) {
   const renderArrow = (id, icon, direction, onPress) => (
     <IconButton
       testID={`${testIDPrefix}-${id}`}
@@ -17,7 +17,7 @@ export function ArrowStepper({ testIDPrefix, noun, title, onPrevious, onNext, ch
     />
   );
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, style]}>
       {renderArrow('prev', 'chevron-back', 'Previous', onPrevious)}
       <LiveRegion message={title} style={styles.title}>
         {children ?? (

@@ -1,11 +1,11 @@
-// A chip that is on or off.
+// A chip that is on or off, perhaps with a `detail` beneath its label.
 import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
 import { PressableScale } from './PressableScale';
 
-export function ToggleChip({ label, icon, isOn, style, ...props }) {
+export function ToggleChip({ label, detail, icon, isOn, style, ...props }) {
   const styles = useStyles();
   const color = isOn ? 'onBrand' : 'secondaryLabel';
   return (
@@ -18,6 +18,7 @@ export function ToggleChip({ label, icon, isOn, style, ...props }) {
       {icon && <AppIcon name={isOn ? icon : `${icon}-outline`} size={18} color={color} />}
       <AppText kind="small" color={color} centred style={styles.label}>
         {label}
+        {detail && <AppText kind="note" color={color}>{`\n${detail}`}</AppText>}
       </AppText>
     </PressableScale>
   );

@@ -1,4 +1,4 @@
-// A text input for a number or a time, with its unit at the end, or with buttons `before` and `after`.
+// A text input, with its unit at the end, or with buttons `before` and `after`.
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
@@ -13,16 +13,20 @@ export function AppTextInput({ ref, label, unit, before, after, isInvalid, onBlu
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
 
+  // With `selectTextOnFocus`, Android waits for the next layout and a browser a moment: both can
+  // catch keys that are already typed.
   function focus() {
     setFocused(true);
     if (Platform.OS === 'android') input.current.setSelection(0, props.value.length);
+    if (Platform.OS === 'web') input.current.select();
   }
+
   return (
     <View
       style={[
         boxStyles.box,
-        before && styles.flushLeft,
-        after && styles.flushRight,
+        before && boxStyles.flushLeft,
+        after && boxStyles.flushRight,
         isFocused && boxStyles.focused,
         isInvalid && boxStyles.invalid,
       ]}
@@ -35,9 +39,9 @@ export function AppTextInput({ ref, label, unit, before, after, isInvalid, onBlu
         aria-invalid={isInvalid}
         autoComplete="off"
         autoCorrect={false}
-        // Android waits for the next layout to select, and a browser a moment: both can catch typed keys.
         selectTextOnFocus={Platform.OS === 'ios'}
         ref={input}
+        placeholderTextColor={palette.tertiaryLabel}
         selectionColor={palette.brand}
         onFocus={focus}
         onBlur={() => {
@@ -57,8 +61,6 @@ export function AppTextInput({ ref, label, unit, before, after, isInvalid, onBlu
 }
 
 const useStyles = paletteStyles((palette) => ({
-  flushLeft: { paddingLeft: 0 },
-  flushRight: { paddingRight: 0, gap: 0 },
   centred: { textAlign: 'center' },
   input: {
     ...typography.body,

@@ -4,7 +4,7 @@ import { PressableScale } from '../buttons/PressableScale';
 import { DropdownBox } from './DropdownBox';
 import { PickerSheet } from './PickerSheet';
 
-export function Dropdown({ text, ...props }) {
+export function Dropdown({ text, isInline, ...props }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -13,7 +13,7 @@ export function Dropdown({ text, ...props }) {
         aria-label={`${props.label}: ${text}`}
         onPress={() => setOpen(true)}
       >
-        <DropdownBox text={text} />
+        <DropdownBox text={text} isInline={isInline} />
       </PressableScale>
       {isOpen && <PickerSheet {...props} onClose={() => setOpen(false)} />}
     </>

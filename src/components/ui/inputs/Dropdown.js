@@ -6,7 +6,7 @@ import { useDoubleTapGuard } from '../buttons/DoubleTapGuard';
 import { DropdownBox } from './DropdownBox';
 import { OptionPicker } from './OptionPicker';
 
-export function Dropdown({ text, label, options, ...props }) {
+export function Dropdown({ text, isInline, label, options, ...props }) {
   const [isFocused, setFocused] = useState(false);
   const { coverScreen } = useDoubleTapGuard();
 
@@ -17,7 +17,7 @@ export function Dropdown({ text, label, options, ...props }) {
   }
   return (
     <View>
-      <DropdownBox text={text} isFocused={isFocused} />
+      <DropdownBox text={text} isInline={isInline} isFocused={isFocused} />
       <OptionPicker
         // Android holds its selection by place, so a list in a new order needs a new picker.
         key={Platform.select({ android: options.map(({ value }) => value).join() })}

@@ -4,10 +4,13 @@ import { space } from '../../../theme/metrics';
 import { AppText } from '../text/AppText';
 import { LiveRegion } from '../text/LiveRegion';
 
+/** The line is kept when it is empty, so that a form does not jump as it is typed in. */
+export const FIELD_FOOT = 18;
+
 export function FieldFrame({ label, hint, error, children }) {
   return (
-    <View style={styles.field}>
-      <AppText aria-hidden kind="section" color="tertiaryLabel">
+    <View>
+      <AppText aria-hidden kind="section" color="tertiaryLabel" style={styles.label}>
         {label}
       </AppText>
       {children}
@@ -21,7 +24,6 @@ export function FieldFrame({ label, hint, error, children }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space[4] },
-  // The line is kept when it is empty, so that a form does not jump as it is typed in.
-  message: { minHeight: 16 },
+  label: { marginBottom: space[4] },
+  message: { minHeight: FIELD_FOOT, paddingTop: 1 },
 });

@@ -5,7 +5,7 @@ import { usePalette } from '../../../theme/PaletteProvider';
 import { PressableHighlight } from '../buttons/PressableHighlight';
 import { AppText } from '../text/AppText';
 
-export function SwitchRow({ label, value, onChange, ...props }) {
+export function SwitchRow({ label, note, value, onChange, ...props }) {
   const { brand, tertiaryLabel, foam } = usePalette();
   return (
     <PressableHighlight
@@ -15,7 +15,14 @@ export function SwitchRow({ label, value, onChange, ...props }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <AppText style={styles.label}>{label}</AppText>
+      <View style={styles.label}>
+        <AppText>{label}</AppText>
+        {note && (
+          <AppText kind="note" color="tertiaryLabel">
+            {note}
+          </AppText>
+        )}
+      </View>
       <View aria-hidden inert style={styles.picture}>
         <Switch
           value={value}
