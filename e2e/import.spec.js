@@ -28,7 +28,7 @@ test("a German phone's CSV comes back whole, and one that is not UTF-8 is refuse
   await pickSpreadsheet({ app, page }, Buffer.from('Date;Beer\n2025-03-14;Kölsch', 'latin1'));
   await app.shows({ 'error-toast': /CSV UTF-8/ });
   await pickSpreadsheet({ app, page }, bytes);
-  await app.shows({ 'import-summary': /^1 drink · 1 Jan 2027 · 120,50/ });
+  await app.shows({ 'import-summary': /^Import 1 drink\?1 Jan 2027 · 120,50/ });
   await app.tap('import-save');
   await app.shows({ 'info-toast': /Imported 1 drink\./ });
   expect(await app.drinks()).toMatchObject([{ dayKey: '2027-01-01', ...details }]);

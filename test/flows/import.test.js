@@ -15,13 +15,13 @@ test('an import waits for its answers, stores what it showed, adds nothing twice
   expect(screen.queryByTestId('import-undo')).toBeNull();
 
   await press('import');
-  expectTexts({ 'import-summary': '2 drinks' });
+  expectTexts({ 'import-summary': /^Import 2 drinks\?Answer below/ });
   for (const answer of ['import-day-first', 'import-oz', 'import-price-row']) {
     expect(screen.getByTestId('import-save')).toBeDisabled();
     await press(answer);
   }
   await choose('import-currency', 'EUR');
-  expectTexts({ 'import-summary': '2 drinks · 3 Apr 2025 · €13.00' });
+  expectTexts({ 'import-summary': /^Import 2 drinks\?3 Apr 2025 · €13\.00$/ });
   expect(screen.getAllByTestId('import-drink')[0]).toHaveTextContent(
     /3 Apr 2025, 21:00(?=.*€6\.50)(?=.*Amber · 355 ml · 5\.2%)/,
   );

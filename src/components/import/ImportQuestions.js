@@ -45,7 +45,7 @@ function Choices({ label, options, value, onChange }) {
 function Question({ as: Control = Choices, ...props }) {
   return (
     <View style={styles.question}>
-      <AppText aria-hidden kind="section" color="tertiaryLabel">
+      <AppText aria-hidden kind="section" color="tertiaryLabel" style={styles.label}>
         {props.label}
       </AppText>
       <Control {...props} />
@@ -88,7 +88,8 @@ export function ImportQuestions({ questions, answers, journal, onAnswer }) {
 }
 
 const styles = StyleSheet.create({
-  question: { gap: space[4] },
+  question: { gap: space[8] },
+  label: { paddingHorizontal: space[4] },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
   choice: { flexGrow: 1 },
 });

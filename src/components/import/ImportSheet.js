@@ -22,17 +22,20 @@ const knownIn =
   (question, text) =>
     !isOpen(sheet, answers, question) && text;
 
-function Summary({ offer }) {
+function Summary({ offer, heading }) {
   const [{ drinks }, known] = [offer.plan, knownIn(offer)];
-  const hasDrinks = drinks.length > 0;
   return (
-    <AppText testID="import-summary" color="secondaryLabel" centred>
-      {joinWithDots(
-        pluralise(drinks.length, 'drink'),
-        hasDrinks && known('dateOrder', datesText(drinks)),
-        hasDrinks && known('priceFor', spendText(drinks, format)),
+    <View testID="import-summary" style={styles.summary}>
+      {heading}
+      {drinks.length > 0 && (
+        <AppText color="secondaryLabel" centred maxFontSizeMultiplier={1.5}>
+          {joinWithDots(
+            known('dateOrder', datesText(drinks)),
+            known('priceFor', spendText(drinks, format)),
+          ) || 'Answer below to see them'}
+        </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
 
@@ -92,6 +95,7 @@ export function ImportSheet({ offer, journal, onAnswer, onImport, onClose }) {
   return (
     <BottomSheet
       title={count > 0 ? `Import ${pluralise(count, 'drink')}?` : 'Nothing to import'}
+      renderHeader={(heading) => <Summary offer={offer} heading={heading} />}
       onDismiss={() => isBusy || onClose()}
       footer={
         <SheetButtons
@@ -104,7 +108,6 @@ export function ImportSheet({ offer, journal, onAnswer, onImport, onClose }) {
         />
       }
     >
-      <Summary offer={offer} />
       <ImportQuestions
         questions={offer.sheet.questions}
         answers={answers}
@@ -117,4 +120,4 @@ export function ImportSheet({ offer, journal, onAnswer, onImport, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ notes: { gap: space[8] } });
+const styles = StyleSheet.create({ summary: { gap: space[4] }, notes: { gap: space[8] } });

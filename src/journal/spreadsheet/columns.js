@@ -34,6 +34,7 @@ function createReaders() {
     currency: readCurrency,
     shared: readYesOrNo,
     drink: readDrink,
+    kind: readDrink,
     name: readName,
     note: readName,
   };
@@ -84,15 +85,30 @@ function takeColumns({ titles, rows }) {
   return { columns, unreadTitles: [...new Set(unread.map(({ title }) => title))] };
 }
 
+/** A plain "Total" that always adds up its row, or runs on from the row above, is one of drinks. */
+function isTotalOfDrinks({ count, total }, rows) {
+  if (!count || !/^total$/i.test(total?.title)) return false;
+  const totals = total.texts.map(Number);
+  const sumOfOthers = (cells) =>
+    cells.reduce(
+      (sum, text, index) => (index === total.index ? sum : sum + (Number(text) || 0)),
+      0,
+    );
+  return (
+    totals.every((sum, row) => sum === (totals[row - 1] ?? 0) + Number(count.texts[row])) ||
+    totals.every((sum, row) => sum === sumOfOthers(rows[row]))
+  );
+}
+
 /** One price and one name: a price comes before a total, and is for each drink if there are both. */
-function settle({ price, total, drink, name, note, moment, ...others }) {
+function settle({ price, total, drink, name, kind, note, moment, ...others }) {
   const priceFor = price ? (price.isEach || total) && 'each' : 'row';
   const paid = price ?? total;
   return {
     ...others,
     moment: others.time && moment,
     price: paid && { ...paid, priceFor },
-    name: drink ?? name ?? note,
+    name: drink ?? name ?? kind ?? note,
   };
 }
 
@@ -116,6 +132,7 @@ export function chooseColumns(table, { decimalMark }) {
   if (!taken.date || !DRINK_ROLES.some((role) => taken[role])) {
     throw new UserError(noLogText({ ...table, unreadTitles, hasDates: Boolean(taken.date) }));
   }
+  if (isTotalOfDrinks(taken, table.rows)) delete taken.total;
   const columns = settle(taken);
   setDecimalMarks(columns, table.rows, decimalMark);
   return { columns, unreadTitles };

@@ -15,7 +15,8 @@ describe.each([
   ['total', '5.50', 'Spent|Total|TotalPrice|Amount (€)'],
   ['currency', 'THB', 'Currency'],
   ['shared', 'yes', 'Shared|Free'],
-  ['drink', 'Stout', 'Drink|Beer|beer_name|Drinks|Drink type'],
+  ['drink', 'Stout', 'Drink|Beer|beer_name|Drinks'],
+  ['kind', 'Stout', 'Drink type|beer_style'],
   ['name', 'Stout', 'Name|Brand'],
   ['note', 'At home', 'Notes'],
 ])('the %s', (role, cell, titles) => {
@@ -42,10 +43,19 @@ test.each(
 test('of several columns that fit, the first whose cells read is taken, and a price before a total', () => {
   expect(
     titlesTaken(
-      'Notes,Brand,Name,Day,date,full_date,RegisteredDate,Total,Size,Volume,Cost',
-      'Good,Acme,Stout,Fri,March 14,2025-03-14,2025-03-20,11,Large,500,5.50',
+      'Notes,Beer style,Brand,Name,Day,date,full_date,RegisteredDate,Total,Size,Volume,Cost',
+      'Good,Dark,Acme,Stout,Fri,March 14,2025-03-14,2025-03-20,11,Large,500,5.50',
     ),
   ).toEqual({ date: 'full_date', size: 'Volume', price: 'Cost', name: 'Name' });
+});
+
+test.each([
+  ['Date,Drinks,Total|2025-03-13,2,2|2025-03-14,0,2|2025-03-15,1,3', [0, 0, 0]],
+  ['Date,Beer,Wine,Total|2025-03-13,2,1,3|2025-03-15,1,,1', [0, 0, 0]],
+  ['Date,Drinks,Total|2025-03-13,2,2|2025-03-15,1,5', [100, 100, 500]],
+  ['Date,Drinks,Total|2025-03-13,2,£2', [100, 100]],
+])('a total of drinks is not money: %s costs %j', (text, prices) => {
+  expect(preview(text.split('|')).each('price')).toEqual(prices);
 });
 
 test('the notes say which column was taken for what, and which could not be read', () => {

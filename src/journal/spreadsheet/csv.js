@@ -10,9 +10,6 @@ import { cached, escapeFormula } from './cells';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** A spreadsheet may have saved it again, with quotes or another separator. */
-export const isCsvExport = (text) => /^\W*day\W+time\W+volume_ml/i.test(text.slice(0, 100));
-
 function headerFor({ alcoholMeasure }) {
   const measure = alcoholMeasure === 'units' ? 'units' : 'standard_drinks';
   return `day time volume_ml abv_pct ${measure} price currency shared logged_at name`.split(' ');

@@ -2,7 +2,13 @@
 import { DAY_END_HOUR } from '../limits';
 import { addDays } from '../time/calendar';
 import { dayOf, isBeforeHour } from '../time/dayEnd';
-import { instantOf, MINUTE_MS, timestampInZone, timestampOf } from '../time/timestamps';
+import {
+  instantOf,
+  MINUTE_MS,
+  timestampInZone,
+  timestampLike,
+  timestampOf,
+} from '../time/timestamps';
 import { BLANK, cached, UNREADABLE, unreadableIn } from './cells';
 
 export const USUAL_TIME = '21:00';
@@ -28,19 +34,35 @@ export function dateOrderQuestion({ date }) {
 }
 
 /** A phone is slow to give an offset, so it is asked once a day, and again only if the clocks change. */
-function askingDaily(offsetAt) {
-  const atStartOf = cached((day) => offsetAt(day * DAY_MS));
-  return (instant) => {
+function zoneOf(clock) {
+  const atStartOf = cached((day) => clock.offsetAt(day * DAY_MS));
+
+  function offsetAt(instant) {
     const day = Math.floor(instant / DAY_MS);
     const offset = atStartOf(day);
-    return offset === atStartOf(day + 1) ? offset : offsetAt(instant);
+    return offset === atStartOf(day + 1) ? offset : clock.offsetAt(instant);
+  }
+
+  /** A timestamp with the offset that holds all through a date, if one does. */
+  const steadyOn = cached((date) => {
+    const day = instantOf(date) / DAY_MS;
+    const offset = atStartOf(day - 1);
+    return offset === atStartOf(day + 2) && timestampOf(0, offset);
+  });
+
+  return {
+    atInstant: (instant) => timestampOf(instant, offsetAt(instant)),
+    atWallTime(date, time) {
+      const steady = steadyOn(date);
+      return steady ? timestampLike(date, time, steady) : timestampInZone(date, time, offsetAt);
+    },
   };
 }
 
 /** Returns a function from a row to its `{ dayKey, loggedAt, hasTime }` or its `{ fault }`. */
 export function whenReader({ date, time, moment }, answers, { settings: { dayEndsAt }, clock }) {
   const order = answers.dateOrder ?? orderShownBy(date);
-  const offsetAt = askingDaily(clock.offsetAt);
+  const zone = zoneOf(clock);
   const now = clock.now();
   const [today, nowInstant] = [dayOf(now, dayEndsAt), instantOf(now)];
   // Some programs write every date with a midnight that means nothing.
@@ -62,12 +84,9 @@ export function whenReader({ date, time, moment }, answers, { settings: { dayEnd
   const asWritten = (cell) => `${dayIn(cell)}T${cell.time}:${cell.seconds}${cell.zone}`;
 
   function timestampIn(cell) {
-    if (!cell.zone) {
-      return timestampInZone(dayIn(cell), cell.time, offsetAt).replace('00.000', cell.seconds);
-    }
-    if (cell.zone !== 'Z') return asWritten(cell);
-    const instant = instantOf(asWritten(cell));
-    return timestampOf(instant, offsetAt(instant));
+    if (cell.zone === 'Z') return zone.atInstant(instantOf(asWritten(cell)));
+    if (cell.zone) return asWritten(cell);
+    return zone.atWallTime(dayIn(cell), cell.time).replace('00.000', cell.seconds);
   }
 
   /** The app's own file has each drink's very moment, which holds unless its day or time was edited. */
@@ -76,11 +95,15 @@ export function whenReader({ date, time, moment }, answers, { settings: { dayEnd
       exact.zone &&
       exact.time === at &&
       (exact.dayFirst === dayKey || exact.dayFirst === dateOn(dayKey, at, DAY_END_HOUR.max));
-    return holds ? asWritten(exact) : timestampInZone(dateOn(dayKey, at, dayEndsAt), at, offsetAt);
+    return holds ? asWritten(exact) : zone.atWallTime(dateOn(dayKey, at, dayEndsAt), at);
   }
 
+  // Earlier days are over in every zone.
+  const recently = addDays(today, -2);
   const timed = (dayKey, loggedAt) =>
-    instantOf(loggedAt) > nowInstant ? FUTURE : { dayKey, loggedAt, hasTime: true };
+    dayKey >= recently && instantOf(loggedAt) > nowInstant
+      ? FUTURE
+      : { dayKey, loggedAt, hasTime: true };
 
   /** Today's drinks are logged now if their usual time is still to come. */
   const untimed = cached((dayKey) => {

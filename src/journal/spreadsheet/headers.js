@@ -56,7 +56,7 @@ const ROLES = [
   ['shared', phrase('shared free', 'drink is or')],
   ['drink', phrase(`${DRINK} drinks beers`, 'name of')],
   ['count', new RegExp(`^${anyOf(DRINK)}$`)],
-  ['drink', phrase(DRINK, 'type kind style brand of')],
+  ['kind', phrase(DRINK, 'type kind style brand of')],
   ['name', /^name$/],
   ['name', /^brand$/],
   ['note', /^notes?$/],
@@ -87,4 +87,4 @@ export function readTitle(text) {
 }
 
 /** A log of drinks has a date and one of these. */
-export const DRINK_ROLES = ['count', 'size', 'abv', 'price', 'total', 'drink'];
+export const DRINK_ROLES = ['count', 'size', 'abv', 'price', 'total', 'drink', 'kind'];

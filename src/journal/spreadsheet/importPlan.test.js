@@ -52,6 +52,7 @@ describe('a row', () => {
 
   test.each([
     ['Count,Beer', ',Stout', 1],
+    ['Count,Brand', ',Stout', 1],
     ['Count,ml', ',330', 1],
     ['Count,Price', ',5', 1],
     ['Count,Beer', '0,Stout', 0],

@@ -5,6 +5,7 @@ import { USUAL_TIME } from './dates';
 
 const TITLES_NAMED = 8;
 const TITLE_LENGTH = 24;
+const CURRENCIES_NAMED = 4;
 
 const PURPOSES = {
   date: 'the date',
@@ -18,6 +19,7 @@ const PURPOSES = {
   currency: 'the currency',
   shared: 'shared drinks',
   drink: 'the name',
+  kind: 'the name',
   name: 'the name',
   note: 'the name',
 };
@@ -30,11 +32,10 @@ const listOf = (items) =>
 const quoted = (title) =>
   `“${inline(title.length > TITLE_LENGTH ? `${title.slice(0, TITLE_LENGTH)}…` : title)}”`;
 
-function titleList(titles) {
-  const rest = titles.length - TITLES_NAMED;
-  const named = titles.slice(0, TITLES_NAMED).map(quoted);
-  return listOf(rest > 0 ? [...named, `${grouped(rest)} more`] : named);
-}
+const atMost = (most, items) =>
+  items.length > most ? [...items.slice(0, most), `${grouped(items.length - most)} more`] : items;
+
+const titleList = (titles) => listOf(atMost(TITLES_NAMED, titles.map(quoted)));
 
 const filledTitles = (titles) => titles.map(({ title }) => title).filter(Boolean);
 
@@ -64,7 +65,7 @@ export function spendText(drinks, format) {
     if (price > 0) totals.set(currency, (totals.get(currency) ?? 0) + price);
   }
   const amounts = [...totals].map(([currency, minor]) => format.money(minor, currency));
-  return joinWithDots(...amounts) || format.money(0, drinks[0].currency);
+  return joinWithDots(...atMost(CURRENCIES_NAMED, amounts)) || format.money(0, drinks[0].currency);
 }
 
 function columnsText({ titles, columns, unreadTitles }) {

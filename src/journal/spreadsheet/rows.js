@@ -45,7 +45,7 @@ function byRow(column, makeReader) {
   return (row) => valueOf(column.cells[row]);
 }
 
-/** Returns a function from a row to all that it says, to its `{ fault }`, or to NO_DRINK. */
+/** Returns a function from a row to NO_DRINK, or to all that it says and its first `fault`. */
 function rowReader({ columns, titles, rows }, answers, { settings, clock }) {
   const whenOf = whenReader(columns, answers, { settings, clock });
   const costOf = costReader(columns, answers, settings);
@@ -57,10 +57,9 @@ function rowReader({ columns, titles, rows }, answers, { settings, clock }) {
   /** With no count. A sheet with a row for every day has notes and totals of 0 on its quiet days too. */
   function tellsOfDrink({ size, abv, cost, name }) {
     if (size !== BLANK || cost.minor > 0 || cost.isShared || cost.fault) return true;
-    const namedBy = name && columns.name.role;
-    if (columns.count) return namedBy === 'drink';
+    if (name && columns.name.role !== 'note') return true;
     const isAtNoPrice = cost.minor === 0 && columns.price.role === 'price';
-    return namedBy === 'drink' || namedBy === 'name' || abv !== BLANK || isAtNoPrice;
+    return !columns.count && (abv !== BLANK || isAtNoPrice);
   }
 
   return (row) => {
@@ -68,17 +67,17 @@ function rowReader({ columns, titles, rows }, answers, { settings, clock }) {
     if (cells.length > titles.length && cells.slice(titles.length).some(isFilled)) return TOO_WIDE;
     const given = amountOf(row);
     if (given.count === 0) return NO_DRINK;
-    const said = {
-      when: whenOf(row),
-      amount: given === BLANK ? ONE : given,
-      size: sizeOf(row),
-      abv: abvOf(row),
-      cost: costOf(row),
-      shared: sharedOf(row),
-      name: columns.name?.cells[row].name,
-    };
-    if (given === BLANK && !tellsOfDrink(said)) return NO_DRINK;
-    return Object.values(said).find((value) => value?.fault) ?? said;
+    const amount = given === BLANK ? ONE : given;
+    const when = whenOf(row);
+    const size = sizeOf(row);
+    const abv = abvOf(row);
+    const cost = costOf(row);
+    const shared = sharedOf(row);
+    const name = columns.name?.cells[row].name;
+    const fault =
+      when.fault ?? amount.fault ?? size.fault ?? abv.fault ?? cost.fault ?? shared.fault;
+    const said = { when, amount, size, abv, cost, shared, name, fault };
+    return given === BLANK && !tellsOfDrink(said) ? NO_DRINK : said;
   };
 }
 

@@ -7,6 +7,8 @@ import { DRINK_ROLES, readTitle } from './headers';
 
 const MAX_MEGABYTES = 20;
 const MAX_CELLS = 2_000_000;
+// Beyond the two that each cell may have.
+const MAX_QUOTES = 1_000_000;
 
 const DELIMITERS = [',', ';', '\t'];
 // The header is looked for in this much of the file.
@@ -23,10 +25,10 @@ export function checkSpreadsheetSize(size) {
   }
 }
 
-/** It stops once there are more than any file may have. */
-function countOf(mark, text) {
+/** It stops once there are more than `most`. */
+function countOf(mark, text, most = MAX_CELLS) {
   let count = 0;
-  for (let at = text.indexOf(mark); at >= 0 && count <= MAX_CELLS; count += 1) {
+  for (let at = text.indexOf(mark); at >= 0 && count <= most; count += 1) {
     at = text.indexOf(mark, at + 1);
   }
   return count;
@@ -34,9 +36,15 @@ function countOf(mark, text) {
 
 // Parsing takes memory for each cell, however short, so they are counted first, by what ends them.
 function refuseCrowded(text, delimiter) {
+  if (text.length <= MAX_CELLS) return;
   const lineCount = Math.max(countOf('\n', text), countOf('\r', text));
-  if (lineCount + countOf(delimiter, text) > MAX_CELLS) {
+  const cellCount = lineCount + countOf(delimiter, text);
+  if (cellCount > MAX_CELLS) {
     throw new UserError('That file has over 2 million cells, which is too many to import.');
+  }
+  const mostQuotes = 2 * cellCount + MAX_QUOTES;
+  if (countOf('"', text, mostQuotes) > mostQuotes) {
+    throw new UserError('That file has too many quotation marks to be a spreadsheet.');
   }
 }
 
@@ -44,7 +52,7 @@ const plainLines = (text) => text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n')
 
 export const isFilled = (cell) => cell.trim() !== '';
 
-/** Calls `visit(cells, start, result, parser)` for each row that is not empty. */
+/** Calls `visit(cells, start, errors, parser)` for each row that is not empty. */
 function eachRow(text, delimiter, visit) {
   let start = 0;
   parse(text, {
@@ -57,11 +65,14 @@ function eachRow(text, delimiter, visit) {
   });
 }
 
+/** It counts most to name a log's columns, then to hold no number, then to name more, then to be wider. */
 function likenessToHeader(titles) {
   const roles = titles.flatMap((title) => title.roles.map(({ role }) => role));
   const isOfLog = roles.includes('date') && roles.some((role) => DRINK_ROLES.includes(role));
+  const isAllWords = isOfLog && !titles.some(({ title }) => /\d/.test(title));
   const knownCount = titles.filter((title) => title.roles.length > 0).length;
-  return 1e6 * isOfLog + 1e3 * knownCount + titles.filter(({ title }) => title).length;
+  const width = titles.filter(({ title }) => title).length;
+  return 1e6 * (isOfLog + isAllWords) + 1e3 * knownCount + width;
 }
 
 /** The first of the rows most like a header, under whichever separator makes it so. */
@@ -104,7 +115,8 @@ export function readTable(file) {
       throw new UserError(`A quotation mark on line ${grouped(lineAt(start))} is never closed.`);
     }
     if (start <= header.start) return;
-    rows.push(cells);
+    // A copy has no spare capacity, which would be most of a narrow sheet's memory.
+    rows.push(cells.slice());
     starts.push(start);
   });
   return { titles: header.titles, rows, lineOf: (row) => lineAt(starts[row]) };

@@ -38,6 +38,11 @@ test('a line number counts the title, empty rows and the lines within a cell', (
   });
 });
 
+test('a row whose cells happen to read like titles is not the header', () => {
+  const text = 'Date,What,Who paid,Why,Qty\n2025-03-14,Beer,Free,First date,2';
+  expect(preview(text).drinks).toHaveLength(2);
+});
+
 const savedAs = (encoding, text) => Buffer.from(text, encoding).toString();
 
 test.each([
@@ -51,6 +56,7 @@ test.each([
   ['a stray quote', CLEAN.replace('Amber', '"Old" Amber'), /mark on line 2 is never closed/],
   ['over 20 MB', CLEAN.padEnd(20 * 1024 * 1024 + 1), /over 20 MB/],
   ['over 2 million cells', CLEAN + ','.repeat(2e6), /over 2 million cells/],
+  ['millions of quotes', CLEAN + '"'.repeat(2e6), /too many quotation marks/],
   ['over 2 million lines', CLEAN + '\r'.repeat(2e6), /over 2 million cells/],
 ])('a file that holds %s is refused with the cause', (_, text, cause) => {
   expect(() => preview(text)).toThrow(cause);

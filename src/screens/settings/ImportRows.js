@@ -27,7 +27,7 @@ export function ImportRows({ task }) {
         {...task('import', async () => setOffer(await offerImport(format)))}
         icon="enter-outline"
         label="Import a spreadsheet"
-        note="Past drinks, from a CSV of your own or from another app"
+        note="Past drinks, from a CSV file"
       />
       {count > 0 && (
         <ListRow
