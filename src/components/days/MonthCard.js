@@ -27,18 +27,21 @@ export function MonthCard({
   const title = monthLabel(month);
 
   const drag = useSharedValue(0);
+  const isSwiping = useSharedValue(false);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: drag.get() }] }));
   const swipe = Gesture.Pan()
     .activeOffsetX([-12, 12])
     .failOffsetY([-24, 24])
+    .onStart(() => isSwiping.set(true))
     .onUpdate((event) => drag.set(event.translationX / 3))
     .onEnd(({ translationX }) => {
       const turn = translationX > 0 ? onPrevious : onNext;
       if (turn && Math.abs(translationX) > SWIPE) scheduleOnRN(turn);
       drag.set(withTiming(0, { duration: 160 }));
+      requestAnimationFrame(() => isSwiping.set(false));
     });
   // A browser takes the end of a drag with a mouse for a press on the day beneath it.
-  const openIfStill = (dayKey) => drag.get() === 0 && onOpenDay(dayKey);
+  const openDay = (dayKey) => !isSwiping.get() && onOpenDay(dayKey);
 
   return (
     <Card ref={ref} style={styles.card}>
@@ -62,7 +65,7 @@ export function MonthCard({
       </ArrowStepper>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View testID="month-grid" style={dragged}>
-          <MonthGrid {...gridProps} month={month} onOpen={openIfStill} />
+          <MonthGrid {...gridProps} month={month} onOpen={openDay} />
         </Animated.View>
       </GestureDetector>
       {children}
