@@ -20,8 +20,10 @@ const FEWEST_WEEKS = 2;
 const RECENT_WEEKS = 12;
 const MOST_QUIET_DAYS = 56;
 
-const firstEntered = (drinks) =>
-  drinks.reduce((a, b) => (instantOf(b.createdAt) < instantOf(a.createdAt) ? b : a));
+function firstEntered(drinks) {
+  const instants = drinks.map((drink) => instantOf(drink.createdAt));
+  return drinks[instants.indexOf(instants.reduce((a, b) => Math.min(a, b)))];
+}
 
 // The index replaces a month whenever it changes, so what was found in one stays true of it.
 const firstEntries = new WeakMap();

@@ -14,8 +14,16 @@ function totalsOf(drinks, rates, displayCurrency) {
   return [...totals.keys()].sort().map((currency) => {
     const { count, minor } = totals.get(currency);
     const link = findLink(rates, currency, displayCurrency);
-    const converted = link && convert([{ minor, currency, link }], displayCurrency);
-    return { currency, count, minor, link, converted };
+    return {
+      currency,
+      count,
+      minor,
+      link,
+      // Few callers show this, and a tap should not pay for it.
+      get converted() {
+        return link && convert([{ minor, currency, link }], displayCurrency);
+      },
+    };
   });
 }
 
