@@ -57,9 +57,11 @@ const useStyles = paletteStyles((palette) => ({
     position: 'absolute',
     inset: 1.5,
     borderRadius: radii.small,
+    borderWidth: 1,
+    borderColor: palette.outline,
     backgroundColor: palette.muted,
   },
-  today: { borderWidth: 1, borderColor: palette.brand, backgroundColor: palette.brandTint },
+  today: { borderColor: palette.brand, backgroundColor: palette.brandTint },
   dotRoom: { height: LARGEST_DOT },
   dot: { borderRadius: radii.round, backgroundColor: palette.brand },
 }));

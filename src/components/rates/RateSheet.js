@@ -28,6 +28,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
       <FormSheet
         form={form}
         title={`${currency} and ${displayCurrency}`}
+        subtitle="Type it either way round"
         saveTestID="rate-save"
         deleteButton={
           record && {

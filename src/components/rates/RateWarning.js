@@ -37,7 +37,7 @@ export function RateWarning({
       <Words testID={testID} kind="small" color="brandLabel" style={styles.text}>
         {rateWarningText(isCounted ? [`${missing.length} currencies`] : missing)}
       </Words>
-      <AppIcon name="chevron-forward" size={14} color="brandLabel" />
+      {!keepsItsPlace && <AppIcon name="chevron-forward" size={14} color="brandLabel" />}
     </PressableScale>
   );
 }
