@@ -1,6 +1,6 @@
 // A calendar year and its twelve months.
 import { drinksOn } from '../drinks/dayIndex';
-import { eachMonth, monthGrid, monthRange, yearOf, yearRange } from '../time/calendar';
+import { monthGrid, monthRange, monthsOfYear, yearOf, yearRange } from '../time/calendar';
 import { averageWeek } from './averageWeek';
 import { reachOf } from './periods';
 import { rangeFigures } from './rangeFigures';
@@ -16,7 +16,7 @@ export function yearFigures(journal, year, today) {
   return {
     total: rangeFigures(journal, yearRange(year), today),
     average: averageWeek(journal, yearRange(year), today),
-    months: eachMonth(yearRange(year)).map((month) => ({
+    months: monthsOfYear(year).map((month) => ({
       month,
       ...rangeFigures(journal, monthRange(month), today),
       counts: monthGrid(month, settings.weekStart).map((week) => week.map(countOn)),

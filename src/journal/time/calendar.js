@@ -58,6 +58,9 @@ export const yearRange = (year) => ({
   to: `${monthKey(year, 12)}-31`,
 });
 
+export const monthsOfYear = (year) =>
+  Array.from({ length: 12 }, (_, index) => monthKey(year, index + 1));
+
 /** The months that a range touches. */
 export function eachMonth({ from, to }) {
   const [first, last] = [from, to].map((day) => 12 * yearOf(day) + Number(day.slice(5, 7)) - 1);
