@@ -64,10 +64,13 @@ async function oddJournals({ app }, visit) {
 
 const walks = {
   history: {
-    steps:
-      words(`open-weeks month-prev month-now month-title sheet-cancel month-title month-2027-01 tab-spent
-      spent-row-VND currency-rate sheet-cancel sheet-cancel rate-warning rate-row-USD rate-save
-      rate-row-THB rate-remove confirm back`),
+    steps: [
+      'open-weeks',
+      { before: (app) => app.tap('month-prev') },
+      ...words(`month-now month-title sheet-cancel month-title month-2027-01 tab-spent spent-row-VND
+        currency-rate sheet-cancel sheet-cancel rate-warning rate-row-USD rate-save rate-row-THB
+        rate-remove confirm back`),
+    ],
   },
 };
 
