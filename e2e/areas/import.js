@@ -33,11 +33,20 @@ async function spreadsheet({ app, page }, visit) {
   await visit('import-undo');
 }
 
+// Two walks are compared by what they store, and an import stores the start of a random id.
+const fixIds = (app) =>
+  app.get('open-settings').evaluate(() => {
+    crypto.randomUUID = () => '11111111-1111-4111-8111-111111111111';
+  });
+
 const walks = {
   'a spreadsheet': {
     file: VAGUE,
-    steps: words(`open-settings import import-month-first import-oz import-price-row import-save
-      import-undo confirm`),
+    steps: [
+      { before: fixIds },
+      ...words(`open-settings import import-month-first import-oz import-price-row import-save
+        import-undo confirm`),
+    ],
   },
 };
 

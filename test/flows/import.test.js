@@ -23,7 +23,7 @@ test('an import waits for its answers, stores what it showed, adds nothing twice
   await choose('import-currency', 'EUR');
   expectTexts({ 'import-summary': /^Import 2 drinks\?3 Apr 2025 · €13\.00$/ });
   expect(screen.getAllByTestId('import-drink')[0]).toHaveTextContent(
-    /3 Apr 2025, 21:00(?=.*€6\.50)(?=.*Amber · 355 ml · 5\.2%)/,
+    /3 Apr 2025 · 21:00(?=.*€6\.50)(?=.*Amber · 355 ml · 5\.2%)/,
   );
   await press('import-save');
   const amber = { dayKey: '2025-04-03', volumeMl: 354.882, price: 650, currency: 'EUR' };

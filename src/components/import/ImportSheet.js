@@ -47,13 +47,16 @@ function FirstDrinks({ offer, unit }) {
         <ListRow
           key={index}
           testID="import-drink"
-          label={`${known('dateOrder', dateLabel(drink.dayKey)) || '?'}, ${format.time(drink.loggedAt)}`}
+          label={joinWithDots(
+            known('dateOrder', dateLabel(drink.dayKey)),
+            format.time(drink.loggedAt),
+          )}
           note={joinWithDots(
             drink.name,
-            known('sizeUnit', format.volume(drink.volumeMl, unit)) || '?',
+            known('sizeUnit', format.volume(drink.volumeMl, unit)),
             format.abv(drink.abvPct),
           )}
-          value={known('priceFor', format.price(drink)) || '?'}
+          value={known('priceFor', format.price(drink))}
         />
       ))}
     </ListGroup>

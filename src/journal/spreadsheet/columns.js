@@ -14,20 +14,20 @@ import { createDateReader, readTime } from './dateCells';
 import { DRINK_ROLES } from './headers';
 import { noLogText } from './importText';
 import { createPriceReader, readCurrency } from './prices';
-import { readAbv, readSize } from './sizes';
+import { createSizeReader, readAbv } from './sizes';
 import { notUtf8 } from './table';
 
 const NUMBER_ROLES = ['count', 'size', 'abv', 'price'];
 const ROWS_SAMPLED = 20;
 
-function createReaders() {
+function createReaders(region) {
   const [readDate, readPrice] = [createDateReader(), createPriceReader()];
   return {
     date: readDate,
     time: readTime,
     moment: readDate,
     count: amountWith(/^(?:[x×]|(?:drink|beer|pint|bottle|can)s?)$/),
-    size: readSize,
+    size: createSizeReader(region),
     abv: readAbv,
     price: readPrice,
     total: readPrice,
@@ -55,15 +55,16 @@ function readColumn(rows, index, read) {
 }
 
 function mostlyReads({ cells }) {
-  const lead = (sum, cell) => (cell === BLANK ? sum : sum + (cell.fault || cell.isTally ? -1 : 1));
-  return cells.reduce(lead, 0) > 0;
+  // A size in figures is better than one that is only named.
+  const vote = (cell) => (cell.fault || cell.isTally || cell.isNamed ? -1 : 1);
+  return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) > 0;
 }
 
 const partlyReads = ({ distinct }) => distinct.some((cell) => cell !== UNREADABLE && !cell.isTally);
 
 /** Returns the `columns` by role, and the titles that fit a role left empty but whose cells do not. */
-function takeColumns({ titles, rows }) {
-  const readers = createReaders();
+function takeColumns({ titles, rows }, region) {
+  const readers = createReaders(region);
   const candidates = titles
     .flatMap((title, index) => title.roles.map((role) => ({ ...title, ...role, index })))
     .sort((a, b) => a.rank - b.rank || a.index - b.index);
@@ -127,8 +128,8 @@ function setDecimalMarks(columns, rows, phoneMark) {
 }
 
 /** Returns `{ columns, unreadTitles }`, or refuses a table that is no log of drinks. */
-export function chooseColumns(table, { decimalMark }) {
-  const { columns: taken, unreadTitles } = takeColumns(table);
+export function chooseColumns(table, { region }, { decimalMark }) {
+  const { columns: taken, unreadTitles } = takeColumns(table, region);
   if (!taken.date || !DRINK_ROLES.some((role) => taken[role])) {
     throw new UserError(noLogText({ ...table, unreadTitles, hasDates: Boolean(taken.date) }));
   }

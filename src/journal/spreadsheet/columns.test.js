@@ -7,7 +7,7 @@ function titlesTaken(...lines) {
 
 describe.each([
   ['date', '2025-03-14', 'Date|day|created_at|Timestamp|AccountedForDate|Date tasted|Time'],
-  ['time', '21:30', 'Time'],
+  ['time', '21:30', 'Time|Time (24h)'],
   ['count', '3', 'Drinks|Beers|Pints|Count|Qty|Quantity|NumberOfDrinks|# of beers|Beer'],
   ['size', '2', 'Size|Vol|Volume (ml)|volume_ml|Ounces|Litres|VOLUMEN_L|DrinkSizeInMl|fl. oz'],
   ['abv', '5.2', 'ABV|abv_pct|beer_abv|Strength|Alcohol%|AlcoholVolumePercentage|Vol. %'],

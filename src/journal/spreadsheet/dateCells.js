@@ -2,12 +2,13 @@
 import moment from 'moment';
 import { plainText } from '../forms/parseNumber';
 import { parseTime } from '../forms/parseTime';
+import { isWithin } from '../limits';
 import { twoDigits } from '../time/timestamps';
 import { BLANK, cached, MAX_CELL_LENGTH, saysNothing, UNREADABLE } from './cells';
 
 const NO_YEAR = { fault: 'no year' };
-// Spreadsheets and databases write an earlier date for one that is missing.
-const FIRST_YEAR = 1901;
+// Spreadsheets and databases write a year outside these for a date that is missing.
+const YEARS = { min: 1901, max: 2999 };
 
 const MONTHS = moment.months().map((month) => month.toLowerCase());
 const FILLER = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|of|at)\b|(\d)(?:st|nd|rd|th)\b/g;
@@ -26,7 +27,7 @@ function dayKeyOf(yearPart, monthPart, dayPart) {
   const [month, day] = [monthOf(monthPart), Number(dayPart)];
   const isOnCalendar =
     day <= 31 && new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
-  return isOnCalendar && year >= FIRST_YEAR && year <= 9999
+  return isOnCalendar && isWithin(year, YEARS)
     ? `${year}-${twoDigits(month)}-${twoDigits(day)}`
     : undefined;
 }

@@ -60,7 +60,7 @@ function zoneOf(clock) {
 }
 
 /** Returns a function from a row to its `{ dayKey, loggedAt, hasTime }` or its `{ fault }`. */
-export function whenReader({ date, time, moment }, answers, { settings: { dayEndsAt }, clock }) {
+export function whenIn({ date, time, moment }, answers, { settings: { dayEndsAt }, clock }) {
   const order = answers.dateOrder ?? orderShownBy(date);
   const zone = zoneOf(clock);
   const now = clock.now();

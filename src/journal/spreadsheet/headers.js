@@ -23,7 +23,7 @@ const OF_A_PRICE = `${DRINK} ${MONEY} amount money paid of for in`;
 // Any title may name a date, since its cells must then be dates, but not those of a summary or a label.
 const DATE =
   /^(?!month|start|end|updated|.*(?:week(?!day)|birth|brew|bottled|expir|bestbefore))(?:.*(?:date|timestamp|datum|fecha).*|day|when|(?:created|logged|consumed|drunk)(?:at|on)?)$/;
-const TIME = phrase('time uhrzeit hora', `${DRINK} local of day`);
+const TIME = phrase('time uhrzeit hora', `${DRINK} local of day 24h hhmm`);
 const SIZE = phrase(`size vol volume volumen ${SIZE_UNIT_WORDS}`, OF_A_SIZE);
 const UNIT_IN_TITLE = new RegExp(
   `^${anyOf(`size vol volume volumen ${OF_A_SIZE}`)}*(${anyOf(SIZE_UNIT_WORDS)})`,

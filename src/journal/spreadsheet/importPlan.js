@@ -14,7 +14,7 @@ import { readTable } from './table';
 /** A file's table, its `columns` and the `questions` that it leaves open. It throws if it is no log. */
 export function readSpreadsheet(text, journal, format) {
   const table = readTable(text);
-  const { columns, unreadTitles } = chooseColumns(table, format);
+  const { columns, unreadTitles } = chooseColumns(table, journal.settings, format);
   const questions = {
     dateOrder: dateOrderQuestion(columns),
     sizeUnit: sizeUnitQuestion(columns),

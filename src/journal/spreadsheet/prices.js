@@ -101,7 +101,7 @@ export function priceForQuestion({ price, count }) {
 }
 
 /** Returns a function from a row to its `{ fault }`, or its `currency` with any price in `minor` units. */
-export function costReader(columns, answers, settings) {
+export function costIn(columns, answers, settings) {
   return byPriceAndCurrency(columns, settings, (cell, codes) => {
     const currency = codes?.length === 1 ? codes[0] : (answers.currency ?? settings.logCurrency);
     if (cell === BLANK) return { currency };

@@ -5,9 +5,9 @@ import { UserError } from '../errors';
 import { grouped } from '../format';
 import { MAX_DRINKS, VOLUME_ML } from '../limits';
 import { BLANK, cached, numberIn, unreadableIn } from './cells';
-import { whenReader } from './dates';
-import { costReader } from './prices';
-import { abvReader, BAD_SIZE, sizeReader } from './sizes';
+import { whenIn } from './dates';
+import { costIn } from './prices';
+import { BAD_SIZE, millilitresIn, percentIn } from './sizes';
 import { isFilled } from './table';
 
 const MAX_COUNT = 99;
@@ -25,7 +25,7 @@ export function checkRoom(drinkCount) {
   }
 }
 
-const countReader =
+const countIn =
   ({ decimalMark }) =>
   ({ digits }) => {
     const count = numberIn(digits, decimalMark);
@@ -47,11 +47,11 @@ function byRow(column, makeReader) {
 
 /** Returns a function from a row to NO_DRINK, or to all that it says and its first `fault`. */
 function rowReader({ columns, titles, rows }, answers, { settings, clock }) {
-  const whenOf = whenReader(columns, answers, { settings, clock });
-  const costOf = costReader(columns, answers, settings);
-  const amountOf = byRow(columns.count, countReader);
-  const sizeOf = byRow(columns.size, (column) => sizeReader(column, answers, settings));
-  const abvOf = byRow(columns.abv, abvReader);
+  const whenOf = whenIn(columns, answers, { settings, clock });
+  const costOf = costIn(columns, answers, settings);
+  const amountOf = byRow(columns.count, countIn);
+  const sizeOf = byRow(columns.size, (column) => millilitresIn(column, answers, settings));
+  const abvOf = byRow(columns.abv, percentIn);
   const sharedOf = byRow(columns.shared, () => (cell) => cell);
 
   /** With no count. A sheet with a row for every day has notes and totals of 0 on its quiet days too. */

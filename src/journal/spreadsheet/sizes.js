@@ -2,7 +2,7 @@
 import { toMillilitres, volumeIn } from '../drinks/measures';
 import { grouped } from '../format';
 import { ABV_PCT, isWithin, VOLUME_ML } from '../limits';
-import { REGIONS } from '../settings/regions';
+import { COMMON_SIZES, REGIONS } from '../settings/regions';
 import { amountWith, BLANK, numberIn, readAmount, UNREADABLE } from './cells';
 
 const UNIT_WORDS = {
@@ -11,6 +11,8 @@ const UNIT_WORDS = {
   l: 'l ltr litre litres liter liters',
   oz: 'oz floz ounce ounces fluidounces',
 };
+
+const HALF_PINT = /^(?:half|½|1\/2)(?:[ -]pint)?$/i;
 
 export const SIZE_UNIT_WORDS = Object.values(UNIT_WORDS).join(' ');
 
@@ -22,16 +24,19 @@ const TOO_STRONG = { fault: `an ABV over ${ABV_PCT.max}%` };
 export const sizeUnitOf = (word) =>
   Object.keys(UNIT_WORDS).find((unit) => UNIT_WORDS[unit].split(' ').includes(word));
 
-/** `{ digits }`, with the `unit` if the cell has one. */
-export function readSize(text) {
-  if (/^pint$/i.test(text)) return { digits: '1', unit: 'pint' };
-  if (/^(?:half|½|1\/2)(?:[ -]pint)?$/i.test(text)) return { digits: '1', unit: 'half' };
-  const amount = readAmount(text);
+/** A reader of sizes, which gives `{ digits }` and any `unit`. A size that `isNamed` is the region's. */
+export const createSizeReader = (region) => (text) => {
+  const [, ml] =
+    Object.entries(COMMON_SIZES[region]).find(
+      ([name]) => name.toLowerCase() === text.toLowerCase(),
+    ) ?? [];
+  if (ml) return { digits: String(ml), unit: 'ml', isNamed: true };
+  const amount = readAmount(text.replace(/^pint$/i, '1 pint').replace(HALF_PINT, '0.5 pint'));
   const word = amount.signs?.join('');
   if (!word) return amount;
   const unit = /^pints?$/.test(word) ? 'pint' : sizeUnitOf(word);
-  return unit ? { digits: amount.digits, unit } : UNREADABLE;
-}
+  return unit ? { digits: amount.digits, unit, isNamed: unit === 'pint' } : UNREADABLE;
+};
 
 export const readAbv = amountWith(/^(?:%|abv|vol|alc)+$/);
 
@@ -53,11 +58,11 @@ export const sizeUnitQuestion = ({ size }) =>
   size && !unitShownBy(size) ? { title: size.title } : undefined;
 
 /** Returns a function from a size's cell to `{ ml }`, a `{ fault }`, or BLANK for one not known. */
-export function sizeReader(column, answers, { region }) {
+export function millilitresIn(column, answers, { region }) {
   // Until it is answered, ounces: the unit in which most such sizes are those of a drink.
   const bareUnit = answers.sizeUnit ?? unitShownBy(column) ?? 'oz';
   const pint = REGIONS[region].defaultVolumeMl;
-  const mlPer = { ml: 1, cl: 10, l: 1000, oz: toMillilitres(1, 'oz'), pint, half: pint / 2 };
+  const mlPer = { ml: 1, cl: 10, l: 1000, oz: toMillilitres(1, 'oz'), pint };
   return ({ digits, unit = bareUnit }) => {
     const ml = numberIn(digits, column.decimalMark).times(mlPer[unit]).toNumber();
     if (ml === 0) return BLANK;
@@ -66,7 +71,7 @@ export function sizeReader(column, answers, { region }) {
 }
 
 /** Returns a function from an ABV's cell to `{ pct }` or a `{ fault }`. */
-export function abvReader(column) {
+export function percentIn(column) {
   const holdsFractions =
     !column.isPercent &&
     !column.distinct.some(({ signs }) => signs?.join().includes('%')) &&

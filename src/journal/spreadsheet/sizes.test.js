@@ -2,7 +2,8 @@ import { german, previewColumn } from '../../../test/spreadsheets';
 
 test.each([
   ['Size', ['33 cl', '500ml', '0,5 L', '12 fl. oz'], [330, 500, 500, 354.882]],
-  ['Size', ['Pint', 'half', '2 pints'], [568, 284, 1136]],
+  ['Size', ['Pint', 'half pint', '2 pints', 'can'], [568, 284, 1136, 440]],
+  ['Size\tml', ['Can\t330'], [330]],
   ['Volume', ['330', '1,000', '354.8821', '25'], [330, 1000, 354.8821, 25]],
   ['Vol', ['0.33', '0.5', '1'], [330, 500, 1000]],
   ['Volume (ml)', ['25', '75 cl'], [25, 750]],
