@@ -54,9 +54,10 @@ function readColumn(rows, index, read) {
   return { texts, cells, distinct: [...byText.values()].filter((cell) => cell !== BLANK) };
 }
 
-function mostlyReads({ cells }) {
+function mostlyReads({ cells, distinct }) {
+  if (distinct.some((cell) => cell.isTally)) return false;
   // A size in figures is better than one that is only named.
-  const vote = (cell) => (cell.fault || cell.isTally || cell.isNamed ? -1 : 1);
+  const vote = (cell) => (cell.fault || cell.isNamed ? -1 : 1);
   return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) > 0;
 }
 

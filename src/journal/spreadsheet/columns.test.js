@@ -58,6 +58,12 @@ test.each([
   expect(preview(text.split('|')).each('price')).toEqual(prices);
 });
 
+test('counts with more words than figures among them are still not names', () => {
+  const text = 'Date,Drinks\n2025-03-13,2\n2025-03-14,lots\n2025-03-15,ill';
+  expect(preview(text)).toMatchObject({ drinks: [{}, {}], leftOut: [{ count: 2, line: 3 }] });
+  expect(preview(text.replace('Drinks', 'Drink')).each('name')).toEqual(['2', 'lots', 'ill']);
+});
+
 test('the notes say which column was taken for what, and which could not be read', () => {
   expect(preview(['Date,Pub,Pints,Size', '2025-03-14,The Bell,2,Large']).notes).toContain(
     'It takes “Date” for the date and “Pints” for the count. Nothing under “Size” can be read. 1 other column is not used.',

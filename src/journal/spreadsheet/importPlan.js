@@ -42,16 +42,15 @@ const andDetails = (keyOf) => (drink) =>
 
 // Any drink of the same minute or day stands for one of the file's. The likest are paired first, so
 // that it is the new rows of a sheet that are left over, wherever they stand in it.
+const WITH_TIME = [andDetails(byMinute), andName(byMinute), byMinute, byWallClock, byInstant];
+const WITHOUT_TIME = [andDetails(byDay), andName(byDay), byDay];
 const PAIRINGS = [
-  ...[andDetails(byMinute), andName(byMinute), byMinute, byWallClock, byInstant].map((keyOf) => [
-    true,
-    keyOf,
-  ]),
-  ...[andDetails(byDay), andName(byDay), byDay].map((keyOf) => [false, keyOf]),
+  ...WITH_TIME.map((keyOf) => ({ hasTime: true, keyOf })),
+  ...WITHOUT_TIME.map((keyOf) => ({ hasTime: false, keyOf })),
 ];
 
 /** Pairs off drinks with the same key, and returns those of each side that are left. */
-function pairOff({ offered, held }, [hasTime, keyOf]) {
+function pairOff({ offered, held }, { hasTime, keyOf }) {
   if (held.length === 0 || offered.every((drink) => drink.hasTime !== hasTime)) {
     return { offered, held };
   }

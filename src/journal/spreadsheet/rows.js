@@ -54,7 +54,7 @@ function rowReader({ columns, titles, rows }, answers, { settings, clock }) {
   const abvOf = byRow(columns.abv, percentIn);
   const sharedOf = byRow(columns.shared, () => (cell) => cell);
 
-  /** With no count. A sheet with a row for every day has notes and totals of 0 on its quiet days too. */
+  /** Whether a row with no count is a drink. A quiet day's row can have a note and a total of 0. */
   function tellsOfDrink({ size, abv, cost, name }) {
     if (size !== BLANK || cost.minor > 0 || cost.isShared || cost.fault) return true;
     if (name && columns.name.role !== 'note') return true;
