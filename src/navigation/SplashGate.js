@@ -4,7 +4,7 @@ import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ReadFailureScreen } from '../screens/welcome/ReadFailureScreen';
 import { useJournalStore } from '../store/hooks';
-import { FONTS } from '../theme/fonts';
+import { FONTS } from '../theme/typography';
 import { RootStack } from './RootStack';
 
 export function SplashGate() {

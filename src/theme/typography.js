@@ -1,10 +1,14 @@
-// The bundled faces of Inter and the text styles. No style fixes a line height, so text can scale.
+// The bundled fonts and the text styles. No style fixes a line height, so text can scale.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Platform } from 'react-native';
 
-export const FACES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+const FACES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+
+/** Every font that the app draws with, by family name. */
+export const FONTS = { ...FACES, ...Ionicons.font };
 
 // A phone finds its own font for Thai or Arabic digits; a browser has to be told where to look.
 const face = (name) => ({ fontFamily: Platform.OS === 'web' ? `${name}, sans-serif` : name });

@@ -1,10 +1,10 @@
 // A block of beer under its head, as large as the glass's canvas. It rises into place once if it
 // `isPouring`, as one transform: nothing is redrawn.
 import { useId } from 'react';
-import Animated, { css, cubicBezier } from 'react-native-reanimated';
+import { css, cubicBezier } from 'react-native-reanimated';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteProvider';
-import { HIDDEN_UNTIL_STARTED, useMotion } from '../ui/motion/useMotion';
+import { HIDDEN_UNTIL_STARTED, MotionView, useMotion } from '../ui/motion/useMotion';
 import { BASE, BEER, BUBBLES, FOAM, PINT, SHINE, SURFACE } from './pint';
 import { PintCanvas } from './PintCanvas';
 
@@ -13,7 +13,7 @@ export function Beer({ isPouring }) {
   const depth = useId();
   const pour = useMotion(isPouring && styles.pour);
   return (
-    <Animated.View style={[styles.block, pour]}>
+    <MotionView style={[styles.block, pour]}>
       <PintCanvas>
         <Defs>
           <LinearGradient id={depth} x1={0} y1={0} x2={0} y2={1}>
@@ -28,7 +28,7 @@ export function Beer({ isPouring }) {
         <Path d={SHINE} stroke={foam} strokeOpacity={0.45} strokeWidth={5} strokeLinecap="round" />
         <Path d={BUBBLES} fill={foam} fillOpacity={0.6} />
       </PintCanvas>
-    </Animated.View>
+    </MotionView>
   );
 }
 

@@ -1,22 +1,23 @@
 // A press that sinks and springs back.
 import { useState } from 'react';
 import { Pressable } from 'react-native';
-import Animated, { css, cubicBezier } from 'react-native-reanimated';
+import { createCSSAnimatedComponent, css, cubicBezier } from 'react-native-reanimated';
 import { useMotion } from '../motion/useMotion';
 import { usePress } from './usePress';
 
-const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+const SpringyPressable = createCSSAnimatedComponent(Pressable);
 
 export function PressableScale({ style, ...props }) {
-  const [isPressed, setPressed] = useState(false);
-  const spring = useMotion(styles.spring);
+  // Most controls are never pressed, so one has no transition to set up until it is.
+  const [scale, setScale] = useState(null);
+  const spring = useMotion(scale && styles.spring);
 
   return (
     <SpringyPressable
       {...usePress(props)}
-      style={[style, spring, isPressed ? styles.sunk : styles.raised]}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
+      style={[style, spring, scale]}
+      onPressIn={() => setScale(styles.sunk)}
+      onPressOut={() => setScale(styles.raised)}
     />
   );
 }

@@ -1,13 +1,13 @@
 // Brings its content in by one of the types below, and takes it out the same way once it `isLeaving`.
-import Animated, { css } from 'react-native-reanimated';
-import { EASE_OUT, HIDDEN_UNTIL_STARTED, useMotion } from './useMotion';
+import { css } from 'react-native-reanimated';
+import { EASE_OUT, HIDDEN_UNTIL_STARTED, MotionView, useMotion } from './useMotion';
 
 export const ENTRANCE_MS = 220;
 export const EXIT_MS = 180;
 
 export function Entrance({ type, isLeaving, style, ...props }) {
   const motion = useMotion(isLeaving ? TYPES[type].exit : TYPES[type].enter);
-  return <Animated.View {...props} style={[style, motion]} />;
+  return <MotionView {...props} style={[style, motion]} />;
 }
 
 const between = (away, here) =>
