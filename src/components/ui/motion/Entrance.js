@@ -1,6 +1,6 @@
 // Brings its content in by one of the types below, and takes it out the same way once it `isLeaving`.
-import { css } from 'react-native-reanimated';
-import { EASE_OUT, HIDDEN_UNTIL_STARTED, MotionView, useMotion } from './useMotion';
+import { css, cubicBezier } from 'react-native-reanimated';
+import { EASE_OUT, MotionView, useMotion } from './useMotion';
 
 export const ENTRANCE_MS = 220;
 export const EXIT_MS = 180;
@@ -10,13 +10,15 @@ export function Entrance({ type, isLeaving, style, ...props }) {
   return <MotionView {...props} style={[style, motion]} />;
 }
 
-const between = (away, here) =>
+const between = (away, here, animationDuration = ENTRANCE_MS, animationTimingFunction = EASE_OUT) =>
   css.create({
     enter: {
-      ...HIDDEN_UNTIL_STARTED,
+      // A phone starts an animation after its view has mounted, which could flash its last state first.
+      opacity: 0,
+      animationFillMode: 'both',
       animationName: { from: away, to: here },
-      animationDuration: ENTRANCE_MS,
-      animationTimingFunction: EASE_OUT,
+      animationDuration,
+      animationTimingFunction,
     },
     exit: {
       animationName: { from: here, to: away },
@@ -33,4 +35,5 @@ const TYPES = {
   rise: between(frame(0, 12), frame(1, 0)),
   drop: between(frame(0, -16), frame(1, 0)),
   slide: between(frame(1, '100%'), frame(1, '0%')),
+  pour: between(frame(1, '85%'), frame(1, '0%'), 650, cubicBezier(0.3, 0.7, 0.4, 1)),
 };

@@ -9,9 +9,3 @@ export const MotionView = createCSSAnimatedComponent(View);
 export const EASE_OUT = cubicBezier(0.2, 0.9, 0.3, 1);
 
 export const useMotion = (style) => (useReducedMotion() ? null : style);
-
-/**
- * A phone starts an animation after its view has mounted, which could flash the view's last state
- * first. The keyframes that go with this must set the opacity.
- */
-export const HIDDEN_UNTIL_STARTED = { opacity: 0, animationFillMode: 'both' };
