@@ -79,5 +79,5 @@ export function readName(text) {
 /** A column of nothing but ticks and tallies holds no names. */
 export function readDrink(text) {
   if (saysNothing(text) || NO.test(text)) return BLANK;
-  return { ...readName(text), isTally: YES.test(text) || /^-?\d\d?(?:[.,]\d+)?$/.test(text) };
+  return { ...readName(text), isTally: YES.test(text) || /^-?\d\d?(?:[.,E+-]+\d+)*$/.test(text) };
 }

@@ -55,10 +55,10 @@ function readColumn(rows, index, read) {
 }
 
 function mostlyReads({ cells, distinct }) {
-  if (distinct.some((cell) => cell.isTally)) return false;
+  if (distinct.length === 0 || distinct.some((cell) => cell.isTally)) return false;
   // A size in figures is better than one that is only named.
   const vote = (cell) => (cell.fault || cell.isNamed ? -1 : 1);
-  return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) > 0;
+  return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) >= 0;
 }
 
 const partlyReads = ({ distinct }) => distinct.some((cell) => cell !== UNREADABLE && !cell.isTally);

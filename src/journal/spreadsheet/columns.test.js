@@ -79,6 +79,7 @@ test('a mood diary is refused, with the columns that it has and those that it ne
 test.each([
   ["a habit tracker's numbers", 'Date,Run,No alcohol,Drink water,|2025-03-14,2,0,2,', 'drinks'],
   ["a habit tracker's ticks", 'Date,Run,Drink|2025-03-14,✓,✓|2025-03-15,x,no', 'drinks'],
+  ['a sheet of rough counts', 'Date,Drinks|2025-03-14,2-3|2025-03-15,4-5', 'drinks'],
   ['a list of people', 'Date,Name,Notes|2025-03-14,Reception,Rang back', 'drinks'],
   ['a weekly summary', 'Week,Commencing,Drinks|2025-W11,2025-03-10,12', 'dates'],
   ['a summary between dates', 'Start date,End date,Drinks|2025-03-10,2025-03-16,12', 'dates'],

@@ -95,6 +95,18 @@ test('any journal comes back from its CSV, on an English or a German phone, and 
   fc.assert(comesBack, { seed: 19, numRuns: 300 });
 });
 
+test('a late drink keeps its day when the columns are moved, and a row of totals asks nothing', () => {
+  const { asked, drinks } = preview([
+    'logged_at,price,currency,time,day',
+    '2026-07-03T01:30:05.000+07:00,120,THB,01:30,2026-07-02',
+    ',120,,,Total',
+  ]);
+  expect(drinks).toMatchObject([
+    { dayKey: '2026-07-02', loggedAt: '2026-07-03T01:30:05.000+07:00' },
+  ]);
+  expect(asked).toEqual([]);
+});
+
 test('a day or a time that was edited in the spreadsheet outweighs logged_at', () => {
   const { each } = preview([
     'day,time,price,logged_at',

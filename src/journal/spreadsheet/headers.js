@@ -21,8 +21,9 @@ const OF_A_SIZE = `drink beer ${EACH} serving glass bottle can amount quantity o
 const OF_A_PRICE = `${DRINK} ${MONEY} amount money paid of for in`;
 
 // Any title may name a date, since its cells must then be dates, but not those of a summary or a label.
+// The app's own "logged_at" is the date only if no other column is.
 const DATE =
-  /^(?!month|start|end|updated|.*(?:week(?!day)|birth|brew|bottled|expir|bestbefore))(?:.*(?:date|timestamp|datum|fecha).*|day|when|(?:created|logged|consumed|drunk)(?:at|on)?)$/;
+  /^(?!loggedat$|month|start|end|updated|.*(?:week(?!day)|birth|brew|bottled|expir|bestbefore))(?:.*(?:date|timestamp|datum|fecha).*|day|when|(?:created|logged|consumed|drunk)(?:at|on)?)$/;
 const TIME = phrase('time uhrzeit hora', `${DRINK} local of day 24h hhmm`);
 const SIZE = phrase(`size vol volume volumen ${SIZE_UNIT_WORDS}`, OF_A_SIZE);
 const UNIT_IN_TITLE = new RegExp(
@@ -34,6 +35,7 @@ const ROLES = [
   ['date', DATE],
   ['time', TIME],
   ['date', TIME],
+  ['date', /^loggedat$/],
   ['moment', /^loggedat$/],
   [
     'count',

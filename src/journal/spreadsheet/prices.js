@@ -86,7 +86,7 @@ export function currencyQuestion(columns, journal) {
     journal.settings,
     (cell, codes) => isPaid(cell) && (!codes || codes.length > 1) && open.push(codes),
   );
-  columns.price?.cells.forEach((_, row) => note(row));
+  columns.date.cells.forEach((date, row) => date !== BLANK && !date.fault && note(row));
   if (open.length === 0) return undefined;
   const fitting = open.includes(undefined) ? undefined : open[0];
   const [initial] = inCommon(currencyChoices(currenciesInUse(journal)), fitting);
