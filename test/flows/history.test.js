@@ -9,12 +9,16 @@ withFakeTime();
 
 const launchWith = (...days) => launch(storedKeys({ drinks: days.map((day) => aDrink(day)) }));
 
-test('Spent keeps its place between week and month', async () => {
+test("Spent keeps its place between week and month, until Today's tile leads to it", async () => {
   await launchWith('2026-10-01', '2027-01-07');
   await press('tab-spent', 'period-month', 'period-prev', 'period-prev', 'period-week');
   expectTexts({ 'period-title': '16–22 Nov 2026' });
   await press('period-year', 'period-month', 'tab-today', 'tab-spent');
   expectTexts({ 'period-title': 'November 2026' });
+  for (let visit = 0; visit < 2; visit += 1) {
+    await press('period-prev', 'tab-today', 'week-spend');
+    expectTexts({ 'period-title': '4–10 Jan' });
+  }
 });
 
 test("a screen reader steps through the chart's points, and stops at its end", async () => {
