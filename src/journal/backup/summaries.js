@@ -69,13 +69,13 @@ export function restoreText(summary) {
   const { newDrinks, newRates, settings, isSetUp } = summary;
   const rates = counted(newRates.length, 'exchange rate');
   const differences = differencesIn(summary);
-  return sentences(
+  const changes = sentences(
     `It adds ${pluralise(newDrinks.length, 'drink')}${rates ? `, and adds or updates ${rates}` : ''}.`,
     'No drink is removed.',
     !isSetUp && (settings ? 'Its settings are used.' : 'Setup is still needed afterwards.'),
     leftOut(summary),
-    differences && `It differs from this phone in ${differences}.`,
   );
+  return differences ? `${changes}\n\nIt differs from this phone in ${differences}.` : changes;
 }
 
 export function recoveryText(summary) {

@@ -146,7 +146,7 @@ test.each([true, false])(
       exportOf({ ...other, drinks: [...other.drinks, second] }),
     );
     expect(restoreText(summary)).toBe(
-      'It adds 1 drink. No drink is removed. It differs from this phone in 1 drink (price on 8 Jan 2027) and the settings (region).',
+      'It adds 1 drink. No drink is removed.\n\nIt differs from this phone in 1 drink (price on 8 Jan 2027) and the settings (region).',
     );
     await app.restore(records, prefersExport);
     const { drinks, settings } = prefersExport ? other : held;
@@ -221,7 +221,7 @@ test('it names the first few differences of each kind', async () => {
     }),
   );
   expect(restoreText(summary)).toBe(
-    'It adds 0 drinks, and adds or updates 4 exchange rates. No drink is removed. It differs from this phone in ' +
+    'It adds 0 drinks, and adds or updates 4 exchange rates. No drink is removed.\n\nIt differs from this phone in ' +
       '5 drinks (price on 1 Jan 2027, name on 2 Jan 2027, size on 3 Jan 2027 and 2 more) and the settings (usual price and start of the week).',
   );
 });
