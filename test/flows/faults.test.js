@@ -132,7 +132,9 @@ const CASES = (IS_IOS ? [4, 5, 9] : [9]).flatMap((count) =>
 describe.each(['before', 'after', 'from then on'])('with a call that fails %s', (kind) => {
   test.each(Object.keys(ACTIONS))('%s leaves just what was confirmed', async (name) => {
     const [prepare, act] = ACTIONS[name];
-    for (const { count, sequel, hasSpare } of CASES) {
+    // An erase writes over every key alike, whatever its size.
+    const cases = CASES.filter((each) => act !== erase || each.hasSpare);
+    for (const { count, sequel, hasSpare } of cases) {
       for (let call = 0, isReached = true; isReached; call += 1) {
         const drinks = someDrinks(count);
         await install(drinks, hasSpare);

@@ -62,6 +62,14 @@ test.each([
   [/isn't an export/, JSON.stringify({ ...file, formatVersion: '1' })],
   [/isn't an export/, JSON.stringify({ ...file, drinks: {} })],
   [/newer version/, '{"formatVersion":99}'],
+  [/isn't an export/, JSON.stringify({ raw: {} })],
+  [/more than any journal/, '['.repeat(130_000)],
+  [/more than any journal/, `{"drinks":${'""'.repeat(2_400_000)}`],
+  [
+    /more than any journal/,
+    JSON.stringify({ raw: { rates: null, drinks: '['.repeat(130_000) }, unreadable: [] }),
+  ],
+  [/nothing that can be restored. That file is cut short/, '{"raw":{"settings":"{'],
   [/empty/, ' \n'],
   [/newer version/, JSON.stringify({ ...file, formatVersion: 99 }).slice(0, 400)],
   [/nothing that can be restored. That file is cut short/, JSON.stringify(file).slice(0, 90)],
@@ -112,6 +120,7 @@ describe('with awkward names', () => {
       const cut = text.slice(0, length);
       const isWhole = (record) => cut.includes(spell(JSON.stringify(record)));
       const reading = readPickedFile(length % 2 ? cut : cut.padEnd(text.length, '\0'));
+      expect(reading.rejected).toMatchObject({ drinks: [], rates: [] });
       expect({ ...flatten(reading.records), gaps: reading.gaps }).toEqual({
         drinks: named.drinks.filter(isWhole),
         settings: isWhole(settings) ? settings : null,
@@ -131,4 +140,14 @@ test('an export that was saved again as Windows text says that its letters are g
   const text = JSON.stringify({ ...file, ...withDrink({ name: 'Kölsch' }) });
   expect(readPickedFile(text).cause).toBeNull();
   expect(readPickedFile(String(Buffer.from(text, 'latin1'))).cause).toMatch(/letters are garbled/);
+});
+
+test('a raw text says which of its lists are cut short, and nothing of a sound one', () => {
+  const gapsWith = (texts) =>
+    readPickedFile(JSON.stringify({ raw: { ...storedKeys(records), ...texts }, unreadable: [] }))
+      .gaps;
+  expect(gapsWith({})).toEqual([]);
+  expect(gapsWith({ rates: '[', drinks: '[', 'drinks.2': '[' })).toEqual([
+    'the stored drinks and exchange rates are cut short or garbled',
+  ]);
 });

@@ -1,5 +1,5 @@
 import { storedKeys, travelDrinks, UK_SETTINGS } from '../../../test/journals';
-import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createMemoryStorage, FAILS } from '../../../test/memoryStorage';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
 
 withFakeTime();
@@ -76,4 +76,15 @@ test('erasing removes the spare copy first, and leaves nothing to recover', asyn
     readFailure: null,
     journal: { settings: null },
   });
+});
+
+test('the read failure outlasts an erase that fails, and ends with one that works', async () => {
+  const storage = createMemoryStorage({ ...storedKeys(), drinks: '[' });
+  const app = await openStore(null, { storage });
+  const { readFailure } = app.state();
+  storage.plan('multiRemove', FAILS);
+  await app.eraseAll();
+  expect(app.state().readFailure).toBe(readFailure);
+  await app.eraseAll();
+  expect(app.state().readFailure).toBeNull();
 });

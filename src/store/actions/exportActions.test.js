@@ -45,3 +45,12 @@ test('failing to note the date fails no export', async () => {
   expect(await app.exportJournal()).toBe(true);
   expect([app.errors(), app.records().settings.lastExportedAt]).toEqual([[], null]);
 });
+
+test('neither a spreadsheet nor raw text is named like a backup', async () => {
+  await app.exportCsv(british);
+  await app.exportRawText();
+  expect(app.files.share.mock.calls.flat()).toMatchObject([
+    { name: 'drink-journal-2027-01-08-2000.csv', type: 'csv' },
+    { name: 'drink-journal-raw-2027-01-08-2000.json', type: 'json' },
+  ]);
+});

@@ -329,3 +329,18 @@ test('the spare is replaced on leaving after a change, and never by a tap', asyn
   await app.leaveForeground();
   expect(JSON.parse(await app.spareFile.read()).drinks).toHaveLength(2);
 });
+
+test('an entry that is no record at all is counted, and recovered over', async () => {
+  const app = await damaged(await openStore(wholeJournal(3)), (keys) => (keys.rates = '[null]'));
+  expect(await offered(app)).toMatch("1 exchange rate can't be read");
+  expect(await app.recoverAsOffered()).toBe(true);
+});
+
+test('Retry says when it fails, and takes that back when it works', async () => {
+  const app = await damaged(await openStore(), (keys) => (keys.rates = '['));
+  await app.retry();
+  expect(app.errors()).toEqual(["Still couldn't read your journal."]);
+  app.storage.keys.rates = '[]';
+  await app.retry();
+  expect(app.state()).toMatchObject({ readFailure: null, toast: null });
+});

@@ -113,8 +113,8 @@ test('a journal with the most rates restores, and one more is refused', async ()
 });
 
 test('a restore past 100,000 drinks is refused whole', async () => {
-  const app = await openStore({ drinks: [first] });
-  expect(await app.pick(exportOf({ drinks: years(100_000) }))).toBeNull();
+  const app = await openStore();
+  expect(await app.pick(exportOf({ drinks: years(100_001) }))).toBeNull();
   expect(app.errors()).toEqual([expect.stringMatching(/100,000/)]);
   expect(app.storage.setItem).not.toHaveBeenCalled();
 });
@@ -246,4 +246,36 @@ describe('of the settings', () => {
     await restore(app, exportOf({ settings: { ...elsewhere, usualByRegion } }), true);
     expect(JSON.parse(app.storage.keys.settings)).toEqual({ ...settings, usualByRegion });
   });
+});
+
+test('cancelling the picker is no error', async () => {
+  const app = await openStore();
+  app.files.pickText.mockResolvedValueOnce(null);
+  expect([await app.offerRestore(), app.state().toast]).toEqual([null, null]);
+});
+
+test.each([
+  [UK_SETTINGS, 'Its settings are used.'],
+  [null, 'Setup is still needed afterwards.'],
+])('before Setup, it says what becomes of the settings: %#', async (settings, text) => {
+  const app = await openStore({ settings: null });
+  const { records, summary } = await app.pick(exportOf({ drinks: [first], settings }));
+  expect(restoreText(summary)).toMatch(text);
+  await app.restore(records);
+  expect(app.records()).toEqual({ drinks: [first], settings, rates: [] });
+  expect(app.state().toast.text).toBe('Your export is restored.');
+});
+
+test('a journal with drinks keeps its own versions unless asked, and says that nothing changed', async () => {
+  const app = await openStore({ drinks: [first] });
+  await restore(app, exportOf({ drinks: [{ ...first, price: 1 }] }));
+  expect(app.storage.setItem).not.toHaveBeenCalled();
+  expect(app.state().toast.text).toBe('Nothing was changed.');
+});
+
+test('of a pair that is in the file twice, the newer rate is taken', async () => {
+  const rates = [aRate('THB', 'GBP', 0.022), aRate('GBP', 'THB', 40, '2020-01-01')];
+  const app = await openStore();
+  await restore(app, exportOf({ rates }));
+  expect(app.records().rates).toEqual([rates[0]]);
 });
