@@ -1,7 +1,8 @@
 // The message that the toast shows, and the one place where a failure becomes one.
 import { UserError, WriteError } from '../journal/errors';
 
-const TOAST_MS = 7000;
+const SHORTEST_MS = 7000;
+const MS_A_LETTER = 80;
 
 export function createToasts({ get, set, reportError }) {
   let timer;
@@ -11,7 +12,7 @@ export function createToasts({ get, set, reportError }) {
 
   function show(toast) {
     clearTimeout(timer);
-    timer = setTimeout(dismiss, TOAST_MS);
+    timer = setTimeout(dismiss, Math.max(SHORTEST_MS, toast.text.length * MS_A_LETTER));
     count += 1;
     set({ toast: { ...toast, id: count } });
   }

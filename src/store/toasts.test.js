@@ -1,6 +1,7 @@
 import { aDrink } from '../../test/journals';
 import { FAILS } from '../../test/memoryStorage';
-import { openStore, settle, withFakeTime } from '../../test/stores';
+import { british } from '../../test/rules';
+import { openStore, pass, settle, withFakeTime } from '../../test/stores';
 
 withFakeTime();
 
@@ -35,4 +36,16 @@ test('a fault in the code is reported, and not blamed on a full phone', async ()
   expect(await app.editDrink(drink.id, { price: -1 })).toBe(false);
   expect(app.errors()).toEqual(["Couldn't save that drink, so nothing has changed."]);
   expect(app.reportError).toHaveBeenCalledWith(expect.any(Error));
+});
+
+test('a long message stays for longer than a short one', async () => {
+  app.storage.plan('setItem', FAILS);
+  await app.deleteDrink(drink.id);
+  await pass(7000);
+  expect(app.state().toast).toBeNull();
+
+  app.files.pickText.mockResolvedValueOnce('date,time,mood,note\n2025-01-01,20:00,good,');
+  await app.offerImport(british);
+  await pass(7000);
+  expect(app.state().toast.text).toMatch(/no column of drinks/);
 });
