@@ -153,6 +153,20 @@ test('deleting the drink just logged ends its Undo and empties its month', async
   expect(app.state().journal.days.size).toBe(0);
 });
 
+test("editing another drink leaves the last tap's Undo alone", async () => {
+  const app = await openStore({ drinks: [drink] });
+  app.logDrink();
+  app.editDrink(drink.id, { price: 600 });
+  await settle();
+  expect(app.state().pendingUndo).not.toBeNull();
+});
+
+test('removing a rate leaves the others', async () => {
+  const app = await openStore({ rates: TRAVEL_RATES });
+  await app.removeRate(TRAVEL_RATES[0]);
+  expect(JSON.parse(app.storage.keys.rates)).toEqual(TRAVEL_RATES.slice(1));
+});
+
 test('a change of settings touches no drink', async () => {
   const app = await openStore({ drinks: [drink] });
   await app.saveSettings({ region: 'TH', logCurrency: 'THB', defaultVolumeMl: 620 });

@@ -86,6 +86,14 @@ test('midnight moves the day on and resets the chip', async () => {
   });
 });
 
+test('a failed tap leaves a chip that was off as it was, and nothing to undo', async () => {
+  app.storage.plan('setItem', FAILS);
+  app.logDrink();
+  await settle();
+  expect([app.state().isNextShared, await app.undo()]).toEqual([false, false]);
+  expect(app.errors()).toHaveLength(1);
+});
+
 test('the chip makes one drink free, and undoing it leaves the chip off', () => {
   app.toggleShared();
   app.logDrink();
