@@ -13,6 +13,14 @@ export const inline = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069
 
 export const joinWithDots = (...parts) => parts.filter(Boolean).map(inline).join(' · ');
 
+/** "a, b and c", or '' for none. */
+export function joinWithAnd(...parts) {
+  const items = parts.filter(Boolean);
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+export const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
 /** A whole number grouped in English, like the words around it. */
 export const grouped = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
@@ -72,9 +80,9 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
 
   const cost = (drink) => (drink.shared ? 'free' : money(drink.price, drink.currency));
 
-  function alcohol(figures, settings, divisor) {
+  function alcohol(figures, settings) {
     const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard drinks';
-    return `${number(alcoholIn(figures, settings, { divisor }), 1, 1)} ${measure}`;
+    return `${number(alcoholIn(figures, settings), 1, 1)} ${measure}`;
   }
 
   return {
@@ -98,7 +106,7 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
     /** What a month or a year came to. */
     totals: (figures, settings) =>
       joinWithDots(
-        pluralise(figures.count, 'drink'),
+        `${number(figures.count, 0)} ${nounFor(figures.count, 'drink')}`,
         spend(figures.spend),
         alcohol(figures, settings),
       ),

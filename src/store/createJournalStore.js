@@ -18,9 +18,9 @@ export function createJournalStore({ storage, spareFile, files, clock, newId, re
     // Both are null while the first read is under way.
     journal: null,
     readFailure: null,
+    // As last read: each minute, and at each tap.
+    now: null,
     today: null,
-    // Yesterday, through the small hours.
-    lastNight: null,
     isNextShared: false,
     pendingUndo: null,
     toast: null,

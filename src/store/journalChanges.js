@@ -91,16 +91,11 @@ export function withDrinksChangedAt(journal, key, change) {
 }
 
 /** It searches newest first, for Undo's sake. */
-export function withDrinkChanged(journal, id, change) {
-  for (const key of [...DRINK_KEYS].reverse()) {
-    const drink = journal[key].findLast((each) => each.id === id);
-    if (drink)
-      return withDrinksChangedAt(journal, key, (each) => (each === drink ? change(each) : each));
-  }
-  return journal;
+export function withoutDrink(journal, id) {
+  const isIt = (drink) => drink.id === id;
+  const key = DRINK_KEYS.findLast((each) => journal[each].findLast(isIt));
+  return key ? withDrinksChangedAt(journal, key, (drink) => (isIt(drink) ? null : drink)) : journal;
 }
-
-export const withoutDrink = (journal, id) => withDrinkChanged(journal, id, () => null);
 
 export function withRates(journal, rates) {
   if (rates.length > MAX_RATES) throw noRoom(`${grouped(MAX_RATES)} exchange rates`);

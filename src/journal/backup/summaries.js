@@ -1,5 +1,5 @@
 // What a restore or a recovery will do, and what a raw text lacks, in words.
-import { grouped, pluralise } from '../format';
+import { grouped, joinWithAnd, pluralise, sentences } from '../format';
 import { pairOf } from '../money/rates';
 import { contentsOf } from '../records/storageKeys';
 import { dateLabel } from '../time/dateLabels';
@@ -7,17 +7,9 @@ import { dateLabel } from '../time/dateLabels';
 const MOST_NAMED = 3;
 const OLDER_RATES = "Where this phone's exchange rate is the more recent, it stays.";
 
-const sentences = (...each) => each.filter(Boolean).join(' ');
-
-/** "a, b and c", or '' for none. */
-function listed(...each) {
-  const items = each.filter(Boolean);
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
-}
-
 const counted = (count, noun) => count > 0 && pluralise(count, noun);
 
-const gapsText = (gaps) => listed(...gaps).replace(/^./, (first) => first.toUpperCase());
+const gapsText = (gaps) => joinWithAnd(...gaps).replace(/^./, (first) => first.toUpperCase());
 
 /** What is wrong with a reading, in one sentence, or `null`. */
 export const damageText = ({ gaps, cause }) => (gaps.length > 0 ? `${gapsText(gaps)}.` : cause);
@@ -27,7 +19,7 @@ const gapsWarning = ({ gaps }) =>
   `${gapsText(gaps)}, so more may be missing. Restoring a whole export would bring them back.`;
 
 function unreadText({ unreadDrinkCount, unreadRateCount }, fate) {
-  const unread = listed(
+  const unread = joinWithAnd(
     counted(unreadDrinkCount, 'drink'),
     counted(unreadRateCount, 'exchange rate'),
   );
@@ -49,13 +41,13 @@ export const nothingToRestoreText = (summary) =>
 
 function withFirstFew(subject, items, describe) {
   const more = items.length > MOST_NAMED && `${grouped(items.length - MOST_NAMED)} more`;
-  const named = listed(...items.slice(0, MOST_NAMED).map(describe), more);
+  const named = joinWithAnd(...items.slice(0, MOST_NAMED).map(describe), more);
   return named && `${subject} (${named})`;
 }
 
 /** What the journal holds in another version than the file does, or '' for nothing. */
 export const differencesIn = ({ differingDrinks, differingRates, differingSettings, isSetUp }) =>
-  listed(
+  joinWithAnd(
     withFirstFew(
       pluralise(differingDrinks.length, 'drink'),
       differingDrinks,
@@ -93,6 +85,9 @@ export function recoveryText(summary) {
 
 export function rawTextLacks(unreadable) {
   const keys = unreadable.filter((key) => key !== 'spare');
-  const lacking = listed(...contentsOf(keys), unreadable.includes('spare') && 'the spare copy');
+  const lacking = joinWithAnd(
+    ...contentsOf(keys),
+    unreadable.includes('spare') && 'the spare copy',
+  );
   return `That file lacks what did not load: ${lacking}.`;
 }

@@ -1,5 +1,6 @@
 // Drinks that are had again: a round, the recent ones and the one for Again. None of it is stored.
 import { divideRounded } from '../decimal';
+import { memoize } from '../memoize';
 import { addDays } from '../time/calendar';
 import { instantOf, MINUTE_MS } from '../time/timestamps';
 import { daysIn, drinksOn } from './dayIndex';
@@ -12,16 +13,13 @@ const AGAIN_MS = 6 * 60 * MINUTE_MS;
 
 /** Returns a function to text that is the same for drinks that read the same, letter case aside. */
 function likenessIn({ volumeUnit }) {
-  // Rounding exactly is slow, and most drinks are just like another.
-  const rounded = new Map();
-  return (drink) => {
-    const kind = kindOf(drink);
-    if (!rounded.has(kind)) {
-      const volumeMl = volumeIn(drink.volumeMl, volumeUnit);
-      rounded.set(kind, kindOf({ ...drink, volumeMl, abvPct: divideRounded(drink.abvPct, 1, 2) }));
-    }
-    return `${rounded.get(kind)} ${drink.name?.normalize().toLowerCase() ?? ''}`;
-  };
+  const asShown = (drink) => ({
+    ...drink,
+    volumeMl: volumeIn(drink.volumeMl, volumeUnit),
+    abvPct: divideRounded(drink.abvPct, 1, 2),
+  });
+  const figuresOf = memoize((drink) => kindOf(asShown(drink)), kindOf);
+  return (drink) => `${figuresOf(drink)} ${drink.name?.normalize().toLowerCase() ?? ''}`;
 }
 
 export function othersLike(drink, { days, settings }) {

@@ -5,14 +5,12 @@ import { commonestPrice } from '../drinks/history';
 import { cleanName, fitName } from '../drinks/names';
 import { joinWithDots } from '../format';
 import { DRINKS_AT_ONCE } from '../limits';
-import { dayOf } from '../time/dayEnd';
+import { dayOf, EVENING } from '../time/dayEnd';
 import { wallTime } from '../time/timestamps';
 import { addedAt, editedAt, followTime, timeField, timeValues } from './drinkTime';
 import { countField, drinkFields, drinkValues, fieldValue } from './fields';
 import { parseNumber } from './parseNumber';
 import { createPriceRule } from './priceRule';
-
-const EVENING = '21:00';
 
 /** The values that fill the form with a drink. They leave it shared or paid for, as it was. */
 export const valuesOfDrink = (drink, { volumeUnit }, format) => ({

@@ -14,16 +14,6 @@ const YES = /^(?:true|yes|y|1|x|[✓✔✅☑]\uFE0F?|shared|free)$/i;
 const NO = /^(?:false|no|n|0|[✗✘❌☐]|paid)$/i;
 const AMOUNT = /^([a-z]+\.|\D*?)([.,]?\d(?:.*\d)?)(?:[.,]-)?(\D*)$/;
 
-/** Remembers each result: a sheet repeats itself, and phones interpret. */
-export function cached(work) {
-  const results = new Map();
-  return (key) => {
-    let result = results.get(key);
-    if (result === undefined) results.set(key, (result = work(key)));
-    return result;
-  };
-}
-
 export const unreadableIn = ({ title }) => ({
   fault: `a cell under “${title}” that can't be read`,
 });

@@ -1,12 +1,13 @@
 // The export for a spreadsheet, in the separator and decimal mark that the phone's own one expects.
 import { unparse } from 'papaparse';
-import { inTimeOrder, paidFor } from '../drinks/drinks';
+import { inTimeOrder, kindOf, paidFor } from '../drinks/drinks';
 import { alcoholIn, measuresOf } from '../drinks/measures';
 import { numberText } from '../forms/parseNumber';
+import { memoize } from '../memoize';
 import { decimalsOf } from '../money/currencies';
 import { toMajor } from '../money/minorUnits';
 import { wallTime } from '../time/timestamps';
-import { cached, escapeFormula } from './cells';
+import { escapeFormula } from './cells';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -34,19 +35,14 @@ export function csvText({ days, settings }, { decimalMark }) {
   const mark = decimalMark === ',' ? ',' : '.';
 
   // Some spreadsheets split at both separators, so either one puts a name in quotes.
-  const nameCell = cached((name) =>
+  const nameCell = memoize((name) =>
     unparse([[escapeFormula(name)]], { delimiter, quotes: /[,;]/.test(name) }),
   );
 
-  // Decimal arithmetic is slow, and most drinks are like another.
-  const figures = new Map();
-  function figureCells(drink) {
-    const key = `${drink.volumeMl} ${drink.abvPct} ${drink.price} ${drink.currency} ${drink.shared}`;
-    if (!figures.has(key)) {
-      figures.set(key, unparse([figuresOf(drink, settings, mark)], { delimiter }));
-    }
-    return figures.get(key);
-  }
+  const figureCells = memoize(
+    (drink) => unparse([figuresOf(drink, settings, mark)], { delimiter }),
+    kindOf,
+  );
 
   function lineOf(drink) {
     const { dayKey, loggedAt, name = '' } = drink;

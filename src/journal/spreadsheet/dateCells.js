@@ -3,8 +3,9 @@ import moment from 'moment';
 import { plainText } from '../forms/parseNumber';
 import { parseTime } from '../forms/parseTime';
 import { isWithin } from '../limits';
+import { memoize } from '../memoize';
 import { twoDigits } from '../time/timestamps';
-import { BLANK, cached, MAX_CELL_LENGTH, saysNothing, UNREADABLE } from './cells';
+import { BLANK, MAX_CELL_LENGTH, saysNothing, UNREADABLE } from './cells';
 
 const NO_YEAR = { fault: 'no year' };
 // Spreadsheets and databases write a year outside these for a date that is missing.
@@ -71,7 +72,7 @@ export function readTime(text) {
  * its `seconds` and any `zone` ("Z" or "+07:00"). No two timestamps are alike, so it caches their halves.
  */
 export function createDateReader() {
-  const [dayIn, timeIn] = [cached(readDay), cached(readTime)];
+  const [dayIn, timeIn] = [memoize(readDay), memoize(readTime)];
   return (cell) => {
     if (cell.length > MAX_CELL_LENGTH) return UNREADABLE;
     const text = UNIX_TIME.test(cell)

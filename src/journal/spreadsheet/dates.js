@@ -1,19 +1,11 @@
 // The day and the moment of a row's drinks.
 import { DAY_END_HOUR } from '../limits';
+import { memoize } from '../memoize';
 import { addDays } from '../time/calendar';
-import { dayOf, isBeforeHour } from '../time/dayEnd';
-import {
-  instantOf,
-  MINUTE_MS,
-  timestampInZone,
-  timestampLike,
-  timestampOf,
-} from '../time/timestamps';
-import { BLANK, cached, UNREADABLE, unreadableIn } from './cells';
+import { dayOf, EVENING, isBeforeHour } from '../time/dayEnd';
+import { DAY_MS, instantOf, timestampInZone, timestampLike, timestampOf } from '../time/timestamps';
+import { BLANK, UNREADABLE, unreadableIn } from './cells';
 
-export const USUAL_TIME = '21:00';
-
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const NO_DATE = { fault: 'no date' };
 const FUTURE = { fault: 'a date in the future' };
 
@@ -35,7 +27,7 @@ export function dateOrderQuestion({ date }) {
 
 /** A phone is slow to give an offset, so it is asked once a day, and again only if the clocks change. */
 function zoneOf(clock) {
-  const atStartOf = cached((day) => clock.offsetAt(day * DAY_MS));
+  const atStartOf = memoize((day) => clock.offsetAt(day * DAY_MS));
 
   function offsetAt(instant) {
     const day = Math.floor(instant / DAY_MS);
@@ -44,7 +36,7 @@ function zoneOf(clock) {
   }
 
   /** A timestamp with the offset that holds all through a date, if one does. */
-  const steadyOn = cached((date) => {
+  const steadyOn = memoize((date) => {
     const day = instantOf(date) / DAY_MS;
     const offset = atStartOf(day - 1);
     return offset === atStartOf(day + 2) && timestampOf(0, offset);
@@ -69,8 +61,8 @@ export function whenIn({ date, time, moment }, answers, { settings: { dayEndsAt 
   const hasTimes = date.distinct.length < 2 || date.distinct.some((cell) => cell.time > '00:00');
 
   // A day depends only on the date and the hour, and is slow to work out in the small hours.
-  const dayOfHour = cached((hour) => dayOf(`${hour}:00`, dayEndsAt));
-  const morningAfter = cached((dayKey) => addDays(dayKey, 1));
+  const dayOfHour = memoize((hour) => dayOf(`${hour}:00`, dayEndsAt));
+  const morningAfter = memoize((dayKey) => addDays(dayKey, 1));
   const dateOn = (dayKey, at, endHour) =>
     isBeforeHour(at, endHour) ? morningAfter(dayKey) : dayKey;
 
@@ -106,9 +98,9 @@ export function whenIn({ date, time, moment }, answers, { settings: { dayEndsAt 
       : { dayKey, loggedAt, hasTime: true };
 
   /** Today's drinks are logged now if their usual time is still to come. */
-  const untimed = cached((dayKey) => {
+  const untimed = memoize((dayKey) => {
     if (dayKey > today) return FUTURE;
-    const usual = timestampOn(dayKey, USUAL_TIME);
+    const usual = timestampOn(dayKey, EVENING);
     return { dayKey, loggedAt: instantOf(usual) > nowInstant ? now : usual, hasTime: false };
   });
 

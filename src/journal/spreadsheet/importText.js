@@ -1,7 +1,15 @@
 // What an import will do, or why it cannot, in words.
-import { grouped, inline, joinWithDots, nounFor, pluralise } from '../format';
+import {
+  grouped,
+  inline,
+  joinWithAnd,
+  joinWithDots,
+  nounFor,
+  pluralise,
+  sentences,
+} from '../format';
 import { dateLabel } from '../time/dateLabels';
-import { USUAL_TIME } from './dates';
+import { EVENING } from '../time/dayEnd';
 
 const TITLES_NAMED = 8;
 const TITLE_LENGTH = 24;
@@ -24,18 +32,13 @@ const PURPOSES = {
   note: 'the name',
 };
 
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
-
-const listOf = (items) =>
-  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
-
 const quoted = (title) =>
   `“${inline(title.length > TITLE_LENGTH ? `${title.slice(0, TITLE_LENGTH)}…` : title)}”`;
 
 const atMost = (most, items) =>
   items.length > most ? [...items.slice(0, most), `${grouped(items.length - most)} more`] : items;
 
-const titleList = (titles) => listOf(atMost(TITLES_NAMED, titles.map(quoted)));
+const titleList = (titles) => joinWithAnd(...atMost(TITLES_NAMED, titles.map(quoted)));
 
 const filledTitles = (titles) => titles.map(({ title }) => title).filter(Boolean);
 
@@ -75,7 +78,7 @@ function columnsText({ titles, columns, unreadTitles }) {
   const uses = taken.map(({ title, role }) => `${quoted(title)} for ${PURPOSES[role]}`);
   const rest = filledTitles(titles).length - taken.length - unreadTitles.length;
   return sentences(
-    `It takes ${listOf(uses)}.`,
+    `It takes ${joinWithAnd(...uses)}.`,
     unreadText(unreadTitles),
     rest > 0 && `${pluralise(rest, 'other column is', 'other columns are')} not used.`,
   );
@@ -90,7 +93,7 @@ function gapsText(drinks, settings, format) {
   }
   const size = format.volume(settings.defaultVolumeMl, settings.volumeUnit);
   return sentences(
-    gap('hasTime', 'time', format.clockTime(USUAL_TIME)),
+    gap('hasTime', 'time', format.clockTime(EVENING)),
     gap('hasSize', 'size', `your usual ${size}`),
     gap('hasAbv', 'ABV', `your usual ${format.abv(settings.defaultAbvPct)}`),
     gap('hasPrice', 'price', '0'),

@@ -2,6 +2,7 @@
 import { currenciesInUse } from '../drinks/history';
 import { grouped } from '../format';
 import { PRICE_MAJOR } from '../limits';
+import { memoize } from '../memoize';
 import {
   currenciesCalled,
   currencyChoices,
@@ -10,15 +11,7 @@ import {
   REGION_CURRENCIES,
 } from '../money/currencies';
 import { toMinor } from '../money/minorUnits';
-import {
-  BLANK,
-  cached,
-  numberIn,
-  readAmount,
-  saysNothing,
-  UNREADABLE,
-  unreadableIn,
-} from './cells';
+import { BLANK, numberIn, readAmount, saysNothing, UNREADABLE, unreadableIn } from './cells';
 
 const TOO_DEAR = { fault: `a price over ${grouped(PRICE_MAJOR.max)}` };
 const UNCLEAR_CURRENCY = { fault: 'a price whose currency is unclear' };
@@ -31,7 +24,7 @@ const inCommon = (...lists) =>
 
 /** A reader of prices, which gives `{ digits }` and the `codes` that its signs can stand for. */
 export function createPriceReader() {
-  const called = cached(currenciesCalled);
+  const called = memoize(currenciesCalled);
   return (text) => {
     if (/^(?:free|shared)$/i.test(text)) return { digits: '0', isShared: true };
     const amount = readAmount(text);
@@ -66,8 +59,8 @@ function byPriceAndCurrency({ price, currency }, { logCurrency }, work) {
     return common.length === 1 ? common : codes;
   }
 
-  const resultOf = cached((currencyCell) =>
-    cached((priceCell) => {
+  const resultOf = memoize((currencyCell) =>
+    memoize((priceCell) => {
       if (priceCell.fault) return unreadableIn(price);
       if (currencyCell.fault) return unreadableIn(currency);
       return work(priceCell, codesOf(priceCell, currencyCell));
@@ -95,7 +88,7 @@ export function currencyQuestion(columns, journal) {
 
 export function priceForQuestion({ price, count }) {
   if (!price || price.priceFor || !count) return undefined;
-  const isSeveral = cached(({ digits = '1' }) => !/^[01](?:[.,]0+)?$/.test(digits));
+  const isSeveral = memoize(({ digits = '1' }) => !/^[01](?:[.,]0+)?$/.test(digits));
   const matters = count.cells.some((cell, row) => isSeveral(cell) && isPaid(price.cells[row]));
   return matters ? { title: price.title } : undefined;
 }

@@ -4,7 +4,8 @@ import { divideRounded } from '../decimal';
 import { UserError } from '../errors';
 import { grouped } from '../format';
 import { MAX_DRINKS, VOLUME_ML } from '../limits';
-import { BLANK, cached, numberIn, unreadableIn } from './cells';
+import { memoize } from '../memoize';
+import { BLANK, numberIn, unreadableIn } from './cells';
 import { whenIn } from './dates';
 import { costIn } from './prices';
 import { BAD_SIZE, millilitresIn, percentIn } from './sizes';
@@ -38,7 +39,7 @@ const countIn =
 function byRow(column, makeReader) {
   if (!column) return () => BLANK;
   const read = makeReader(column);
-  const valueOf = cached((cell) => {
+  const valueOf = memoize((cell) => {
     if (cell === BLANK) return BLANK;
     return cell.fault ? unreadableIn(column) : read(cell);
   });

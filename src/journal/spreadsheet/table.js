@@ -2,7 +2,7 @@
 import { parse } from 'papaparse';
 import { UserError } from '../errors';
 import { grouped } from '../format';
-import { cached } from './cells';
+import { memoize } from '../memoize';
 import { DRINK_ROLES, readTitle } from './headers';
 
 const MAX_MEGABYTES = 20;
@@ -77,7 +77,7 @@ function likenessToHeader(titles) {
 
 /** The first of the rows most like a header, under whichever separator makes it so. */
 function findHeader(head) {
-  const titleOf = cached(readTitle);
+  const titleOf = memoize(readTitle);
   let best = { likeness: 0 };
   for (const delimiter of DELIMITERS) {
     let rowCount = 0;

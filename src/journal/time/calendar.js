@@ -1,10 +1,9 @@
 // Arithmetic on day keys (YYYY-MM-DD) and month keys (YYYY-MM). It runs in UTC, where no day is
 // longer than another. A range is `{ from, to }`, both days included.
 import moment from 'moment';
-import { twoDigits } from './timestamps';
+import { DAY_MS, twoDigits } from './timestamps';
 
 const FIRST_WEEKDAY = { sun: 0, mon: 1 };
-const DAY_MS = 86_400_000;
 
 // A day key is an ISO date. Date reads and writes those far faster than moment's format strings do.
 export const dateOf = (dayKey) => moment.utc(Date.parse(dayKey));

@@ -3,6 +3,8 @@
 import { addDays } from './calendar';
 import { hourOf, wallDay, wallTime } from './timestamps';
 
+/** The time of a past drink for which none is given. */
+export const EVENING = '21:00';
 const NOON = 12;
 
 /** `time` is "HH:mm". */

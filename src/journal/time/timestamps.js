@@ -3,7 +3,7 @@
 import moment from 'moment';
 
 export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const twoDigits = (number) => String(number).padStart(2, '0');
 

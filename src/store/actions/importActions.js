@@ -7,11 +7,11 @@ import { firstAnswers, planImport, readSpreadsheet } from '../../journal/spreads
 import { checkSpreadsheetSize } from '../../journal/spreadsheet/table';
 import { instantOf } from '../../journal/time/timestamps';
 import { placesFor, withDrinksAt, withDrinksChangedAt } from '../journalChanges';
+import { PAINT_MS } from '../storage/writeQueue';
 
 // An id is shaped like any other: the import's prefix, a part that is new at each run, and a counter.
 const PREFIX_LENGTH = 19;
 const COUNTER_LENGTH = 5;
-const PAINT_MS = 40;
 
 /** A long file holds the thread, so whatever shows that the app is busy is drawn first. */
 const afterPaint = () => new Promise((resolve) => setTimeout(resolve, PAINT_MS));

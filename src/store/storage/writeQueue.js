@@ -2,7 +2,7 @@
 // changes that are still waiting. A failure therefore drops its own change and no other.
 
 // Long enough for a tap to paint before its key, of up to a megabyte, is handed to storage.
-const PAINT_MS = 40;
+export const PAINT_MS = 40;
 
 export function createWriteQueue({ persistence, show }) {
   let tail = Promise.resolve();
