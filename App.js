@@ -1,5 +1,6 @@
 // The providers, and the one store that is wired to the phone.
 import { randomUUID } from 'expo-crypto';
+import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -20,11 +21,14 @@ import { createJournalStore } from './src/store/createJournalStore';
 import { StoreContext } from './src/store/hooks';
 import { useLifecycle } from './src/store/useLifecycle';
 import { PaletteProvider } from './src/theme/PaletteProvider';
+import { FONTS } from './src/theme/typography';
 
 export default function App() {
   const [store] = useState(() =>
     createJournalStore({ storage, spareFile, files, clock, newId: randomUUID, reportError }),
   );
+  // The fonts and the journal load side by side. The system's font is no reason to keep anyone out.
+  const [hasFonts, fontError] = useFonts(FONTS);
   useLifecycle(store);
 
   return (
@@ -36,7 +40,7 @@ export default function App() {
             <DoubleTapGuard>
               <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
                 <OverlayHost>
-                  <SplashGate />
+                  <SplashGate isLoadingFonts={!hasFonts && !fontError} />
                 </OverlayHost>
               </ErrorBoundary>
               <AppToast />
