@@ -8,7 +8,7 @@ import { usePress } from './usePress';
 const SpringyPressable = createCSSAnimatedComponent(Pressable);
 
 export function PressableScale({ style, ...props }) {
-  // Most controls are never pressed, so one has no transition to set up until it is.
+  // Most controls are never pressed, so one has no transition to set up until it has been seen to sink.
   const [scale, setScale] = useState(null);
   const spring = useMotion(scale && styles.spring);
 
@@ -17,7 +17,7 @@ export function PressableScale({ style, ...props }) {
       {...usePress(props)}
       style={[style, spring, scale]}
       onPressIn={() => setScale(styles.sunk)}
-      onPressOut={() => setScale(styles.raised)}
+      onPressOut={() => setScale(scale && styles.raised)}
     />
   );
 }
