@@ -12,6 +12,8 @@ import { ErrorFallback } from './src/components/ui/layout/ErrorFallback';
 import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
+// Its answer takes a moment, so it is asked for at once and not on first use.
+import './src/lib/reducedMotion';
 import { reportError } from './src/lib/reportError';
 import { spareFile } from './src/lib/spareFile';
 import { storage } from './src/lib/storage';

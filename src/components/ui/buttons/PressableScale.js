@@ -1,33 +1,33 @@
-// A press that sinks and springs back.
+// A press that sinks and springs back. It uses React Native's own Animated, which the navigator has
+// loaded already, so that Today can be drawn without Reanimated. A phone renders nothing to move it.
 import { useState } from 'react';
-import { Pressable } from 'react-native';
-import { createCSSAnimatedComponent, css, cubicBezier } from 'react-native-reanimated';
-import { useMotion } from '../motion/useMotion';
+import { Animated, Platform, Pressable } from 'react-native';
+import { isMotionReduced } from '../../../lib/reducedMotion';
 import { usePress } from './usePress';
 
-const SpringyPressable = createCSSAnimatedComponent(Pressable);
+const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+
+const SPRING = {
+  stiffness: 700,
+  damping: 24,
+  restSpeedThreshold: 0.1,
+  useNativeDriver: Platform.OS !== 'web',
+};
 
 export function PressableScale({ style, ...props }) {
-  // Most controls are never pressed, so one has no transition to set up until it has been seen to sink.
-  const [scale, setScale] = useState(null);
-  const spring = useMotion(scale && styles.spring);
+  const [scale] = useState(() => new Animated.Value(1));
+
+  function moveTo(toValue) {
+    if (isMotionReduced()) scale.setValue(toValue);
+    else Animated.spring(scale, { ...SPRING, toValue }).start();
+  }
 
   return (
     <SpringyPressable
       {...usePress(props)}
-      style={[style, spring, scale]}
-      onPressIn={() => setScale(styles.sunk)}
-      onPressOut={() => setScale(scale && styles.raised)}
+      style={[style, { transform: [{ scale }] }]}
+      onPressIn={() => moveTo(0.96)}
+      onPressOut={() => moveTo(1)}
     />
   );
 }
-
-const styles = css.create({
-  spring: {
-    transitionProperty: 'transform',
-    transitionDuration: 220,
-    transitionTimingFunction: cubicBezier(0.2, 1.8, 0.5, 1),
-  },
-  raised: { transform: [{ scale: 1 }] },
-  sunk: { transform: [{ scale: 0.96 }] },
-});
