@@ -109,7 +109,9 @@ test('a tap just after a hold does not log the recent drink that is now under it
 }) => {
   await app.open(null, { raw: KEYS });
   await app.tap('next-drink');
-  const spot = await centreOf(app.get('recent-drink'));
+  // Its top edge lies over the glass.
+  const [x] = await centreOf(app.get('recent-drink'));
+  const spot = [x, (await app.get('recent-drink').boundingBox()).y + 4];
   await app.tap('sheet-cancel');
   const send = await touchDown(page, spot);
   await app.get('recent-drink').waitFor();

@@ -4,7 +4,8 @@ async function centreOf(locator) {
   // A trial tap waits until the target has stopped moving.
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();
-  return [box.x + box.width / 2, box.y + box.height / 2];
+  // It has none if it was replaced just then, as a row is when it gains its swipe.
+  return box ? [box.x + box.width / 2, box.y + box.height / 2] : centreOf(locator);
 }
 
 /** Puts a finger down, and returns the way to move and lift it. */
