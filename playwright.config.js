@@ -1,4 +1,5 @@
 // Drives the web build in dist/, as a British phone unless a test says otherwise.
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/chromium');
 
@@ -8,7 +9,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 10_000 },
