@@ -32,6 +32,7 @@ test('the first of two drinks at one time stays first after an edit, and after a
   await app.editDrink(drink.id, { ...drink, price: 600 });
   const ids = drinks.map(({ id }) => id);
   expect([listed(app), listed(await app.relaunch())]).toEqual([ids, ids]);
+  expect(app.state().toast).toBeNull();
 });
 
 test('a day is listed by its wall clocks, then as entered, with the small hours last', async () => {

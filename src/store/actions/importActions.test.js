@@ -2,6 +2,7 @@ import { aDrink } from '../../../test/journals';
 import { FAILS, WORKS } from '../../../test/memoryStorage';
 import { british } from '../../../test/rules';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
+import { inTimeOrder } from '../../journal/drinks/drinks';
 import { importedCount } from './importActions';
 
 withFakeTime();
@@ -66,6 +67,26 @@ test('undo removes just the last import, edited or not, and works after a restar
   await finished(app.undoImport());
   expect([app.onDisk(), app.inMemory()]).toEqual([kept, kept]);
   expect(importedCount(app.state().journal)).toBe(0);
+});
+
+test('another file of the same length is another import', async () => {
+  const app = await openStore();
+  await importText(app, APRIL);
+  await importText(app, APRIL.replace('14,3', '15,2'));
+  await finished(app.undoImport());
+  expect(app.onDisk()).toHaveLength(3);
+});
+
+test("an answer decides what is stored, and a day's drinks keep the file's order", async () => {
+  const app = await openStore();
+  const { sheet } = await offer(app, 'Date,Beer\n3/4/2025,Amber\n3/4/2025,Stout');
+  await finished(
+    app.saveImport(await finished(app.answerImport(sheet, { dateOrder: 'dayFirst' }))),
+  );
+  expect(inTimeOrder(app.onDisk().reverse())).toMatchObject([
+    { dayKey: '2025-04-03', name: 'Amber' },
+    { dayKey: '2025-04-03', name: 'Stout' },
+  ]);
 });
 
 test('an import that adds nothing, or whose first drinks fail, leaves the last one undoable', async () => {

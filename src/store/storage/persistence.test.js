@@ -71,6 +71,12 @@ describe('reading', () => {
     });
   });
 
+  test('and so is one that was garbled and then goes missing', async () => {
+    const app = await open({ ...storedKeys(), drinks: '[{' });
+    delete app.storage.keys.drinks;
+    expect([await app.retry(), app.state().journal]).toEqual([false, null]);
+  });
+
   test('drinks found without settings survive Setup', async () => {
     const drinks = [aDrink(DAY)];
     const app = await openStore({ drinks, settings: null });
