@@ -74,7 +74,10 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
   const abv = (pct) => `${number(pct, 2)}%`;
 
   /** "HH:mm" on the phone's 12- or 24-hour clock. */
-  const clockTime = (time) => (uses24HourClock ? time : Object.values(twelveHour(time)).join(' '));
+  function clockTime(text) {
+    const { time, half } = twelveHour(text);
+    return uses24HourClock ? text : `${time} ${half}`;
+  }
 
   const sizeAndAbv = (drink, unit) => joinWithDots(volume(drink.volumeMl, unit), abv(drink.abvPct));
 

@@ -1,8 +1,8 @@
-// Remembers a function's results by its argument, or by `keyOf` that. Journals and spreadsheets repeat
-// themselves, and exact arithmetic is slow where a phone interprets it.
+// Remembers a function's results. Journals and spreadsheets repeat themselves, and exact arithmetic is
+// slow where a phone interprets it.
 
-export function memoize(work, keyOf) {
-  const results = new Map();
+/** By its argument, or by `keyOf` that. */
+export function memoize(work, keyOf, results = new Map()) {
   return (value) => {
     const key = keyOf ? keyOf(value) : value;
     let result = results.get(key);
@@ -10,3 +10,6 @@ export function memoize(work, keyOf) {
     return result;
   };
 }
+
+/** For a part of the journal. It is replaced whenever it changes, so what was found in it stays true. */
+export const memoizeWeakly = (work) => memoize(work, null, new WeakMap());

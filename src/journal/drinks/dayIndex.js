@@ -57,3 +57,5 @@ export function daysIn(days, range) {
 }
 
 export const monthsWithDrinks = (days) => [...days.keys()].sort();
+
+export const daysWithDrinks = (days, month) => [...days.get(month).keys()].sort();

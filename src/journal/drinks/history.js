@@ -1,27 +1,22 @@
 // Questions about past drinks: the currencies that they are in, and what they usually were and cost.
+import { memoizeWeakly } from '../memoize';
 import { dayRange, laterOf } from '../time/calendar';
 import { dayOf } from '../time/dayEnd';
-import { drinksOn, monthsWithDrinks } from './dayIndex';
+import { daysWithDrinks, drinksOn, monthsWithDrinks } from './dayIndex';
 import { inTimeOrder, paidFor } from './drinks';
 
 const PRICES_COMPARED = 20;
 
-// The index replaces a month whenever it changes, so what was found in one stays true of it.
-const summaries = new WeakMap();
-
 /** Map<currency, whether anything was paid in it that month>. */
-function currenciesOf(month) {
-  if (!summaries.has(month)) {
-    const isPaid = new Map();
-    for (const drinks of month.values()) {
-      for (const drink of drinks) {
-        if (!isPaid.get(drink.currency)) isPaid.set(drink.currency, paidFor(drink) > 0);
-      }
+const currenciesOf = memoizeWeakly((month) => {
+  const isPaid = new Map();
+  for (const drinks of month.values()) {
+    for (const drink of drinks) {
+      if (!isPaid.get(drink.currency)) isPaid.set(drink.currency, paidFor(drink) > 0);
     }
-    summaries.set(month, isPaid);
   }
-  return summaries.get(month);
-}
+  return isPaid;
+});
 
 export function currenciesUsed(days) {
   const codes = [...days.values()].flatMap((month) => [...currenciesOf(month).keys()]);
@@ -39,8 +34,10 @@ export const hasPaidDrink = (days) =>
 export function journalRange(days, today) {
   const months = monthsWithDrinks(days);
   if (months.length === 0) return dayRange(today);
-  const daysOf = (month) => [...days.get(month).keys()].sort();
-  return { from: daysOf(months[0])[0], to: laterOf(today, daysOf(months.at(-1)).at(-1)) };
+  return {
+    from: daysWithDrinks(days, months[0])[0],
+    to: laterOf(today, daysWithDrinks(days, months.at(-1)).at(-1)),
+  };
 }
 
 /** The drinks of some `[dayKey, drinks]`. A day is sorted only if the caller gets as far as it. */

@@ -1,9 +1,10 @@
 // What a week has come to on average, over the weeks that are wholly on record. A long time with no
 // drink is a gap in the record if the journal had not been begun, and a quiet time if it had.
 import { divideRounded } from '../decimal';
-import { monthsWithDrinks } from '../drinks/dayIndex';
+import { daysWithDrinks, monthsWithDrinks } from '../drinks/dayIndex';
 import { journalRange } from '../drinks/history';
 import { alcoholIn } from '../drinks/measures';
+import { memoizeWeakly } from '../memoize';
 import {
   addDays,
   dayAt,
@@ -25,15 +26,9 @@ function firstEntered(drinks) {
   return drinks[instants.indexOf(instants.reduce((a, b) => Math.min(a, b)))];
 }
 
-// The index replaces a month whenever it changes, so what was found in one stays true of it.
-const firstEntries = new WeakMap();
-
-function firstEnteredIn(month) {
-  if (!firstEntries.has(month)) {
-    firstEntries.set(month, firstEntered([...month.values()].map(firstEntered)));
-  }
-  return firstEntries.get(month);
-}
+const firstEnteredIn = memoizeWeakly((month) =>
+  firstEntered([...month.values()].map(firstEntered)),
+);
 
 /** `createdAt` is in UTC, so its date is taken at the offset where that drink was had. */
 function begunOn(days) {
@@ -49,13 +44,12 @@ const isLong = ({ after, before }) => daysApart(after, before) - 1 > MOST_QUIET_
  */
 function gapsNear(days, { from, to }, today) {
   const months = monthsWithDrinks(days);
-  const daysOf = (month) => [...days.get(month).keys()].sort();
   return months
     .map((month, index) => [month, months[index + 1]])
     .filter(([month, next]) => month <= monthOf(to) && (!next || next >= monthOf(from)))
     .map(([month, next]) => ({
-      after: daysOf(month).at(-1),
-      before: next ? daysOf(next)[0] : today,
+      after: daysWithDrinks(days, month).at(-1),
+      before: next ? daysWithDrinks(days, next)[0] : today,
     }))
     .filter(isLong)
     .map(({ after, before }) => ({ after, before: earlierOf(before, begunOn(days)) }))

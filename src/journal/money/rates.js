@@ -2,6 +2,7 @@
 // `displayCurrency`, and there is one record for each pair, in either direction.
 import { Big } from 'big.js';
 import { divideRounded, timesTenTo } from '../decimal';
+import { memoizeWeakly } from '../memoize';
 import { addDays } from '../time/calendar';
 import { instantOf, wallDay } from '../time/timestamps';
 import { decimalsOf } from './currencies';
@@ -21,23 +22,17 @@ export const isNewer = (a, b) => instantOf(a.updatedAt) > instantOf(b.updatedAt)
 
 export const isStale = (rate, today) => wallDay(rate.updatedAt) < addDays(today, -FRESH_DAYS);
 
-// A list of rates is replaced whenever it changes, so what was worked out from one stays true of it.
-const indexes = new WeakMap();
-
 /** `records` is Map<currency, Map<other currency, the pair's record>>, and `links` are those found so far. */
-function indexOf(rates) {
-  if (!indexes.has(rates)) {
-    const records = new Map();
-    const add = (from, to, rate) =>
-      (records.get(from) ?? records.set(from, new Map()).get(from)).set(to, rate);
-    for (const rate of rates) {
-      add(rate.currency, rate.displayCurrency, rate);
-      add(rate.displayCurrency, rate.currency, rate);
-    }
-    indexes.set(rates, { records, links: new Map() });
+const indexOf = memoizeWeakly((rates) => {
+  const records = new Map();
+  const add = (from, to, rate) =>
+    (records.get(from) ?? records.set(from, new Map()).get(from)).set(to, rate);
+  for (const rate of rates) {
+    add(rate.currency, rate.displayCurrency, rate);
+    add(rate.displayCurrency, rate.currency, rate);
   }
-  return indexes.get(rates);
-}
+  return { records, links: new Map() };
+});
 
 const olderOf = ([first, second = first]) => (isNewer(first, second) ? second : first);
 
@@ -56,7 +51,7 @@ function findPath(records, from, to) {
   return best;
 }
 
-// A link is a rate as an undivided fraction, `numerator / denominator`, with the `path` of records that it comes from.
+// A link is a rate as an undivided fraction, with the `path` of records that it comes from.
 const SAME_CURRENCY = { numerator: Big(1), denominator: Big(1), path: [] };
 
 function linkAlong(path, from) {

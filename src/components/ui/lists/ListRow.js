@@ -7,12 +7,11 @@ import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
 import { FittedText } from '../text/FittedText';
 
-/** In small type, `detail` follows the label and `note` stands beneath it, above any `children`. */
+/** In small type, `note` stands beneath the label, above any `children`. */
 export function ListRow({
   icon,
   label,
   labelKind,
-  detail,
   note,
   value,
   isBusy,
@@ -35,7 +34,6 @@ export function ListRow({
           <View style={styles.line}>
             <AppText kind={labelKind} style={styles.shrinks}>
               {label}
-              {detail && <AppText kind="note" color="tertiaryLabel">{`  ${detail}`}</AppText>}
             </AppText>
             {value && (
               <FittedText color="secondaryLabel" tabular>
