@@ -1,9 +1,11 @@
 // Chooses the column for each role: of those whose titles fit it, the first whose cells read.
 import { UserError } from '../errors';
+import { memoize } from '../memoize';
 import {
   amountWith,
   BLANK,
   decimalMarkOf,
+  numberIn,
   readAmount,
   readDrink,
   readName,
@@ -17,7 +19,8 @@ import { createPriceReader, readCurrency } from './prices';
 import { createSizeReader, readAbv } from './sizes';
 import { notUtf8 } from './table';
 
-const NUMBER_ROLES = ['count', 'size', 'abv', 'price'];
+const NUMBER_ROLES = ['count', 'size', 'abv', 'price', 'total'];
+const NAME_ROLES = ['drink', 'name', 'kind', 'note'];
 const ROWS_SAMPLED = 20;
 
 function createReaders(region) {
@@ -25,7 +28,7 @@ function createReaders(region) {
   return {
     date: readDate,
     time: readTime,
-    moment: readDate,
+    loggedAt: readDate,
     count: amountWith(/^(?:[x×]|(?:drink|beer|pint|bottle|can)s?)$/),
     size: createSizeReader(region),
     abv: readAbv,
@@ -55,13 +58,28 @@ function readColumn(rows, index, read) {
 }
 
 function mostlyReads({ cells, distinct }) {
-  if (distinct.length === 0 || distinct.some((cell) => cell.isTally)) return false;
-  // A size in figures is better than one that is only named.
-  const vote = (cell) => (cell.fault || cell.isNamed ? -1 : 1);
+  if (distinct.length === 0) return false;
+  // A size in figures is better than one that is only named, and few drinks are called by a number.
+  const vote = (cell) => (cell.isTally ? -3 : cell.fault || cell.isNamed ? -1 : 1);
   return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) >= 0;
 }
 
+const isDated = (cell) => cell !== BLANK && !cell.fault;
+
 const partlyReads = ({ distinct }) => distinct.some((cell) => cell !== UNREADABLE && !cell.isTally);
+
+/** A plain "Total" that always adds up its row, or runs on from the row above, is one of drinks. */
+function isTotalOfDrinks(total, { date, count }, rows) {
+  if (!date || !count || !/^total$/i.test(total.title)) return false;
+  const totals = total.texts.map(Number);
+  const holds = (sumAt) =>
+    totals.every((sum, row) => !isDated(date.cells[row]) || sum === sumAt(row));
+  const others = (row) => rows[row].filter((_, index) => index !== total.index);
+  return (
+    holds((row) => (totals[row - 1] ?? 0) + Number(count.texts[row])) ||
+    holds((row) => others(row).reduce((sum, text) => sum + (Number(text) || 0), 0))
+  );
+}
 
 /** Returns the `columns` by role, and the titles that fit a role left empty but whose cells do not. */
 function takeColumns({ titles, rows }, region) {
@@ -70,8 +88,10 @@ function takeColumns({ titles, rows }, region) {
     .flatMap((title, index) => title.roles.map((role) => ({ ...title, ...role, index })))
     .sort((a, b) => a.rank - b.rank || a.index - b.index);
   const columns = {};
-  const isOpen = ({ role, index }) =>
-    !columns[role] && Object.values(columns).every((column) => column.index !== index);
+  const isOpen = ({ role, index, isOfDrinks }) =>
+    !isOfDrinks &&
+    !columns[role] &&
+    Object.values(columns).every((column) => column.index !== index);
 
   for (const reads of [mostlyReads, partlyReads]) {
     for (const candidate of candidates) {
@@ -79,36 +99,40 @@ function takeColumns({ titles, rows }, region) {
       if (candidate.title.includes('\uFFFD')) throw notUtf8();
       if (!candidate.cells) {
         Object.assign(candidate, readColumn(rows, candidate.index, readers[candidate.role]));
+        candidate.isOfDrinks = isTotalOfDrinks(candidate, columns, rows);
       }
-      if (reads(candidate)) columns[candidate.role] = candidate;
+      if (!candidate.isOfDrinks && reads(candidate)) columns[candidate.role] = candidate;
     }
   }
   const unread = candidates.filter((each) => isOpen(each) && each.distinct.length > 0);
   return { columns, unreadTitles: [...new Set(unread.map(({ title }) => title))] };
 }
 
-/** A plain "Total" that always adds up its row, or runs on from the row above, is one of drinks. */
-function isTotalOfDrinks({ count, total }, rows) {
-  if (!count || !/^total$/i.test(total?.title)) return false;
-  const totals = total.texts.map(Number);
-  const sumOfOthers = (cells) =>
-    cells.reduce(
-      (sum, text, index) => (index === total.index ? sum : sum + (Number(text) || 0)),
-      0,
-    );
+/** Whether each row that has all three makes its total of its count and its price. */
+function multipliesUp({ count, price, total }) {
+  const columns = [count, price, total];
+  const numbersOf = columns.map(
+    (column) =>
+      column && memoize(({ digits }) => (digits ? numberIn(digits, column.decimalMark) : null)),
+  );
   return (
-    totals.every((sum, row) => sum === (totals[row - 1] ?? 0) + Number(count.texts[row])) ||
-    totals.every((sum, row) => sum === sumOfOthers(rows[row]))
+    columns.every(Boolean) &&
+    count.cells.every((_, row) => {
+      const [many, each, sum] = columns.map((column, index) => numbersOf[index](column.cells[row]));
+      return !many || !each || !sum || each.times(many).eq(sum);
+    })
   );
 }
 
-/** One price and one name: a price comes before a total, and is for each drink if there are both. */
-function settle({ price, total, drink, name, kind, note, moment, ...others }) {
-  const priceFor = price ? (price.isEach || total) && 'each' : 'row';
+/** One price and one name. A price comes before a total. */
+function settle({ price, total, drink, name, kind, note, loggedAt, ...others }) {
+  const priceFor = price
+    ? (price.isEach || multipliesUp({ ...others, price, total })) && 'each'
+    : 'row';
   const paid = price ?? total;
   return {
     ...others,
-    moment: others.time && moment,
+    loggedAt: others.time && loggedAt,
     price: paid && { ...paid, priceFor },
     name: drink ?? name ?? kind ?? note,
   };
@@ -116,7 +140,9 @@ function settle({ price, total, drink, name, kind, note, moment, ...others }) {
 
 /** "1,200" goes by the decimals of its own column, or else of the file's other numbers, or else the phone's. */
 function setDecimalMarks(columns, rows, phoneMark) {
-  const others = [columns.date, columns.time, columns.name].map((column) => column?.index);
+  const others = [columns.date, columns.time, ...NAME_ROLES.map((role) => columns[role])].map(
+    (column) => column?.index,
+  );
   const sample = rows
     .slice(0, ROWS_SAMPLED)
     .flatMap((row) =>
@@ -134,8 +160,6 @@ export function chooseColumns(table, { region }, { decimalMark }) {
   if (!taken.date || !DRINK_ROLES.some((role) => taken[role])) {
     throw new UserError(noLogText({ ...table, unreadTitles, hasDates: Boolean(taken.date) }));
   }
-  if (isTotalOfDrinks(taken, table.rows)) delete taken.total;
-  const columns = settle(taken);
-  setDecimalMarks(columns, table.rows, decimalMark);
-  return { columns, unreadTitles };
+  setDecimalMarks(taken, table.rows, decimalMark);
+  return { columns: settle(taken), unreadTitles };
 }

@@ -64,6 +64,13 @@ test('counts with more words than figures among them are still not names', () =>
   expect(preview(text.replace('Drinks', 'Drink')).each('name')).toEqual(['2', 'lots', 'ill']);
 });
 
+test('one beer that is called by a number does not make counts of the rest', () => {
+  const names = ['IPA', 'Stout', 'Lager', '61'];
+  expect(
+    preview(['Date,Drinks', ...names.map((name) => `2025-03-14,${name}`)]).each('name'),
+  ).toEqual(names);
+});
+
 test('the notes say which column was taken for what, and which could not be read', () => {
   expect(preview(['Date,Pub,Pints,Size', '2025-03-14,The Bell,2,Large']).notes).toContain(
     'It takes “Date” for the date and “Pints” for the count. Nothing under “Size” can be read. 1 other column is not used.',

@@ -52,13 +52,15 @@ function zoneOf(clock) {
 }
 
 /** Returns a function from a row to its `{ dayKey, loggedAt, hasTime }` or its `{ fault }`. */
-export function whenIn({ date, time, moment }, answers, { settings: { dayEndsAt }, clock }) {
+export function whenIn(columns, answers, { settings: { dayEndsAt }, clock }) {
+  const { date, time } = columns;
   const order = answers.dateOrder ?? orderShownBy(date);
   const zone = zoneOf(clock);
   const now = clock.now();
   const [today, nowInstant] = [dayOf(now, dayEndsAt), instantOf(now)];
   // Some programs write every date with a midnight that means nothing.
-  const hasTimes = date.distinct.length < 2 || date.distinct.some((cell) => cell.time > '00:00');
+  const hasTimes =
+    (!time && date.distinct.length < 2) || date.distinct.some((cell) => cell.time > '00:00');
 
   // A day depends only on the date and the hour, and is slow to work out in the small hours.
   const dayOfHour = memoize((hour) => dayOf(`${hour}:00`, dayEndsAt));
@@ -116,6 +118,6 @@ export function whenIn({ date, time, moment }, answers, { settings: { dayEndsAt 
     if (at === BLANK) return untimed(dayKey);
     return at.fault
       ? unreadableIn(time)
-      : timed(dayKey, timestampOn(dayKey, at.time, moment?.cells[row]));
+      : timed(dayKey, timestampOn(dayKey, at.time, columns.loggedAt?.cells[row]));
   };
 }

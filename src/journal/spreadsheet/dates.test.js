@@ -111,3 +111,8 @@ test('the phone is asked for its offset about once a day, not once a row', () =>
   expect(previewDates(dates, { clock }).drinks).toHaveLength(1000);
   expect(offsetAt.mock.calls.length).toBeLessThan(25);
 });
+
+test('a time column comes before a midnight, even where there is only one date', () => {
+  const { each } = preview(['Date,Time,Beer', '2025-03-14 00:00:00,20:00,Stout']);
+  expect(each('loggedAt')).toEqual(['2025-03-14T20:00:00.000+00:00']);
+});

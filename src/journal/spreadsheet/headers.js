@@ -36,7 +36,7 @@ const ROLES = [
   ['time', TIME],
   ['date', TIME],
   ['date', /^loggedat$/],
-  ['moment', /^loggedat$/],
+  ['loggedAt', /^loggedat$/],
   [
     'count',
     phrase(
@@ -53,11 +53,11 @@ const ROLES = [
     ),
   ],
   ['price', phrase('price cost preis precio', `${OF_A_PRICE} ${EACH} pint glass bottle can`)],
-  ['total', phrase(`total spent spend paid amount${MONEY}`, `${OF_A_PRICE} price cost`)],
   ['currency', phrase('currency', 'code price')],
   ['shared', phrase('shared free', 'drink is or')],
   ['drink', phrase(`${DRINK} drinks beers`, 'name of')],
   ['count', new RegExp(`^${anyOf(DRINK)}$`)],
+  ['total', phrase(`total spent spend paid amount${MONEY}`, `${OF_A_PRICE} price cost`)],
   ['kind', phrase(DRINK, 'type kind style brand of')],
   ['name', /^name$/],
   ['name', /^brand$/],

@@ -18,7 +18,7 @@ const CURRENCIES_NAMED = 4;
 const PURPOSES = {
   date: 'the date',
   time: 'the time',
-  moment: 'the time zone',
+  loggedAt: 'the time zone',
   count: 'the count',
   size: 'the size',
   abv: 'the ABV',
@@ -91,12 +91,15 @@ function gapsText(drinks, settings, format) {
     const which = count === drinks.length ? '' : ` for ${pluralise(count, 'drink')}`;
     return `No ${what} is given${which}, so it is ${inline(instead)}.`;
   }
+  const droppedCount = drinks.filter((drink) => drink.dropsPrice).length;
   const size = format.volume(settings.defaultVolumeMl, settings.volumeUnit);
   return sentences(
     gap('hasTime', 'time', format.clockTime(EVENING)),
     gap('hasSize', 'size', `your usual ${size}`),
     gap('hasAbv', 'ABV', `your usual ${format.abv(settings.defaultAbvPct)}`),
     gap('hasPrice', 'price', '0'),
+    droppedCount > 0 &&
+      `${pluralise(droppedCount, 'drink is', 'drinks are')} marked shared, so the price given is not kept.`,
   );
 }
 

@@ -1,4 +1,4 @@
-import { german, previewColumn } from '../../../test/spreadsheets';
+import { german, preview, previewColumn } from '../../../test/spreadsheets';
 
 const paid = ({ drinks }) => drinks.map(({ price, currency }) => `${price} ${currency}`).join(', ');
 
@@ -77,4 +77,28 @@ test.each([
 ])('under %j, %j answered %s asks %j and costs %j', (titles, cells, priceFor, asked, prices) => {
   const imported = previewColumn(titles, [cells], { answers: { priceFor } });
   expect([imported.asked, imported.each('price')]).toEqual([asked, prices]);
+});
+
+test('a total settles that a price is for each drink only if it is their sum', () => {
+  const rows = [
+    'Date,Drinks,Cost,Total',
+    '2025-03-14,2,£11.00,£11.00',
+    '2025-03-15,3,£16.50,£27.50',
+  ];
+  expect(preview(rows).asked).toEqual(['priceFor']);
+});
+
+test('a running total of drinks is no money, beside a spend or above a footer', () => {
+  const rows = ['2025-03-14,2,2,£9', '2025-03-15,1,3,£5'];
+  expect(preview(['Date,Drinks,Total,Spent', ...rows]).each('price')).toEqual([450, 450, 500]);
+  expect(preview(['Date,Drinks,Total,Tip', ...rows, 'Total,3,,']).each('price')).toEqual([0, 0, 0]);
+});
+
+test('the notes say when a shared mark drops a price', () => {
+  const { notes } = preview([
+    'Date,Drinks,Shared,Spent',
+    '2025-03-14,4,1,£16.50',
+    '2025-03-15,1,1,0',
+  ]);
+  expect(notes).toContain('4 drinks are marked shared, so the price given is not kept.');
 });

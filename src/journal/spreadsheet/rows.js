@@ -127,6 +127,7 @@ export function readDrinks(sheet, answers, { settings, clock }) {
         hasSize: size !== BLANK,
         hasAbv: abv !== BLANK,
         hasPrice: isShared || cost.minor !== undefined,
+        dropsPrice: isShared && cost.minor > 0,
       }),
     );
     checkRoom(drinks.length);

@@ -2,7 +2,7 @@
 import { toMillilitres, volumeIn } from '../drinks/measures';
 import { grouped } from '../format';
 import { ABV_PCT, isWithin, VOLUME_ML } from '../limits';
-import { COMMON_SIZES, REGIONS } from '../settings/regions';
+import { COMMON_SIZES } from '../settings/regions';
 import { amountWith, BLANK, numberIn, readAmount, UNREADABLE } from './cells';
 
 const UNIT_WORDS = {
@@ -61,7 +61,7 @@ export const sizeUnitQuestion = ({ size }) =>
 export function millilitresIn(column, answers, { region }) {
   // Until it is answered, ounces: the unit in which most such sizes are those of a drink.
   const bareUnit = answers.sizeUnit ?? unitShownBy(column) ?? 'oz';
-  const pint = REGIONS[region].defaultVolumeMl;
+  const pint = COMMON_SIZES[region].Pint ?? COMMON_SIZES.UK_IE.Pint;
   const mlPer = { ml: 1, cl: 10, l: 1000, oz: toMillilitres(1, 'oz'), pint };
   return ({ digits, unit = bareUnit }) => {
     const ml = numberIn(digits, column.decimalMark).times(mlPer[unit]).toNumber();

@@ -51,3 +51,9 @@ test.each([
 ])('under %s, %s leaves its row out for %s', (title, cell, cause) => {
   expect(previewColumn(title, ['5', cell]).leftOut).toEqual([{ cause, count: 1, line: 3 }]);
 });
+
+test("a pint is an imperial one where the region's usual size is a bottle", () => {
+  expect(previewColumn('Size', ['pint'], { settings: { region: 'PH' } }).each('volumeMl')).toEqual([
+    568,
+  ]);
+});
