@@ -34,7 +34,8 @@ function drinkForm(journal, details, format, occasion = { toResult: (chosen) => 
       ...occasion.fields,
     }),
     followChange: (values, changes) => ({
-      ...followTime(values, followPrice(values, changes)),
+      ...followPrice(values, changes),
+      ...followTime(values, changes),
       ...('name' in changes && { name: fitName(changes.name) }),
     }),
     toResult: ({ size, abv, price, currency, shared, name, ...others }) =>

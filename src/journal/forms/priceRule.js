@@ -17,7 +17,7 @@ export function createPriceRule(opened, { days }, format) {
     }
 
     // A price typed just before choosing a new currency was meant for that one, and not for the old.
-    const moves = isTyped && !isBrought && values.price.trim() !== '' && !shown[currency];
+    const moves = isTyped && values.price.trim() !== '' && !shown[currency];
     if (moves) shown[values.currency] ||= values.price;
     else if (values.price) shown[values.currency] = values.price;
     isTyped = false;

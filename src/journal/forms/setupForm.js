@@ -34,14 +34,20 @@ export function setupForm(journal, { format, isFirstSetup = false }) {
   let isDisplayChosen = !isFirstSetup;
 
   function valuesOfRegion(region) {
-    const usual = settings.usualByRegion[region];
+    const usual = region === settings.region ? settings : settings.usualByRegion[region];
     const { price, ...preset } = valuesOfUsual(usual ?? regionPreset(region), format);
     return left[region] ?? (usual ? { ...preset, price } : preset);
   }
 
   function followRegion({ region, displayCurrency, ...drink }, chosen) {
-    const next = followPrice(drink, valuesOfRegion(chosen));
-    const price = next.currency === drink.currency ? drink.price : priceLeftIn(drink.currency);
+    const arriving = valuesOfRegion(chosen);
+    const { currency } = drink;
+    // A currency that was chosen ahead of its region is no part of the one being left.
+    if (currency === arriving.currency && currency !== valuesOfRegion(region).currency) {
+      return { ...arriving, price: drink.price || (arriving.price ?? ''), region: chosen };
+    }
+    const next = followPrice(drink, arriving);
+    const price = next.currency === currency ? drink.price : priceLeftIn(currency);
     left[region] = { ...drink, price };
     return { ...next, region: chosen };
   }

@@ -60,8 +60,14 @@ describe("a Dubliner's usual drink", () => {
     expect(afterSetup(home, THAILAND)).toEqual(abroad);
   });
 
-  test('does not take a price that was typed for the next region', () => {
-    expect(afterSetup(DUBLIN, { price: '120' }, THAILAND)).toMatchObject({
+  test.each([
+    ['', {}, []],
+    [', on a second trip', { TH: { ...regionPreset('TH'), usualPriceMinor: 9000 } }, []],
+    [', in its currency', {}, [{ currency: 'THB' }]],
+  ])('does not take a price that was typed for the next region%s', (_, usualByRegion, steps) => {
+    expect(
+      afterSetup({ ...DUBLIN, usualByRegion }, ...steps, { price: '120' }, THAILAND),
+    ).toMatchObject({
       usualPriceMinor: 12000,
       usualByRegion: { UK_IE: DUBLIN },
     });
