@@ -3,13 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { drinksGoingBack } from '../../journal/drinks/history';
 import { pluralise } from '../../journal/format';
 import { dayLabel } from '../../journal/time/dateLabels';
-import { clock } from '../../lib/clock';
 import { DropdownField } from '../forms/DropdownField';
 import { OPTIONS } from './options';
 
-export function DayEndField({ form, journal }) {
+export function DayEndField({ form, journal, now }) {
   const dayEndsAt = useWatch({ control: form.control, name: 'dayEndsAt' });
-  const { drinks, dayKey } = drinksGoingBack(journal, { dayEndsAt }, clock.now());
+  const { drinks, dayKey } = drinksGoingBack(journal, { dayEndsAt }, now);
   const outcome =
     drinks.length > 0
       ? `Today goes back to ${dayLabel(dayKey, dayKey)}, and the ${pluralise(drinks.length, 'drink')} since midnight will move with it.`

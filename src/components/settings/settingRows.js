@@ -68,6 +68,6 @@ export const FIGURE_ROWS = [
     label: 'Day ends at',
     value: ({ dayEndsAt }) => OPTIONS.dayEndsAt[dayEndsAt].label,
     createForm: choicesForm('dayEndsAt'),
-    renderFields: (form, journal) => <DayEndField form={form} journal={journal} />,
+    renderFields: (form, journal, now) => <DayEndField form={form} journal={journal} now={now} />,
   },
 ];

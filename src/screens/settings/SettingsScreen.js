@@ -11,14 +11,15 @@ import { ListGroup } from '../../components/ui/lists/ListGroup';
 import { ListRow } from '../../components/ui/lists/ListRow';
 import { REGIONS } from '../../journal/settings/regions';
 import { format } from '../../lib/locale';
-import { useActions, useJournal } from '../../store/hooks';
+import { useActions, useJournal, useJournalStore } from '../../store/hooks';
 import { BackupRows } from './BackupRows';
 
 function SettingSheet({ row, journal, ...props }) {
+  const now = useJournalStore((state) => state.now);
   const form = useJournalForm(() => row.createForm(journal, { format }));
   return (
     <FormSheet {...props} form={form} title={row.title ?? row.label} saveTestID="setting-save">
-      {row.renderFields(form, journal)}
+      {row.renderFields(form, journal, now)}
     </FormSheet>
   );
 }
