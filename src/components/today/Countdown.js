@@ -1,14 +1,15 @@
 // A line along the foot of its parent, which runs down over the `duration` that ends at `endsAt`.
 import { useState } from 'react';
-import Animated, { css } from 'react-native-reanimated';
+import { css } from 'react-native-reanimated';
 import { usePalette } from '../../theme/PaletteProvider';
+import { MotionView } from '../ui/motion/useMotion';
 
 export function Countdown({ endsAt, duration }) {
   const { brand } = usePalette();
   // A negative delay starts the line as far down as the time already is.
   const [animationDelay] = useState(() => endsAt - duration - Date.now());
   return (
-    <Animated.View
+    <MotionView
       style={[styles.line, { animationDelay, animationDuration: duration, backgroundColor: brand }]}
     />
   );

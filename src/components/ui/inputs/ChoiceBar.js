@@ -1,10 +1,10 @@
 // A choice among a few `{ value, label, testID }` options on one track, whose thumb slides to it.
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { css } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { PressableScale } from '../buttons/PressableScale';
-import { EASE_OUT, useMotion } from '../motion/useMotion';
+import { EASE_OUT, MotionView, useMotion } from '../motion/useMotion';
 import { AppText } from '../text/AppText';
 
 export function ChoiceBar({ label, options, value, onChange }) {
@@ -18,7 +18,7 @@ export function ChoiceBar({ label, options, value, onChange }) {
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.thumb, thumb, slide]} />
+      <MotionView style={[StyleSheet.absoluteFill, styles.thumb, thumb, slide]} />
       {options.map((option, index) => (
         <PressableScale
           key={option.value}
