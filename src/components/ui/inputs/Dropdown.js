@@ -3,11 +3,14 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDoubleTapGuard } from '../buttons/DoubleTapGuard';
+import { useIsFirstFrame } from '../layout/useIsFirstFrame';
 import { DropdownBox } from './DropdownBox';
 import { OptionPicker } from './OptionPicker';
 
 export function Dropdown({ text, isInline, label, options, ...props }) {
   const [isFocused, setFocused] = useState(false);
+  // A list can be long, and nobody can open it in its first frame.
+  const isFirstFrame = useIsFirstFrame();
   const { coverScreen } = useDoubleTapGuard();
 
   function blur() {
@@ -18,19 +21,21 @@ export function Dropdown({ text, isInline, label, options, ...props }) {
   return (
     <View>
       <DropdownBox text={text} isInline={isInline} isFocused={isFocused} />
-      <OptionPicker
-        // Android holds its selection by place, so a list in a new order needs a new picker.
-        key={Platform.select({ android: options.map(({ value }) => value).join() })}
-        {...props}
-        options={options}
-        aria-label={label}
-        // Android's picker drops `aria-label`.
-        accessibilityLabel={`${label}: ${text}`}
-        prompt={label}
-        onFocus={() => setFocused(true)}
-        onBlur={blur}
-        style={[StyleSheet.absoluteFill, styles.picker]}
-      />
+      {!isFirstFrame && (
+        <OptionPicker
+          // Android holds its selection by place, so a list in a new order needs a new picker.
+          key={Platform.select({ android: options.map(({ value }) => value).join() })}
+          {...props}
+          options={options}
+          aria-label={label}
+          // Android's picker drops `aria-label`.
+          accessibilityLabel={`${label}: ${text}`}
+          prompt={label}
+          onFocus={() => setFocused(true)}
+          onBlur={blur}
+          style={[StyleSheet.absoluteFill, styles.picker]}
+        />
+      )}
     </View>
   );
 }
