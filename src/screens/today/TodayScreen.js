@@ -8,6 +8,7 @@ import { NextDrink } from '../../components/today/NextDrink';
 import { useTodayLayout } from '../../components/today/useTodayLayout';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { PreloadSheet } from '../../components/ui/overlays/PreloadSheet';
 import { usualDetails } from '../../journal/drinks/drinks';
 import { format } from '../../lib/locale';
 import { useActions, useJournalStore } from '../../store/hooks';
@@ -86,6 +87,9 @@ export function TodayScreen({ navigation }) {
         />
       </ScrollView>
       <PendingUndo />
+      <PreloadSheet>
+        <QuickEditor />
+      </PreloadSheet>
       {isEditing && <QuickEditor onClose={() => setEditing(false)} />}
     </ScreenFrame>
   );

@@ -14,7 +14,7 @@ import { OverlayContext } from './OverlayHost';
 /** `entrance` and `style` are the content's, and `containerStyle` places it on the screen. */
 export function Overlay({ entrance, style, containerStyle, onDismiss, children }) {
   const styles = useStyles();
-  const { show, hide } = use(OverlayContext);
+  const { show, hide, isPreloading } = use(OverlayContext);
   const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
   const { admit } = useDoubleTapGuard();
   const id = useId();
@@ -56,7 +56,7 @@ export function Overlay({ entrance, style, containerStyle, onDismiss, children }
     };
   }, [hide, id]);
 
-  return null;
+  return isPreloading ? render(false) : null;
 }
 
 const useStyles = paletteStyles((palette) => ({
