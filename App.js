@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DoubleTapGuard } from './src/components/ui/buttons/DoubleTapGuard';
 import { ErrorFallback } from './src/components/ui/layout/ErrorFallback';
 import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
+import { ToastHost } from './src/components/ui/overlays/ToastHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
 // Its answer takes a moment, so it is asked for at once and not on first use.
@@ -18,12 +19,20 @@ import { reportError } from './src/lib/reportError';
 import { spareFile } from './src/lib/spareFile';
 import { storage } from './src/lib/storage';
 import { SplashGate } from './src/navigation/SplashGate';
-import { AppToast } from './src/screens/AppToast';
 import { createJournalStore } from './src/store/createJournalStore';
-import { StoreContext } from './src/store/hooks';
+import { StoreContext, useActions, useJournalStore } from './src/store/hooks';
 import { useLifecycle } from './src/store/useLifecycle';
 import { PaletteProvider } from './src/theme/PaletteProvider';
 import { FONTS } from './src/theme/typography';
+
+function AppToast({ children }) {
+  const toast = useJournalStore((state) => state.toast);
+  return (
+    <ToastHost toast={toast} onDismiss={useActions().dismissToast}>
+      {children}
+    </ToastHost>
+  );
+}
 
 export default function App() {
   const [store] = useState(() =>
@@ -40,12 +49,13 @@ export default function App() {
           <StoreContext value={store}>
             <StatusBar style="auto" />
             <DoubleTapGuard>
-              <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
-                <OverlayHost>
-                  <SplashGate isLoadingFonts={!hasFonts && !fontError} />
-                </OverlayHost>
-              </ErrorBoundary>
-              <AppToast />
+              <AppToast>
+                <ErrorBoundary FallbackComponent={ErrorFallback} onError={hide}>
+                  <OverlayHost>
+                    <SplashGate isLoadingFonts={!hasFonts && !fontError} />
+                  </OverlayHost>
+                </ErrorBoundary>
+              </AppToast>
             </DoubleTapGuard>
           </StoreContext>
         </PaletteProvider>

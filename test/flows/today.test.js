@@ -102,3 +102,13 @@ test('Again is a tap like any other: two are two, with Undo, the chip and a fail
     { name: 'Stout', price: 0, shared: true },
   ]);
 });
+
+test('a title makes way for a toast, and is back once that is dismissed', async () => {
+  await launch(storedKeys());
+  phone.storage.plan('setItem', FAILS);
+  await press('log-glass');
+  const title = screen.getByRole('heading', { name: 'Today' });
+  expect(title).not.toBeVisible();
+  await press('error-toast');
+  expect(title).toBeVisible();
+});
