@@ -68,6 +68,13 @@ describeOn('android', 'the dialog', () => {
     expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ top: 0, bottom: 0 });
   });
 
+  test('does so too when the choice reorders the list, whose new picker is never blurred', async () => {
+    await launch(storedKeys());
+    await press('tab-spent');
+    await pick('display-currency', 'NOK');
+    expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ top: 0, bottom: 0 });
+  });
+
   test('gives TalkBack its label and its choice', async () => {
     await openQuickEditor();
     expect(screen.getByTestId('drink-currency')).toHaveAccessibleName('Currency: GBP');

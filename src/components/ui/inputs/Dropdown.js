@@ -7,7 +7,7 @@ import { useIsFirstFrame } from '../layout/useIsFirstFrame';
 import { DropdownBox } from './DropdownBox';
 import { OptionPicker } from './OptionPicker';
 
-export function Dropdown({ text, isInline, label, options, ...props }) {
+export function Dropdown({ text, isInline, label, options, onChange, ...props }) {
   const [isFocused, setFocused] = useState(false);
   // A list can be long, and nobody can open it in its first frame.
   const isFirstFrame = useIsFirstFrame();
@@ -18,6 +18,13 @@ export function Dropdown({ text, isInline, label, options, ...props }) {
     // On Android that is its dialog closing.
     if (Platform.OS === 'android') coverScreen();
   }
+
+  function choose(value) {
+    // Android reports the blur after the choice, by when the picker may be a new one.
+    if (Platform.OS === 'android') blur();
+    onChange(value);
+  }
+
   return (
     <View>
       <DropdownBox text={text} isInline={isInline} isFocused={isFocused} />
@@ -31,6 +38,7 @@ export function Dropdown({ text, isInline, label, options, ...props }) {
           // Android's picker drops `aria-label`.
           accessibilityLabel={`${label}: ${text}`}
           prompt={label}
+          onChange={choose}
           onFocus={() => setFocused(true)}
           onBlur={blur}
           style={[StyleSheet.absoluteFill, styles.picker]}
