@@ -1,4 +1,4 @@
-// Whether the phone is set to reduce motion. Reanimated knows too, but launch does not load it.
+// Whether the phone is set to reduce motion. Reanimated's hook misses a change after launch.
 import { AccessibilityInfo } from 'react-native';
 
 let isReduced = false;

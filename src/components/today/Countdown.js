@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { css } from 'react-native-reanimated';
 import { usePalette } from '../../theme/PaletteProvider';
-import { MotionView } from '../ui/motion/useMotion';
+import { MotionView } from '../ui/motion/MotionView';
 
 export function Countdown({ endsAt, duration }) {
   const { brand } = usePalette();

@@ -1,6 +1,6 @@
 // What was just logged, with Undo and a line that runs down with its time. It has a place of its own
 // below the screen's content, so it covers nothing.
-import { useReducedMotion } from 'react-native-reanimated';
+import { isMotionReduced } from '../../lib/reducedMotion';
 import { MIN_TOUCH_SIZE, radii, space } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableScale } from '../ui/buttons/PressableScale';
@@ -15,7 +15,7 @@ export function UndoToast({ drinkId, text, endsAt, duration, isInSight, onUndo }
   const styles = useStyles();
   const marginBottom = useBottomInset() + space[8];
   // Out of sight, a browser would hold the line back and then start it afresh.
-  const isCounting = !useReducedMotion() && isInSight;
+  const isCounting = isInSight && !isMotionReduced();
 
   return (
     <LiveRegion message={text} messageId={drinkId} style={[styles.slot, { marginBottom }]}>

@@ -1,5 +1,5 @@
-// A press that sinks and springs back. It uses React Native's own Animated, which the navigator has
-// loaded already, so that Today can be drawn without Reanimated. A phone renders nothing to move it.
+// A press that sinks and springs back. A screen has many, so it uses React Native's own Animated,
+// which costs less to mount than Reanimated's.
 import { useState } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
 import { isMotionReduced } from '../../../lib/reducedMotion';

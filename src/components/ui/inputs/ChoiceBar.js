@@ -4,12 +4,12 @@ import { css } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { PressableScale } from '../buttons/PressableScale';
-import { EASE_OUT, MotionView, useMotion } from '../motion/useMotion';
+import { EASE_OUT, MotionView, unlessReduced } from '../motion/MotionView';
 import { AppText } from '../text/AppText';
 
 export function ChoiceBar({ label, options, value, onChange }) {
   const styles = useStyles();
-  const slide = useMotion(motions.slide);
+  const slide = unlessReduced(motions.slide);
   const place = options.findIndex((option) => option.value === value);
   const thumb = {
     width: `${100 / options.length}%`,

@@ -1,12 +1,12 @@
 // Brings its content in by one of the types below, and takes it out the same way once it `isLeaving`.
 import { css, cubicBezier } from 'react-native-reanimated';
-import { EASE_OUT, MotionView, useMotion } from './useMotion';
+import { EASE_OUT, MotionView, unlessReduced } from './MotionView';
 
 export const ENTRANCE_MS = 220;
 export const EXIT_MS = 180;
 
 export function Entrance({ type, isLeaving, style, ...props }) {
-  const motion = useMotion(isLeaving ? TYPES[type].exit : TYPES[type].enter);
+  const motion = unlessReduced(isLeaving ? TYPES[type].exit : TYPES[type].enter);
   return <MotionView {...props} style={[style, motion]} />;
 }
 

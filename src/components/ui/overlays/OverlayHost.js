@@ -2,7 +2,7 @@
 // A native Modal would hide the error toast, and iOS cannot close two of them at once.
 import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { isMotionReduced } from '../../../lib/reducedMotion';
 import { EXIT_MS } from '../motion/Entrance';
 
 export const OverlayContext = createContext(null);
@@ -12,7 +12,7 @@ const coveredIf = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered }
 const isOpen = (overlay) => !overlay.isLeaving;
 
 /** An overlay is `{ id, render(isLeaving) }`. One that opens cuts short any that are still leaving. */
-function createHost(setOverlays, isAnimated) {
+function createHost(setOverlays) {
   const update = (overlays, id, changes) =>
     overlays.map((each) => (each.id === id ? { ...each, ...changes } : each));
   const removeLeaving = () => setOverlays((overlays) => overlays.filter(isOpen));
@@ -26,16 +26,15 @@ function createHost(setOverlays, isAnimated) {
       ),
     hide(id) {
       setOverlays((overlays) => update(overlays, id, { isLeaving: true }));
-      if (isAnimated) setTimeout(removeLeaving, EXIT_MS);
-      else removeLeaving();
+      if (isMotionReduced()) removeLeaving();
+      else setTimeout(removeLeaving, EXIT_MS);
     },
   };
 }
 
 export function OverlayHost({ children }) {
   const [overlays, setOverlays] = useState([]);
-  const isAnimated = !useReducedMotion();
-  const [host] = useState(() => createHost(setOverlays, isAnimated));
+  const [host] = useState(() => createHost(setOverlays));
   const top = overlays.findLast(isOpen);
 
   return (

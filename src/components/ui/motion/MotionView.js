@@ -1,5 +1,4 @@
-// Passes on the style of an animation, unless the phone is set to reduce motion. Reanimated's CSS
-// animations run with no JavaScript between frames, but do not look at that setting themselves.
+// Reanimated's CSS animations, which run with no JavaScript between frames.
 import { View } from 'react-native';
 import { createCSSAnimatedComponent, cubicBezier } from 'react-native-reanimated';
 import { isMotionReduced } from '../../../lib/reducedMotion';
@@ -9,4 +8,5 @@ export const MotionView = createCSSAnimatedComponent(View);
 
 export const EASE_OUT = cubicBezier(0.2, 0.9, 0.3, 1);
 
-export const useMotion = (style) => (isMotionReduced() ? null : style);
+/** An animation's style, unless the phone is set to reduce motion, which CSS animations ignore. */
+export const unlessReduced = (style) => (isMotionReduced() ? null : style);
