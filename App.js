@@ -3,8 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from './src/components/ui/buttons/DoubleTapGuard';
@@ -13,17 +14,38 @@ import { OverlayHost } from './src/components/ui/overlays/OverlayHost';
 import { ToastHost } from './src/components/ui/overlays/ToastHost';
 import { clock } from './src/lib/clock';
 import { files } from './src/lib/files';
+import { onOutsideWrite } from './src/lib/outsideWrites';
 // Its answer takes a moment, so it is asked for at once and not on first use.
 import './src/lib/reducedMotion';
-import { reportError } from './src/lib/reportError';
 import { spareFile } from './src/lib/spareFile';
 import { storage } from './src/lib/storage';
 import { SplashGate } from './src/navigation/SplashGate';
 import { createJournalStore } from './src/store/createJournalStore';
 import { StoreContext, useActions, useJournalStore } from './src/store/hooks';
-import { useLifecycle } from './src/store/useLifecycle';
 import { PaletteProvider } from './src/theme/PaletteProvider';
 import { FONTS } from './src/theme/typography';
+
+/** Leaves a trace in development. A release reports to nobody. */
+function reportError(error) {
+  // eslint-disable-next-line no-console
+  if (__DEV__) console.error(error);
+}
+
+/** Starts the store, and tells it when the app comes and goes. */
+function useLifecycle({ actions }) {
+  useEffect(() => {
+    actions.start();
+    const appState = AppState.addEventListener('change', (state) =>
+      state === 'active' ? actions.enterForeground() : actions.leaveForeground(),
+    );
+    const stopWatching = onOutsideWrite(actions.read);
+    return () => {
+      stopWatching();
+      appState.remove();
+      actions.stop();
+    };
+  }, [actions]);
+}
 
 function AppToast({ children }) {
   const toast = useJournalStore((state) => state.toast);

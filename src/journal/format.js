@@ -83,8 +83,8 @@ export function createFormat({ languageTag, decimalMark, groupMark, uses24HourCl
 
   const cost = (drink) => (drink.shared ? 'free' : money(drink.price, drink.currency));
 
-  function alcohol(figures, settings) {
-    const measure = settings.alcoholMeasure === 'units' ? 'units' : 'standard drinks';
+  function alcohol(figures, settings, standard = 'standard drinks') {
+    const measure = settings.alcoholMeasure === 'units' ? 'units' : standard;
     return `${number(alcoholIn(figures, settings), 1, 1)} ${measure}`;
   }
 

@@ -1,10 +1,10 @@
 // Files on their way out of the app and into it, and the copies that they leave in the cache.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { writing } from '../journal/errors';
+import { UserError, writing } from '../journal/errors';
 import { FILE_TYPES } from './fileTypes';
-import { shareFile } from './shareFile';
 
 const EXPORTS = 'Exports';
 const PICKED = 'DocumentPicker';
@@ -28,12 +28,15 @@ const pickFolder = () =>
 export const files = {
   // The file outlives the share sheet, because Android's receiving app may read it much later.
   async share({ name, type, text }) {
+    if (!(await isAvailableAsync())) {
+      throw new UserError("Couldn't export: sharing isn't available on this phone.");
+    }
     const file = new File(Paths.cache, EXPORTS, name);
     await writing(() => {
       file.create({ intermediates: true, overwrite: true });
       file.write(text);
     });
-    await shareFile(file.uri, type);
+    await shareAsync(file.uri, FILE_TYPES[type]);
   },
 
   /** Resolves to whether the person chose a folder. */

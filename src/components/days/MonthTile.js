@@ -76,7 +76,7 @@ export function MonthTile({ figures, settings, isAhead, onPress }) {
         </FittedText>
       </View>
       <FittedText kind="note" color="secondaryLabel">
-        {!isClosed && format.alcohol(figures, settings).replace('standard', 'std')}
+        {!isClosed && format.alcohol(figures, settings, 'std drinks')}
       </FittedText>
     </PressableHighlight>
   );

@@ -1,17 +1,16 @@
 // The exchange rates that the person has entered. None is ever fetched.
 import { useState } from 'react';
 import { RateRow } from '../../components/rates/RateRow';
-import { RateSheet } from '../../components/rates/RateSheet';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { CardList } from '../../components/ui/lists/CardList';
 import { ratePairs } from '../../journal/money/rateRows';
 import { pairOf } from '../../journal/money/rates';
-import { useActions, useJournal } from '../../store/hooks';
+import { useJournal } from '../../store/hooks';
+import { RateSheet } from './RateSheet';
 
 export function RatesScreen({ navigation }) {
   const { journal, today } = useJournal();
-  const { saveRates, removeRate } = useActions();
   const [openRow, setOpenRow] = useState(null);
   const { displayCurrency } = journal.settings;
 
@@ -45,14 +44,7 @@ export function RatesScreen({ navigation }) {
         emptyText="No rates are needed. A currency appears here once you log a drink in it."
         note="The app never goes online, so rates are the ones that you enter. One rate covers every drink in its currency, past ones too."
       />
-      {openRow && (
-        <RateSheet
-          row={openRow}
-          onSave={saveRates}
-          onRemove={removeRate}
-          onClose={() => setOpenRow(null)}
-        />
-      )}
+      {openRow && <RateSheet row={openRow} onClose={() => setOpenRow(null)} />}
     </ScreenFrame>
   );
 }

@@ -1,7 +1,6 @@
 // One foreign currency: its rate, and its trips that touch a `range`.
 import { useState } from 'react';
 import { RateRow } from '../../components/rates/RateRow';
-import { RateSheet } from '../../components/rates/RateSheet';
 import { TotalRow } from '../../components/spent/TotalRow';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
 import { ListGroup } from '../../components/ui/lists/ListGroup';
@@ -9,11 +8,11 @@ import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { tripsTouching } from '../../journal/figures/trips';
 import { currencyLabel } from '../../journal/money/currencies';
 import { rangeLabel } from '../../journal/time/dateLabels';
-import { useActions, useJournal } from '../../store/hooks';
+import { useJournal } from '../../store/hooks';
+import { RateSheet } from '../settings/RateSheet';
 
 export function CurrencySheet({ currency, range, onClose }) {
   const { journal, today } = useJournal();
-  const { saveRates, removeRate } = useActions();
   const [openRow, setOpenRow] = useState(null);
   const { displayCurrency } = journal.settings;
 
@@ -47,14 +46,7 @@ export function CurrencySheet({ currency, range, onClose }) {
           ))}
         </ListGroup>
       </BottomSheet>
-      {openRow && (
-        <RateSheet
-          row={openRow}
-          onSave={saveRates}
-          onRemove={removeRate}
-          onClose={() => setOpenRow(null)}
-        />
-      )}
+      {openRow && <RateSheet row={openRow} onClose={() => setOpenRow(null)} />}
     </>
   );
 }

@@ -1,25 +1,52 @@
 // Today: the count, the glass, the shared chip and the week so far. The parts that a tap changes each
 // listen to the store for themselves, so it does not redraw the frame around them.
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PintGlass } from '../../components/glass/PintGlass';
 import { GlassButton } from '../../components/today/GlassButton';
 import { NextDrink } from '../../components/today/NextDrink';
-import { useTodayLayout } from '../../components/today/useTodayLayout';
 import { ScreenFrame } from '../../components/ui/layout/ScreenFrame';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { useBottomInset } from '../../components/ui/layout/useBottomInset';
 import { PreloadSheet } from '../../components/ui/overlays/PreloadSheet';
+import { useLargeText } from '../../components/ui/text/useLargeText';
+import { drinksOn } from '../../journal/drinks/dayIndex';
 import { usualDetails } from '../../journal/drinks/drinks';
 import { format } from '../../lib/locale';
 import { useActions, useJournalStore } from '../../store/hooks';
 import { space } from '../../theme/metrics';
 import { PendingUndo } from './PendingUndo';
 import { QuickEditor } from './QuickEditor';
-import { ThisWeek } from './ThisWeek';
 import { TodayChips } from './TodayChips';
-import { TodayCount } from './TodayCount';
 import { TodayDate } from './TodayDate';
-import { TodayGlass } from './TodayGlass';
+import { ThisWeek, TodayCount } from './TodayFigures';
+import { useJustLogged } from './useJustLogged';
+
+// Enough for the count above a glass of 160, and for all that is beneath them.
+const STACKED_HEIGHT = 660;
+
+/**
+ * The glass takes whatever height the rest leaves, up to `largestGlass`. Where that would be too
+ * little, the count sits beside it, unless large text needs the width.
+ */
+function useTodayLayout() {
+  const { width, height } = useWindowDimensions();
+  const isShort = height - useSafeAreaInsets().top - useBottomInset() < STACKED_HEIGHT;
+  const isCompact = !useLargeText() && isShort;
+  const widest = (width - 2 * space[16]) / (isCompact ? 2 : 1);
+  return { isCompact, largestGlass: Math.min(widest, isCompact ? 220 : 300) };
+}
+
+const hasDrinksToday = ({ journal, today }) => drinksOn(journal.days, today).length > 0;
+
+function TodayGlass() {
+  // Deferred like the pour, or the first drink would show a full glass before it.
+  const isFull = useDeferredValue(useJournalStore(hasDrinksToday));
+  const pourId = useJustLogged()?.drinkId;
+  return <PintGlass isFull={isFull} pourId={pourId} height="74%" ground="coaster" />;
+}
 
 export function TodayScreen({ navigation }) {
   const today = useJournalStore((state) => state.today);

@@ -1,5 +1,4 @@
-// A press that sinks and springs back. A screen has many, so it uses React Native's own Animated,
-// which costs less to mount than Reanimated's.
+// A press that sinks and springs back. Animated drives it, so no state changes as a finger lands.
 import { useState } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
 import { isMotionReduced } from '../../../lib/reducedMotion';

@@ -1,17 +1,19 @@
 // Enters, edits or removes the rate of one row. Typing either of its readings works out the other.
 import { useState } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { InputField } from '../../components/forms/InputField';
+import { useJournalForm } from '../../components/forms/useJournalForm';
+import { equation, preview } from '../../components/rates/rateLabels';
+import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
 import { rateForm, readingsOf, recordsToSave } from '../../journal/forms/rateForm';
 import { findLink } from '../../journal/money/rates';
 import { format } from '../../lib/locale';
-import { FormSheet } from '../forms/FormSheet';
-import { InputField } from '../forms/InputField';
-import { useJournalForm } from '../forms/useJournalForm';
-import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
-import { equation, preview } from './rateLabels';
+import { useActions } from '../../store/hooks';
 
 const TEST_IDS = { rate: 'rate-value', inverse: 'rate-inverse' };
 
-export function RateSheet({ row, onSave, onRemove, onClose }) {
+export function RateSheet({ row, onClose }) {
+  const { saveRates, removeRate } = useActions();
   const form = useJournalForm(() => rateForm(row, { format }));
   const [isAsking, setAsking] = useState(false);
   const { currency, displayCurrency, record } = row;
@@ -20,7 +22,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
     preview(row, findLink(recordsToSave(row, name, rate), currency, displayCurrency));
 
   async function remove() {
-    if (await onRemove(record)) onClose();
+    if (await removeRate(record)) onClose();
   }
 
   return (
@@ -37,7 +39,7 @@ export function RateSheet({ row, onSave, onRemove, onClose }) {
             onPress: () => setAsking(true),
           }
         }
-        onSave={onSave}
+        onSave={saveRates}
         onClose={onClose}
       >
         {Object.entries(readingsOf(row)).map(([name, pair]) => (

@@ -1,9 +1,10 @@
-// Today's count, and the time of its last drink.
+// The day's figures and the week's, each listening to the store for itself.
 import { TodaySummary } from '../../components/today/TodaySummary';
+import { WeekTiles } from '../../components/today/WeekTiles';
 import { drinksOn } from '../../journal/drinks/dayIndex';
 import { latestOf } from '../../journal/drinks/drinks';
 import { rangeFigures } from '../../journal/figures/rangeFigures';
-import { dayRange } from '../../journal/time/calendar';
+import { dayRange, weekRange } from '../../journal/time/calendar';
 import { format } from '../../lib/locale';
 import { useJournal } from '../../store/hooks';
 
@@ -17,6 +18,17 @@ export function TodayCount(props) {
       count={figures.count}
       measure={format.measure(figures, journal.settings)}
       lastTime={last && format.time(last.loggedAt)}
+    />
+  );
+}
+
+export function ThisWeek(props) {
+  const { journal, today } = useJournal();
+  return (
+    <WeekTiles
+      {...props}
+      week={rangeFigures(journal, weekRange(today, journal.settings.weekStart), today)}
+      intention={journal.settings.weeklyIntention}
     />
   );
 }
