@@ -48,6 +48,11 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  text: { flex: 1, alignSelf: 'center', marginLeft: space[16] },
-  undo: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space[16] },
+  text: { flex: 1, alignSelf: 'center', marginLeft: space[12] },
+  undo: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: space[8],
+    paddingRight: space[12],
+  },
 }));
