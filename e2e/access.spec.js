@@ -36,8 +36,16 @@ function layoutFaults() {
     );
   const cut = inReach('[dir]').filter((text) => {
     const isSwiped = text.closest('[data-testid="drink-row"]');
+    // On these buttons, a long name ends in an ellipsis.
+    const isName =
+      text.closest('[data-testid="log-again"], [data-testid="recent-drink"]') &&
+      !/\p{Nd}/u.test(text.textContent);
     const { left, right } = text.getBoundingClientRect();
-    return text.scrollWidth > text.clientWidth + 1 || (left < 0 && !isSwiped) || right > innerWidth;
+    return (
+      (text.scrollWidth > text.clientWidth + 1 && !isName) ||
+      (left < 0 && !isSwiped) ||
+      right > innerWidth
+    );
   });
   const small = inReach(
     'button, input, select, [role="radio"], [role="switch"], [role="tab"]',

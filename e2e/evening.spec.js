@@ -91,6 +91,12 @@ test('one row at a time shows Delete', async ({ app }) => {
   await expect.poll(async () => (await rows.first().boundingBox()).x).toBeGreaterThan(0);
   await app.tap('drink-delete', 'confirm');
   await expect.poll(app.drinks).toEqual(ROUND.toSpliced(1, 1));
+
+  await swipe(rows.first(), -120);
+  await rows.last().tap();
+  await app.tap('sheet-cancel');
+  await expect(rows).toHaveCount(4);
+  await expect(app.get('drink-delete')).toHaveCount(0);
 });
 
 test('no run of taps on one spot, however slow, deletes all data', async ({ app, page }) => {

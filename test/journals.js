@@ -108,10 +108,18 @@ const exportOf = ({ drinks = [], settings = UK_SETTINGS, rates = [] } = {}) => (
   rates,
 });
 
+const HARD_NAMES = [
+  '"{a},{b}","{c},{d}","{e},{f}","{g},{h}",',
+  'بيرة سوداء من الحانة القديمة قرب الميناء',
+  'เบียร์ดำจากร้านเก่าแก่ริมแม่น้ำเจ้าพระยา',
+  '🍺'.repeat(40),
+];
+
 module.exports = {
   aDrink,
   aRate,
   exportOf,
+  HARD_NAMES,
   ratesAmong,
   SHARED,
   storedDrinks,

@@ -1,5 +1,6 @@
 // Today, a day and the drink form.
-const { TODAY } = require('../app');
+const { aDrink, HARD_NAMES } = require('../../test/journals');
+const { expect, TODAY } = require('../app');
 const { swipe } = require('../gestures');
 const { enter, TRAVELLER, words } = require('./shared');
 
@@ -17,13 +18,25 @@ async function drinks({ app, page }, visit) {
   await app.tap('confirm');
   await app.tap('tab-days', 'day-2027-01-06', 'add-drink', 'drink-more');
   await visit('add-drink');
-  await app.tap('sheet-cancel');
+  await app.tap('sheet-cancel', 'confirm');
   await swipe(app.get('drink-row').last(), -120);
   await visit('day');
   await app.get('drink-row').first().tap();
   await visit('edit-drink');
   await app.tap('drink-form-delete');
   await visit('delete-drink');
+}
+
+async function names({ app }, visit) {
+  const named = (name) => aDrink('2027-01-07', { name, loggedAt: '2027-01-07T23:30:00.000+00:00' });
+  await app.open({ drinks: HARD_NAMES.map(named) }, { time: `${TODAY}T00:30:00Z` });
+  await app.shows({ yesterday: `${HARD_NAMES.length} yesterday` });
+  await visit('after-midnight');
+  await app.tap('next-drink');
+  await visit('recent-names');
+  await app.tap('sheet-cancel', 'yesterday');
+  for (const name of HARD_NAMES) await expect(app.get('drink-row').getByText(name)).toHaveCount(1);
+  await visit('day-names');
 }
 
 const walks = {
@@ -34,7 +47,7 @@ const walks = {
       ...words('sheet-cancel cancel sheet-cancel confirm next-drink'),
       { target: (app) => app.get('backdrop'), isAboveSheet: true },
       ...words(
-        'next-drink drink-save undo next-drink recent-drink rate-warning back today-last back',
+        'next-drink drink-save undo next-drink recent-drink rate-warning back today-last back week-spend',
       ),
     ],
   },
@@ -55,4 +68,4 @@ const walks = {
   },
 };
 
-module.exports = { tours: { drinks }, walks };
+module.exports = { tours: { drinks, names }, walks };

@@ -8,8 +8,8 @@ export const SHARED_LABEL = 'Shared · free';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F]/;
 
-/** Fences off a right-to-left amount, which would otherwise reorder the English around it. */
-export const inline = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+/** Fences off a right-to-left amount or name, which would otherwise reorder the English around it. */
+export const inline = (text) => (RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069` : text);
 
 export const joinWithDots = (...parts) => parts.filter(Boolean).map(inline).join(' · ');
 

@@ -7,7 +7,7 @@ const BATCH_MS = 100;
 
 const reveal = (list, item) => list?.scrollToItem({ item, viewPosition: 0.5 });
 
-export function DrinkList({ drinks, ...rowProps }) {
+export function DrinkList({ drinks, onEdit, ...rowProps }) {
   const list = useRef(null);
   const shown = useRef(drinks);
   const added = useRef(null);
@@ -16,6 +16,12 @@ export function DrinkList({ drinks, ...rowProps }) {
   const [swiped, setSwiped] = useState(null);
   const noteSwipe = (drink, isOpen) =>
     setSwiped((open) => (isOpen ? drink : open !== drink && open));
+
+  function edit(drink) {
+    if (drink === swiped) return;
+    setSwiped(null);
+    onEdit(drink);
+  }
 
   useEffect(() => {
     const before = shown.current;
@@ -37,7 +43,13 @@ export function DrinkList({ drinks, ...rowProps }) {
       data={drinks}
       emptyText="No drinks on this day"
       renderRow={(drink) => (
-        <DrinkRow {...rowProps} drink={drink} isSwiped={drink === swiped} onSwipe={noteSwipe} />
+        <DrinkRow
+          {...rowProps}
+          drink={drink}
+          isSwiped={drink === swiped}
+          onSwipe={noteSwipe}
+          onEdit={edit}
+        />
       )}
       onScrollToIndexFailed={approach}
     />

@@ -2,7 +2,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { joinWithDots } from '../../journal/format';
 import { format } from '../../lib/locale';
 import { paletteStyles } from '../../theme/PaletteProvider';
 import { PressableHighlight } from '../ui/buttons/PressableHighlight';
@@ -60,12 +59,18 @@ export function DrinkRow({ drink, unit, isSwiped, onSwipe, onEdit, onDelete }) {
       testID="drink-row"
       icon={drink.shared ? 'people-outline' : 'beer-outline'}
       label={format.time(drink.loggedAt)}
-      note={joinWithDots(drink.name, format.sizeAndAbv(drink, unit))}
+      note={format.sizeAndAbv(drink, unit)}
       value={format.price(drink)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={askToDelete}
-      onPress={() => isSwiped || onEdit(drink)}
-    />
+      onPress={() => onEdit(drink)}
+    >
+      {drink.name && (
+        <AppText kind="note" color="secondaryLabel">
+          {drink.name}
+        </AppText>
+      )}
+    </ListRow>
   );
   if (isFirstFrame) return row;
 

@@ -1,5 +1,12 @@
 import { Buffer } from 'node:buffer';
-import { aDrink, aRate, exportOf, storedKeys, UK_SETTINGS } from '../../../test/journals';
+import {
+  aDrink,
+  aRate,
+  exportOf,
+  HARD_NAMES,
+  storedKeys,
+  UK_SETTINGS,
+} from '../../../test/journals';
 import { flatten } from '../../../test/stores';
 import { readPickedFile } from './pickedFile';
 
@@ -94,7 +101,7 @@ test.each([
 
 describe('with awkward names', () => {
   const NAMES = [
-    '"Old Tom", {cask}',
+    ...HARD_NAMES,
     'a\\',
     '{',
     '{"dayKey":1}',

@@ -35,5 +35,5 @@ test("money follows the phone's locale without formatToParts", () => {
 
 test('a right-to-left amount is fenced off inside an English line', () => {
   const amount = createFormat({ languageTag: 'ar-EG' }).money(550, 'AED');
-  expect(joinWithDots('Logged', amount)).toBe(`Logged · \u2068${amount}\u2069`);
+  expect(joinWithDots('Logged', amount)).toBe(`Logged · \u200E\u2068${amount}\u2069`);
 });

@@ -1,5 +1,11 @@
 import * as fc from 'fast-check';
-import { aDrink, TRAVEL_RATES, travelDrinks, UK_SETTINGS } from '../../../test/journals';
+import {
+  aDrink,
+  HARD_NAMES,
+  TRAVEL_RATES,
+  travelDrinks,
+  UK_SETTINGS,
+} from '../../../test/journals';
 import { FAILS, WORKS } from '../../../test/memoryStorage';
 import { openStore, settle, withFakeTime } from '../../../test/stores';
 import { recoveryText } from '../../journal/backup/summaries';
@@ -125,7 +131,9 @@ test.each([0, 1, 2])(
 );
 
 test('any damage leaves every record that was still whole, and invents none', async () => {
-  const AWKWARD = ['{', '}', '"},{"id":', '\\'].map((id) => aDrink(DAY, { id, name: `🍺, ${id}` }));
+  const AWKWARD = ['{', '}', '"},{"id":', '\\'].map((id, index) =>
+    aDrink(DAY, { id, name: HARD_NAMES[index] }),
+  );
   const journal = { ...wholeJournal(0), drinks: [...years(5), ...AWKWARD, ...years(4)] };
   const KINDS = {
     cut: (keys, key, at) => (keys[key] = keys[key].slice(0, at)),
