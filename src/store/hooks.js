@@ -1,6 +1,6 @@
 // How screens reach the store.
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 
 export const StoreContext = createContext(null);
 
@@ -30,3 +30,9 @@ export const useJournal = () => ({
   journal: useJournalStore((state) => state.journal),
   today: useJournalStore((state) => state.today),
 });
+
+/** For a sheet that changes the journal. Its own change then neither redraws it nor shifts what it offers. */
+export function useJournalAsOpened() {
+  const [{ journal, today }] = useState(use(StoreContext).getState);
+  return { journal, today };
+}

@@ -38,6 +38,7 @@ test.each([
   ['log-glass', 115, 18, ['tab-days', 'tab-spent', 'tab-today']],
   ['log-again', 115, 18, []],
   ['next-drink', 260, 95, []],
+  ['drink-save', 230, 21, ['next-drink']],
   ['today-last', 415, 145, []],
   ['add-drink', 315, 117, ['today-last']],
 ])(

@@ -1,6 +1,7 @@
 // A form in a sheet. It closes once `onSave` resolves to true, so a failed write loses nothing typed,
 // and it cannot be left meanwhile, since the write could not be called back.
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { BottomSheet } from '../ui/overlays/BottomSheet';
 import { SheetButtons } from '../ui/overlays/SheetButtons';
 import { DiscardDialog } from './DiscardDialog';
@@ -14,11 +15,12 @@ export function FormSheet({
   onClose,
   ...props
 }) {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isAsking, setAsking] = useState(false);
 
   function leave() {
-    if (form.isSubmitting) return;
-    if (form.isDirty) setAsking(true);
+    if (isSubmitting) return;
+    if (isDirty) setAsking(true);
     else onClose();
   }
 
@@ -31,7 +33,7 @@ export function FormSheet({
       testID={saveTestID}
       label={saveLabel}
       deleteButton={deleteButton}
-      isBusy={form.isSubmitting}
+      isBusy={isSubmitting}
       onPress={form.submitTo(save)}
       onCancel={leave}
     />

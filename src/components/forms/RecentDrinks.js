@@ -1,6 +1,5 @@
 // Drinks that were had lately. `verb` tells a screen reader what a press does with one.
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { recentDrinks } from '../../journal/drinks/repeats';
 import { format } from '../../lib/locale';
@@ -16,9 +15,9 @@ export function RecentDrinks({ form, journal, today, verb, repeatable, onPress }
   const styles = useStyles();
   const isStacked = useLargeText();
   const shared = useWatch({ control: form.control, name: 'shared' });
+  const { isSubmitting } = useFormState({ control: form.control });
   const unit = journal.settings.volumeUnit;
-  // Kept as they opened, or the drink being saved would join them as the sheet closes.
-  const [drinks] = useState(() => recentDrinks(journal, today));
+  const drinks = recentDrinks(journal, today);
   if (drinks.length === 0) return null;
 
   const renderDrink = (drink) => (
@@ -27,7 +26,7 @@ export function RecentDrinks({ form, journal, today, verb, repeatable, onPress }
       testID="recent-drink"
       aria-label={`${verb} ${format.drinkInFull(drink, unit)}`}
       repeatable={repeatable}
-      disabled={form.isSubmitting}
+      disabled={isSubmitting}
       onPress={() => onPress(drink)}
       style={[styles.drink, !isStacked && styles.share]}
     >

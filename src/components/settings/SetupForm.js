@@ -1,5 +1,5 @@
 // The whole of Setup as a screen. Its `children` follow the fields.
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { CurrencyDropdown } from '../forms/CurrencyDropdown';
@@ -29,6 +29,7 @@ export function UsualDrinkFields({ form, journal }) {
 
 export function SetupForm({ form, journal, saveLabel, onSave, onBack, children }) {
   const displayCurrency = useWatch({ control: form.control, name: 'displayCurrency' });
+  const { isSubmitting } = useFormState({ control: form.control });
   const header = (
     <TitleBar title="Setup" subtitle="What one tap on the glass will log" onBack={onBack} />
   );
@@ -36,7 +37,7 @@ export function SetupForm({ form, journal, saveLabel, onSave, onBack, children }
     <ActionButton
       testID="setup-save"
       label={saveLabel}
-      isBusy={form.isSubmitting}
+      isBusy={isSubmitting}
       onPress={form.submitTo(onSave)}
     />
   );

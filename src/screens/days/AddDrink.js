@@ -10,10 +10,10 @@ import { addDrinkForm, roundLabel, valuesOfDrink } from '../../journal/forms/dri
 import { dayLabel } from '../../journal/time/dateLabels';
 import { clock } from '../../lib/clock';
 import { format } from '../../lib/locale';
-import { useActions, useJournal } from '../../store/hooks';
+import { useActions, useJournalAsOpened } from '../../store/hooks';
 
 export function AddDrink({ dayKey, onClose }) {
-  const { journal, today } = useJournal();
+  const { journal, today } = useJournalAsOpened();
   const { addDrinks } = useActions();
   const form = useJournalForm(() => addDrinkForm(journal, { dayKey, clock, format }));
   const round = roundLabel(form.schema, useWatch({ control: form.control }), format);

@@ -8,11 +8,12 @@ import { editDrinkForm } from '../../journal/forms/drinkForms';
 import { laterOf } from '../../journal/time/calendar';
 import { clock } from '../../lib/clock';
 import { format } from '../../lib/locale';
-import { useActions, useJournal } from '../../store/hooks';
+import { useActions, useJournalAsOpened, useJournalStore } from '../../store/hooks';
 import { useOthersLike } from './useOthersLike';
 
 export function EditDrink({ drink, onDelete, onClose }) {
-  const { journal, today } = useJournal();
+  const { journal } = useJournalAsOpened();
+  const today = useJournalStore((state) => state.today);
   const { editDrink } = useActions();
   const form = useJournalForm(() => editDrinkForm(journal, { drink, clock, format }));
   const { otherIds, alsoSwitch } = useOthersLike(drink, 'They keep their own times');

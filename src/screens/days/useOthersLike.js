@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { SwitchRow } from '../../components/ui/inputs/SwitchRow';
 import { othersLike } from '../../journal/drinks/repeats';
 import { pluralise } from '../../journal/format';
-import { useJournal } from '../../store/hooks';
+import { useJournalAsOpened } from '../../store/hooks';
 
 /** `otherIds` is empty until `alsoSwitch` is turned on. With no others, there is no switch. */
 export function useOthersLike(drink, note) {
-  const { journal } = useJournal();
+  const { journal } = useJournalAsOpened();
   const [isOn, setOn] = useState(false);
-  // Kept as they opened, so that a save which failed part-way can be tried again.
-  const [ids] = useState(() => othersLike(drink, journal).map((other) => other.id));
+  // The same ones after a save that failed part-way, so that it can be tried again.
+  const ids = othersLike(drink, journal).map((other) => other.id);
 
   return {
     otherIds: isOn ? ids : [],

@@ -1,6 +1,7 @@
 // Setup, reached again from Settings. Saving leads to Today; leaving with changes asks first.
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
@@ -12,12 +13,11 @@ export function SetupScreen({ navigation }) {
   const { journal } = useJournal();
   const { saveSettings } = useActions();
   const form = useJournalForm(() => setupForm(journal, { format }));
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isAsking, setAsking] = useState(false);
   const [outcome, setOutcome] = useState(null);
 
-  usePreventRemove((form.isDirty || form.isSubmitting) && !outcome, () =>
-    setAsking(!form.isSubmitting),
-  );
+  usePreventRemove((isDirty || isSubmitting) && !outcome, () => setAsking(!isSubmitting));
   useEffect(() => {
     if (outcome === 'saved') navigation.popTo('Tabs', { screen: 'Today' });
     if (outcome === 'discarded') navigation.goBack();

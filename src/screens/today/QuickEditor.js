@@ -4,10 +4,10 @@ import { RecentDrinks } from '../../components/forms/RecentDrinks';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { quickDrinkForm } from '../../journal/forms/drinkForms';
 import { format } from '../../lib/locale';
-import { useActions, useJournal, useJournalStore } from '../../store/hooks';
+import { useActions, useJournalAsOpened, useJournalStore } from '../../store/hooks';
 
 export function QuickEditor({ onClose }) {
-  const { journal, today } = useJournal();
+  const { journal, today } = useJournalAsOpened();
   const shared = useJournalStore((state) => state.isNextShared);
   const { logDrink } = useActions();
   const form = useJournalForm(() => quickDrinkForm(journal, { shared, format }));

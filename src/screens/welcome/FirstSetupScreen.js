@@ -1,5 +1,6 @@
 // Setup at first launch. Saving it records the age confirmation too, and that opens Today.
 import { usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
 import { useJournalForm } from '../../components/forms/useJournalForm';
 import { SetupForm } from '../../components/settings/SetupForm';
 import { ActionButton } from '../../components/ui/buttons/ActionButton';
@@ -18,7 +19,7 @@ export function FirstSetupScreen({ navigation }) {
   const settings = { ...(stored.settings ?? startingSettings(home)), ageConfirmed: true };
   const journal = { ...stored, settings };
   const form = useJournalForm(() => setupForm(journal, { format, isFirstSetup: true }));
-  usePreventRemove(form.isSubmitting, () => {});
+  usePreventRemove(useFormState({ control: form.control }).isSubmitting, () => {});
 
   return (
     <SetupForm
