@@ -31,11 +31,21 @@ export function withOtherHalf(values) {
   return { time, half: half === 'am' ? 'pm' : 'am' };
 }
 
-/** A time that names its half of the day sets it for good. A bare "13" may be on its way to "130". */
-export const followTime = ({ half }, changes) =>
-  half && changes.time?.trim().length > 2
-    ? { half: plainTwelveHour({ time: changes.time, half }).half, ...changes }
-    : changes;
+/** Whether one text is the other with a key more in its hour. */
+function isHourKeystroke(...texts) {
+  const [shorter, longer] = texts.sort((a, b) => a.length - b.length);
+  return [longer.slice(1), longer[0] + longer.slice(2)].includes(shorter);
+}
+
+/**
+ * A time that names its half of the day hands it on to the next one typed, unless it was only passed
+ * through: "13" on the way to "130", or "0:30" between "10:30" and "9:30".
+ */
+export function followTime(values, changes) {
+  if (!values.half || !('time' in changes)) return changes;
+  const isPassing = values.time.trim().length <= 2 || isHourKeystroke(values.time, changes.time);
+  return isPassing ? changes : { half: plainTwelveHour(values).half, ...changes };
+}
 
 export const addedAt = ({ dayKey, time }, { dayEndsAt }, clock) =>
   timestampInZone(dateOfTime(dayKey, time, dayEndsAt), time, clock.offsetAt);
