@@ -105,3 +105,14 @@ test('a round is offered only where there is one, and is left alone until its sw
   await openRow(0);
   expect(screen.queryByTestId('drink-also')).toBeNull();
 });
+
+test('Save counts the others only once there is a change for them to take', async () => {
+  await openThursday([aDrink(THURSDAY), aDrink(THURSDAY)]);
+  await act(async () => fireEvent.press(screen.getAllByTestId('drink-row')[0]));
+  await press('drink-day-prev', 'drink-also');
+  expectTexts({ 'drink-save': 'Save' });
+  await type({ 'drink-price': '7.20' });
+  expectTexts({ 'drink-save': 'Save 2' });
+  await type({ 'drink-price': '5.50' });
+  expectTexts({ 'drink-save': 'Save' });
+});

@@ -1,4 +1,5 @@
 // Edits a drink, or its whole round, with a Delete for those who cannot swipe.
+import { useFormState } from 'react-hook-form';
 import { DayField } from '../../components/forms/DayField';
 import { DrinkSheet } from '../../components/forms/DrinkSheet';
 import { FieldRow } from '../../components/forms/FieldRow';
@@ -11,17 +12,22 @@ import { format } from '../../lib/locale';
 import { useActions, useJournalAsOpened, useJournalStore } from '../../store/hooks';
 import { useOthersLike } from './useOthersLike';
 
+const OWN_FIELDS = ['dayKey', 'time', 'half'];
+
 export function EditDrink({ drink, onDelete, onClose }) {
   const { journal } = useJournalAsOpened();
   const today = useJournalStore((state) => state.today);
   const { editDrink } = useActions();
   const form = useJournalForm(() => editDrinkForm(journal, { drink, clock, format }));
-  const { otherIds, alsoSwitch } = useOthersLike(drink, 'They keep their own times');
+  const { otherIds, alsoSwitch } = useOthersLike(drink, 'They keep their own day and times');
+  const { dirtyFields } = useFormState({ control: form.control });
+  const changesOthers =
+    otherIds.length > 0 && Object.keys(dirtyFields).some((name) => !OWN_FIELDS.includes(name));
 
   return (
     <DrinkSheet
       title="Edit drink"
-      saveLabel={otherIds.length > 0 ? `Save ${1 + otherIds.length}` : 'Save'}
+      saveLabel={changesOthers ? `Save ${1 + otherIds.length}` : 'Save'}
       deleteButton={{ testID: 'drink-form-delete', label: 'Delete this drink', onPress: onDelete }}
       after={alsoSwitch}
       form={form}
