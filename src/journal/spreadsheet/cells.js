@@ -12,6 +12,7 @@ export const MAX_CELL_LENGTH = 60;
 const NOTHING = /^(?:[\p{Sc}\s?–—-]*|#?n\/?a|nan|null|none|unknown)$/iu;
 const YES = /^(?:true|yes|y|1|x|[✓✔✅☑]\uFE0F?|shared|free)$/i;
 const NO = /^(?:false|no|n|0|[✗✘❌☐]|paid)$/i;
+const TALLY = /^(?:-?\d\d?(?:[.,/E+-]+\d+)*\+?|\d?[¼½¾])(?: (?:drink|beer|pint)s?)?$/;
 const AMOUNT = /^([a-z]+\.|\D*?)([.,]?\d(?:.*\d)?)(?:[.,]-)?(\D*)$/;
 
 export const unreadableIn = ({ title }) => ({
@@ -69,5 +70,5 @@ export function readName(text) {
 /** A column of nothing but ticks and tallies holds no names. */
 export function readDrink(text) {
   if (saysNothing(text) || NO.test(text)) return BLANK;
-  return { ...readName(text), isTally: YES.test(text) || /^-?\d\d?(?:[.,E+-]+\d+)*$/.test(text) };
+  return { ...readName(text), isTally: YES.test(text) || TALLY.test(text) };
 }

@@ -124,16 +124,24 @@ function multipliesUp({ count, price, total }) {
   );
 }
 
-/** One price and one name. A price comes before a total. */
+/** A price comes before a total, which stands in where a row has none. */
+function settlePrice({ count, price, total }) {
+  if (!price) return { price: total && { ...total, priceFor: 'row' } };
+  if (!multipliesUp({ count, price, total })) {
+    return { price: { ...price, priceFor: price.isEach && 'each' } };
+  }
+  const asTotal = memoize((cell) => (cell.digits ? { ...cell, isTotal: true } : BLANK));
+  const cells = price.cells.map((cell, row) => (cell === BLANK ? asTotal(total.cells[row]) : cell));
+  const isUsed = cells.some((cell) => cell.isTotal);
+  return { price: { ...price, cells, priceFor: 'each' }, total: isUsed && total };
+}
+
+/** One price and one name. */
 function settle({ price, total, drink, name, kind, note, loggedAt, ...others }) {
-  const priceFor = price
-    ? (price.isEach || multipliesUp({ ...others, price, total })) && 'each'
-    : 'row';
-  const paid = price ?? total;
   return {
     ...others,
+    ...settlePrice({ ...others, price, total }),
     loggedAt: others.time && loggedAt,
-    price: paid && { ...paid, priceFor },
     name: drink ?? name ?? kind ?? note,
   };
 }

@@ -17,7 +17,7 @@ const phrase = (keys, others) =>
 
 const DRINK = 'drink beer beverage bier getränk bebida cerveza';
 const EACH = 'each per single unit';
-const OF_A_SIZE = `drink beer ${EACH} serving glass bottle can amount quantity of in`;
+const OF_A_SIZE = `drink beer ${EACH} serving container glass bottle can amount quantity of in`;
 const OF_A_PRICE = `${DRINK} ${MONEY} amount money paid of for in`;
 
 // Any title may name a date, since its cells must then be dates, but not those of a summary or a label.

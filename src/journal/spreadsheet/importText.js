@@ -76,11 +76,12 @@ function columnsText({ titles, columns, unreadTitles }) {
     .filter(Boolean)
     .sort((a, b) => a.index - b.index);
   const uses = taken.map(({ title, role }) => `${quoted(title)} for ${PURPOSES[role]}`);
-  const rest = filledTitles(titles).length - taken.length - unreadTitles.length;
+  const untaken = titles.filter((_, index) => taken.every((column) => column.index !== index));
+  const rest = filledTitles(untaken).filter((title) => !unreadTitles.includes(title));
   return sentences(
     `It takes ${joinWithAnd(...uses)}.`,
     unreadText(unreadTitles),
-    rest > 0 && `${pluralise(rest, 'other column is', 'other columns are')} not used.`,
+    rest.length > 0 && `${titleList(rest)} ${nounFor(rest.length, 'is', 'are')} not used.`,
   );
 }
 

@@ -5,7 +5,6 @@ import { PRICE_MAJOR } from '../limits';
 import { memoize } from '../memoize';
 import {
   currenciesCalled,
-  currencyChoices,
   decimalsOf,
   isCurrencyCode,
   REGION_CURRENCIES,
@@ -71,7 +70,7 @@ function byPriceAndCurrency({ price, currency }, { logCurrency }, work) {
 
 const isPaid = ({ digits = '' }) => /[1-9]/.test(digits);
 
-/** If the currency of some price is open, the answer to start on: the log currency, if it can be that. */
+/** If the currency of some price is open, the answer to start on: a familiar one that fits, or the log currency. */
 export function currencyQuestion(columns, journal) {
   const open = [];
   const note = byPriceAndCurrency(
@@ -82,7 +81,8 @@ export function currencyQuestion(columns, journal) {
   columns.date.cells.forEach((date, row) => date !== BLANK && !date.fault && note(row));
   if (open.length === 0) return undefined;
   const fitting = open.includes(undefined) ? undefined : open[0];
-  const [initial] = inCommon(currencyChoices(currenciesInUse(journal)), fitting);
+  const familiar = [...currenciesInUse(journal), ...REGION_CURRENCIES];
+  const [initial = journal.settings.logCurrency] = inCommon(familiar, fitting);
   return { title: columns.price.title, initial };
 }
 
@@ -104,6 +104,6 @@ export function costIn(columns, answers, settings) {
     if (major?.gt(PRICE_MAJOR.max)) return TOO_DEAR;
     const minor = major && toMinor(major.prec(SOUND_DIGITS), currency);
     if (!Number.isInteger(minor)) return unreadableIn(columns.price);
-    return { currency, minor, isShared: cell.isShared };
+    return { currency, minor, isShared: cell.isShared, isTotal: cell.isTotal };
   });
 }

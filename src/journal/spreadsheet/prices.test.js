@@ -34,6 +34,11 @@ test.each([
   expect([imported.asked, paid(imported)]).toEqual([asked, price]);
 });
 
+test("a sign that fits no currency in use, nor a region's, is not guessed at", () => {
+  expect(previewColumn('Price', ['¥650'])).toMatchObject({ asked: ['currency'], drinks: [] });
+  expect(paid(previewColumn('Price', ['¥650'], { answers: { currency: 'JPY' } }))).toBe('650 JPY');
+});
+
 test('the answer is the currency of the prices that name none, and never of one that names another', () => {
   const imported = previewColumn('Price', ['650', '€4', '$7', '50k'], {
     answers: { currency: 'JPY' },
@@ -86,6 +91,13 @@ test('a total settles that a price is for each drink only if it is their sum', (
     '2025-03-15,3,£16.50,£27.50',
   ];
   expect(preview(rows).asked).toEqual(['priceFor']);
+});
+
+test("a row with no price of its own shares out its total, in the file's currency", () => {
+  const rows = ['Date,Qty,Price,Total', '2025-03-14,1,4,4', '2025-03-15,2,,11.01'];
+  const imported = preview(rows, { answers: { currency: 'EUR' } });
+  expect(paid(imported)).toBe('400 EUR, 551 EUR, 550 EUR');
+  expect(imported.notes).toContain("“Total” for the row's total");
 });
 
 test('a running total of drinks is no money, beside a spend or above a footer', () => {

@@ -113,7 +113,8 @@ export function readDrinks(sheet, answers, { settings, clock }) {
     const partMl = amount.part > 0 ? Big(ml).times(amount.part).toNumber() : ml;
     if (partMl < VOLUME_ML.min) return leaveOut(row, BAD_SIZE);
     const isShared = Boolean(shared.isYes || cost.isShared);
-    pricesOf(isShared ? 0 : (cost.minor ?? 0), amount, isTotal).forEach((price, index) =>
+    const minor = isShared ? 0 : (cost.minor ?? 0);
+    pricesOf(minor, amount, cost.isTotal ?? isTotal).forEach((price, index) =>
       drinks.push({
         loggedAt: when.loggedAt,
         dayKey: when.dayKey,
