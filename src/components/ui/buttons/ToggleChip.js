@@ -1,5 +1,5 @@
 // A chip that is on or off, perhaps with a `detail` beneath its label.
-import { MIN_TOUCH_SIZE, radii, space } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, space } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/PaletteProvider';
 import { AppIcon } from '../text/AppIcon';
 import { AppText } from '../text/AppText';
@@ -33,7 +33,8 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'center',
     gap: space[8],
     paddingHorizontal: space[16],
-    borderRadius: radii.round,
+    // Round at its usual height, and clear of its words when large text makes it taller.
+    borderRadius: 25,
     backgroundColor: palette.muted,
   },
   on: { backgroundColor: palette.brand },
