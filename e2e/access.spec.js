@@ -81,7 +81,11 @@ for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES
         await tour({ app, page }, async (screen) => {
           await page.waitForTimeout(100);
           await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
-          expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+          // Text that has only just been mounted is fitted in the next frame.
+          await expect
+            .configure({ soft: true, timeout: 2000, message: screen })
+            .poll(() => page.evaluate(layoutFaults))
+            .toEqual([]);
           expect.soft(await page.evaluate(tinyWords), screen).toEqual([]);
           const words = await page.locator('body').innerText();
           expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);

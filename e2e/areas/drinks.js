@@ -7,6 +7,7 @@ const { enter, TRAVELLER, words } = require('./shared');
 async function drinks({ app, page }, visit) {
   await app.open(TRAVELLER);
   await app.tap('log-glass');
+  await expect(app.get('undo')).toBeVisible();
   await visit('today');
   await app.tap('next-drink');
   await visit('quick-editor');
