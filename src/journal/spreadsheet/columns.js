@@ -108,8 +108,8 @@ function takeColumns({ titles, rows }, region) {
   return { columns, unreadTitles: [...new Set(unread.map(({ title }) => title))] };
 }
 
-/** Whether each row that has all three makes its total of its count and its price. */
-function multipliesUp({ count, price, total }) {
+/** Whether each dated row that has all three makes its total of its count and its price. */
+function multipliesUp({ date, count, price, total }) {
   const columns = [count, price, total];
   const numbersOf = columns.map(
     (column) =>
@@ -117,17 +117,18 @@ function multipliesUp({ count, price, total }) {
   );
   return (
     columns.every(Boolean) &&
-    count.cells.every((_, row) => {
+    date.cells.every((cell, row) => {
       const [many, each, sum] = columns.map((column, index) => numbersOf[index](column.cells[row]));
-      return !many || !each || !sum || each.times(many).eq(sum);
+      return !isDated(cell) || !many || !each || !sum || each.times(many).eq(sum);
     })
   );
 }
 
 /** A price comes before a total, which stands in where a row has none. */
-function settlePrice({ count, price, total }) {
+function settlePrice(columns) {
+  const { price, total } = columns;
   if (!price) return { price: total && { ...total, priceFor: 'row' } };
-  if (!multipliesUp({ count, price, total })) {
+  if (!multipliesUp(columns)) {
     return { price: { ...price, priceFor: price.isEach && 'each' } };
   }
   const asTotal = memoize((cell) => (cell.digits ? { ...cell, isTotal: true } : BLANK));

@@ -94,7 +94,7 @@ test('a total settles that a price is for each drink only if it is their sum', (
 });
 
 test("a row with no price of its own shares out its total, in the file's currency", () => {
-  const rows = ['Date,Qty,Price,Total', '2025-03-14,1,4,4', '2025-03-15,2,,11.01'];
+  const rows = ['Date,Qty,Price,Total', '2025-03-14,1,4,4', '2025-03-15,2,,11.01', ',3,4,15.01'];
   const imported = preview(rows, { answers: { currency: 'EUR' } });
   expect(paid(imported)).toBe('400 EUR, 551 EUR, 550 EUR');
   expect(imported.notes).toContain("“Total” for the row's total");
