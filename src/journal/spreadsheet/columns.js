@@ -12,7 +12,7 @@ import {
   readYesOrNo,
   UNREADABLE,
 } from './cells';
-import { createDateReader, readTime } from './dateCells';
+import { createDateReader, isDated, readTime } from './dateCells';
 import { DRINK_ROLES } from './headers';
 import { noLogText } from './importText';
 import { createPriceReader, readCurrency } from './prices';
@@ -63,8 +63,6 @@ function mostlyReads({ cells, distinct }) {
   const vote = (cell) => (cell.isTally ? -3 : cell.fault || cell.isNamed ? -1 : 1);
   return cells.reduce((sum, cell) => (cell === BLANK ? sum : sum + vote(cell)), 0) >= 0;
 }
-
-const isDated = (cell) => cell !== BLANK && !cell.fault;
 
 const partlyReads = ({ distinct }) => distinct.some((cell) => cell !== UNREADABLE && !cell.isTally);
 

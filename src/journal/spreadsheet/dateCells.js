@@ -96,3 +96,5 @@ export function createDateReader() {
     };
   };
 }
+
+export const isDated = (cell) => cell !== BLANK && !cell.fault;

@@ -11,6 +11,7 @@ import {
 } from '../money/currencies';
 import { toMinor } from '../money/minorUnits';
 import { BLANK, numberIn, readAmount, saysNothing, UNREADABLE, unreadableIn } from './cells';
+import { isDated } from './dateCells';
 
 const TOO_DEAR = { fault: `a price over ${grouped(PRICE_MAJOR.max)}` };
 const UNCLEAR_CURRENCY = { fault: 'a price whose currency is unclear' };
@@ -78,7 +79,7 @@ export function currencyQuestion(columns, journal) {
     journal.settings,
     (cell, codes) => isPaid(cell) && (!codes || codes.length > 1) && open.push(codes),
   );
-  columns.date.cells.forEach((date, row) => date !== BLANK && !date.fault && note(row));
+  columns.date.cells.forEach((date, row) => isDated(date) && note(row));
   if (open.length === 0) return undefined;
   const fitting = open.includes(undefined) ? undefined : open[0];
   const familiar = [...currenciesInUse(journal), ...REGION_CURRENCIES];
