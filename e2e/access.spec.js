@@ -67,6 +67,14 @@ function tinyWords() {
   });
 }
 
+/** Runs a check as a frame is about to be painted. Text that has only just mounted is fitted by then. */
+const beforePaint = (check) => `new Promise((resolve) => {
+  new ResizeObserver((_, observer) => {
+    observer.disconnect();
+    resolve((${check})());
+  }).observe(document.body);
+})`;
+
 for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES)) {
   test.describe(name, () => {
     test.use({ ...options, reducedMotion: 'reduce' });
@@ -81,12 +89,8 @@ for (const [name, { checksAxe, textScale, ...options }] of Object.entries(PHONES
         await tour({ app, page }, async (screen) => {
           await page.waitForTimeout(100);
           await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
-          // Text that has only just been mounted is fitted in the next frame.
-          await expect
-            .configure({ soft: true, timeout: 2000, message: screen })
-            .poll(() => page.evaluate(layoutFaults))
-            .toEqual([]);
-          expect.soft(await page.evaluate(tinyWords), screen).toEqual([]);
+          expect.soft(await page.evaluate(beforePaint(layoutFaults)), screen).toEqual([]);
+          expect.soft(await page.evaluate(beforePaint(tinyWords)), screen).toEqual([]);
           const words = await page.locator('body').innerText();
           expect.soft(words, screen).not.toMatch(/\b(goal|limit|streak|badge|NaN|undefined|null)/i);
           if (!checksAxe) return;
